@@ -1,0 +1,62 @@
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+
+function resolveProjectPath(path: string): string {
+  return fileURLToPath(new URL(`../../${path}`, import.meta.url));
+}
+
+const portSchema = z.coerce.number().int().min(0).max(65535);
+
+/** The environment variables that `createApp` and the jobs read. */
+export const configSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'expected a postgres:// address',
+  }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(200).default(10),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: portSchema.default(4000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  TOKEN_SECRET: z
+    .string({ error: 'expected a random string of at least 32 characters' })
+    .min(32),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(1),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  STORAGE_DIRECTORY: z.string().default(resolveProjectPath('server/storage')),
+  WEB_DIRECTORY: z.string().default(resolveProjectPath('web/dist')),
+  ADMIN_DIRECTORY: z.string().default(resolveProjectPath('admin/dist')),
+  SNAPSHOT_RETENTION_DAYS: z.coerce.number().int().min(1).default(90),
+});
+
+/** Adds the variables from which the production entry builds its gateways. */
+export const productionConfigSchema = configSchema.extend({
+  PUBLIC_URL: z.url({
+    protocol: /^https$/,
+    error: 'expected an https:// address',
+  }),
+});
+
+export type Config = z.output<typeof configSchema>;
+export type ProductionConfig = z.output<typeof productionConfigSchema>;
+
+export class StartupError extends Error {}
+
+/** Throws a StartupError that names each invalid variable. An empty variable counts as unset. */
+export function parseConfig<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Record<string, string | undefined>,
+): z.output<Schema> {
+  const setVariables = Object.entries(environment).filter(
+    ([, value]) => value !== '',
+  );
+  const result = schema.safeParse(Object.fromEntries(setVariables));
+  if (!result.success) {
+    const lines = result.error.issues.map(
+      issue => `  ${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new StartupError(`Invalid configuration:\n${lines.join('\n')}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,19 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { Config } from './config.ts';
+import type { PooledDatabase } from './db/database.ts';
+import type { FileStorage } from './gateways/fileStorage.ts';
+import type { MailGateway } from './gateways/mailGateway.ts';
+import type { SmsGateway } from './gateways/smsGateway.ts';
+
+/** What an entry point hands to `createApp` and `startWorker`. */
+export interface Dependencies {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  database: PooledDatabase;
+  fileStorage: FileStorage;
+  mailGateway: MailGateway;
+  /** Null when no SMS gateway is configured: the app then offers e-mail only. */
+  smsGateway: SmsGateway | null;
+}

@@ -1,0 +1,23 @@
+import path from 'node:path';
+import express, { type Router } from 'express';
+
+/** Serves a Vite build. Any path without a file extension is a client-side route and gets index.html. */
+export function serveSinglePageApp(directory: string): Router {
+  const router = express.Router();
+  // Vite puts a content hash in the name of every file under assets/.
+  router.use(
+    '/assets',
+    express.static(path.join(directory, 'assets'), {
+      immutable: true,
+      maxAge: '1y',
+    }),
+  );
+  router.use((request, _response, next) => {
+    if (path.extname(request.path) === '') {
+      request.url = '/index.html';
+    }
+    next();
+  });
+  router.use(express.static(directory));
+  return router;
+}

@@ -1,0 +1,16 @@
+import type { Dependencies } from '../dependencies.ts';
+
+type PeriodicJob = (dependencies: Dependencies, now: Date) => Promise<void>;
+type QueuedTask = (
+  dependencies: Dependencies,
+  payload: unknown,
+) => Promise<void>;
+
+/**
+ * Each runs every minute, selects whatever is due and is idempotent, so the next run finishes what a crash left.
+ * Two runs of one job can overlap.
+ */
+export const periodicJobs: Record<string, PeriodicJob> = {};
+
+/** Each runs once per `enqueueTask` call, and is retried with backoff when it throws. */
+export const queuedTasks: Record<string, QueuedTask> = {};

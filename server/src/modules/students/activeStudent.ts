@@ -1,0 +1,46 @@
+import { definePreparedQuery, type Database } from '../../db/database.ts';
+import type { StudentRow } from '../../db/schema/index.ts';
+import { ForbiddenError } from '../../http/errors.ts';
+
+/** The student on whose behalf a request is made. */
+export type ActiveStudent = Pick<
+  StudentRow,
+  'id' | 'accountId' | 'name' | 'classLevel' | 'school' | 'city' | 'state'
+>;
+
+/** Selects student $2 of account $1, or the account's first student when $2 is null. */
+export const ACTIVE_STUDENT_SQL = `
+  select id, account_id as "accountId", name, class_level as "classLevel", school, city, state,
+    deletion_request_id is not null as "isDeletionPending"
+  from students
+  where account_id = $1 and ($2::uuid is null or id = $2)
+  order by sequence_number
+  limit 1`;
+
+const selectActiveStudent = definePreparedQuery<
+  [accountId: string, studentId: string | null],
+  ActiveStudent & { isDeletionPending: boolean }
+>('select_active_student', ACTIVE_STUDENT_SQL);
+
+export async function loadActiveStudent(
+  database: Database,
+  accountId: string,
+  studentId: string | null,
+): Promise<ActiveStudent> {
+  const [student] = await selectActiveStudent(database, accountId, studentId);
+  if (!student) {
+    throw studentId
+      ? new ForbiddenError(
+          'student_not_owned',
+          `X-Student-Id ${studentId} is not a student of this account`,
+        )
+      : new ForbiddenError('profile_required', 'the account has no student');
+  }
+  if (student.isDeletionPending) {
+    throw new ForbiddenError(
+      'deletion_pending',
+      `student ${student.id} has a pending deletion request`,
+    );
+  }
+  return student;
+}
