@@ -1,0 +1,39 @@
+// Packages that publish only ES modules, JSX or Flow.
+const TRANSFORMED_PACKAGES = [
+  '@notifee',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@sayem314',
+  'lucide-react-native',
+  'react-native[^/]*',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    modulePathIgnorePatterns: ['<rootDir>/(build|e2e|server)/'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setup/libraryMocks.ts',
+    ],
+    testMatch,
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+    ],
+  };
+}
+
+module.exports = {
+  projects: [
+    createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    createProject('android', ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
+  ],
+  // React Native loads components lazily, so a file's first test includes their Babel transform.
+  testTimeout: 120_000,
+};
