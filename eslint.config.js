@@ -64,7 +64,6 @@ module.exports = [
       'import-x/resolver-next': [
         createNodeResolver({
           extensions: ['.ts', '.tsx', '.js'],
-          extensionAlias: { '.js': ['.ts', '.js'] },
         }),
       ],
     },
@@ -93,7 +92,8 @@ module.exports = [
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: TEST_CASES,
+    // Drizzle derives row types from the inferred types of its column builders.
+    ignores: [...TEST_CASES, 'server/src/db/schema/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
         'error',
