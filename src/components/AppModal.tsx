@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme';
+import { KeyboardAvoidingView } from './KeyboardContainers';
+
+const ANIMATION_DURATION_MS = 200;
+// react-native-animatable replaces a duration of 0 with its default of 1,000 ms.
+const REDUCED_ANIMATION_DURATION_MS = 1;
+
+export interface ModalControls {
+  isVisible: boolean;
+  /** Called for the backdrop, Android's back button and Escape. */
+  onClose: () => void;
+  /** Called after the exit animation. iOS can present the next modal only then. */
+  onHidden?: () => void;
+}
+
+interface AppModalProps extends ModalControls {
+  label: string;
+  position: 'bottom' | 'center';
+  children: ReactNode;
+}
+
+/** The only importer of react-native-modal. */
+export function AppModal({
+  isVisible,
+  onClose,
+  onHidden,
+  label,
+  position,
+  children,
+}: AppModalProps): ReactElement {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  // On Android the window's height can exclude the system bars.
+  const height = Math.max(window.height, useSafeAreaFrame().height);
+  const durationMs = useReducedMotion()
+    ? REDUCED_ANIMATION_DURATION_MS
+    : ANIMATION_DURATION_MS;
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={label}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationIn={position === 'bottom' ? 'slideInUp' : 'fadeIn'}
+      animationOut={position === 'bottom' ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropOpacity={0.55}
+      customBackdrop={
+        // A responder and not a Pressable, so that it never takes keyboard focus.
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={styles.backdrop}
+        />
+      }
+      deviceWidth={window.width}
+      deviceHeight={height}
+      useNativeDriverForBackdrop={Platform.OS !== 'web'}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, styles[position]]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+}));

@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { radius, spacing, useTheme, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface BannerProps {
+  icon: LucideIcon;
+  message: string;
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A slim status line, announced when it appears. */
+export function Banner({
+  icon,
+  message,
+  tone = 'warning',
+  style,
+}: BannerProps): ReactElement {
+  const { foreground, background } = useTheme().colors.tones[tone];
+  useAnnouncement(message);
+  return (
+    <View
+      accessible
+      role="status"
+      style={[styles.banner, { backgroundColor: background }, style]}
+    >
+      <Icon icon={icon} size={16} color={foreground} />
+      <AppText
+        variant="smallLabel"
+        style={[styles.message, { color: foreground }]}
+      >
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: spacing.sm,
+    borderRadius: radius.control,
+  },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import {
+  createThemedStyles,
+  radius,
+  spacing,
+  useTheme,
+  type Tone,
+} from '../theme';
+import { AppModal, type ModalControls } from './AppModal';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+
+export interface DialogProps extends ModalControls {
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Further content and the buttons. */
+  children?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  message,
+  icon,
+  tone = 'warning',
+  children,
+  ...controls
+}: DialogProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <AppModal label={title} position="center" {...controls}>
+      <View onAccessibilityEscape={controls.onClose} style={styles.dialog}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.summary}>
+            {icon && (
+              <IconTile icon={icon} size={56} isRound {...colors.tones[tone]} />
+            )}
+            <AppText variant="subtitle" align="center" headingLevel={2}>
+              {title}
+            </AppText>
+            {message ? (
+              <AppText variant="lead" color="secondaryText" align="center">
+                {message}
+              </AppText>
+            ) : null}
+          </View>
+          {children}
+        </ScrollView>
+      </View>
+    </AppModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  dialog: {
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '86%',
+    borderRadius: radius.hero,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  summary: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+}));

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import LinearGradient from 'react-native-linear-gradient';
+import type { GradientProps } from './gradientProps';
+
+const START_POINT = { x: 0, y: 0 };
+
+const END_POINTS = {
+  vertical: { x: 0, y: 1 },
+  horizontal: { x: 1, y: 0 },
+  diagonal: { x: 1, y: 1 },
+};
+
+export function Gradient({
+  direction = 'vertical',
+  ...gradientProps
+}: GradientProps): ReactElement {
+  return (
+    <LinearGradient
+      start={START_POINT}
+      end={END_POINTS[direction]}
+      {...gradientProps}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { sizes, useTheme } from '../theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  /** A value from `useTheme().colors`. Defaults to the text colour. */
+  color?: string;
+  isFilled?: boolean;
+}
+
+/** A decorative icon: the control or text beside it carries the label. */
+export function Icon({
+  icon: Glyph,
+  size = sizes.icon,
+  color,
+  isFilled = false,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  const strokeColor = color ?? colors.text;
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={size}
+        color={strokeColor}
+        fill={isFilled ? strokeColor : 'none'}
+      />
+    </View>
+  );
+}

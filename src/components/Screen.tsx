@@ -1,0 +1,166 @@
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  contentWidths,
+  createThemedStyles,
+  PAGE_GRADIENT_LOCATIONS,
+  spacing,
+  useBreakpoint,
+  useTheme,
+  type ContentWidth,
+} from '../theme';
+import { Gradient } from './Gradient';
+import { DoodlePattern } from './illustrations/DoodlePattern';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from './KeyboardContainers';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import {
+  RailWidthContext,
+  ScreenLayoutContext,
+  TabBarHeightContext,
+} from './screenLayout';
+import { useRefreshControl } from './useRefreshControl';
+
+/** Keeps a focused field's error and the button after it above the keyboard. */
+const KEYBOARD_CLEARANCE = 136;
+
+interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Replaces the title and back button. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  background?: 'gradient' | 'doodles' | 'plain';
+  width?: ContentWidth;
+  /** False when the content scrolls itself, as `ScreenList` does. */
+  isScrollable?: boolean;
+  /** When it changes, the content remounts and is scrolled to the top. */
+  contentKey?: string;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  background = 'gradient',
+  width = 'wide',
+  isScrollable = true,
+  contentKey,
+  onRefresh,
+  contentStyle,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useBreakpoint();
+  const availableWidth =
+    useWindowDimensions().width - useContext(RailWidthContext);
+  const bottomInset = insets.bottom + (useContext(TabBarHeightContext) ?? 0);
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // Padding centres the content, so that the whole window scrolls it.
+  const paddingHorizontal =
+    (isWide ? spacing.xxl : spacing.lg) +
+    Math.max(
+      insets.left,
+      insets.right,
+      (availableWidth - contentWidths[width]) / 2,
+    );
+  const paddingTop = insets.top + (isWide ? spacing.xl : spacing.sm);
+  const paddingBottom = spacing.xl + (footer ? 0 : bottomInset);
+  const contentWidth = availableWidth - 2 * paddingHorizontal;
+
+  return (
+    <ScreenLayoutContext
+      value={{ contentWidth, paddingHorizontal, paddingBottom, refreshControl }}
+    >
+      <View role="main" style={styles.screen}>
+        {background !== 'plain' && (
+          <Gradient
+            colors={colors.pageGradient}
+            locations={PAGE_GRADIENT_LOCATIONS}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {background === 'doodles' && <DoodlePattern />}
+        <View style={[styles.header, { paddingTop, paddingHorizontal }]}>
+          {header ?? <ScreenHeader {...headerProps} />}
+          <OfflineBanner />
+        </View>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            key={contentKey}
+            tabIndex={0}
+            bottomOffset={Math.max(
+              KEYBOARD_CLEARANCE,
+              footerHeight + spacing.xxl,
+            )}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            style={styles.fill}
+            contentContainerStyle={[
+              styles.content,
+              { paddingHorizontal, paddingBottom },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View
+            key={contentKey}
+            style={[
+              styles.content,
+              styles.fill,
+              { paddingHorizontal },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <KeyboardStickyView
+            offset={{ opened: bottomInset }}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              { paddingHorizontal, paddingBottom: bottomInset + spacing.md },
+            ]}
+          >
+            {footer}
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </ScreenLayoutContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.plainPage, overflow: 'hidden' },
+  fill: { flex: 1 },
+  header: { gap: spacing.sm, paddingBottom: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,67 @@
+import Atom from 'lucide-react-native/icons/atom';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Cpu from 'lucide-react-native/icons/cpu';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Globe from 'lucide-react-native/icons/globe';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pi from 'lucide-react-native/icons/pi';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Telescope from 'lucide-react-native/icons/telescope';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../Icon';
+
+const ICONS = [
+  Atom,
+  Ruler,
+  Globe,
+  Pi,
+  BookOpen,
+  Telescope,
+  FlaskConical,
+  Pencil,
+  Cpu,
+  Lightbulb,
+  DraftingCompass,
+];
+const CELL_SIZE = 66;
+const ROW_OPACITIES = [0.22, 0.16, 0.1, 0.04];
+
+/** School doodles that fade out below the top of the screen. */
+export function DoodlePattern(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const columnCount = Math.round(useWindowDimensions().width / CELL_SIZE);
+  return (
+    <View aria-hidden style={[styles.pattern, { top }]}>
+      {ROW_OPACITIES.map((opacity, rowIndex) => (
+        <View key={opacity} style={[styles.row, { opacity }]}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => {
+            const index = rowIndex * 6 + columnIndex;
+            const transform = [
+              { translateY: columnIndex % 2 === 0 ? -7 : 7 },
+              { rotate: `${((index * 17) % 40) - 20}deg` },
+            ];
+            return (
+              <View key={columnIndex} style={{ transform }}>
+                <Icon icon={ICONS[index % ICONS.length] ?? Atom} size={32} />
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pattern: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  row: {
+    height: CELL_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import type { Schemas } from '../../services/api';
+import { useTheme } from '../../theme';
+import { describeFormula } from '../../utils/spokenText';
+
+/** TeX's font has a smaller x-height than Poppins. */
+const FORMULA_SCALE = 1.18;
+const LINE_CLEARANCE = 3;
+
+interface InlineFormulaProps {
+  tex: string;
+  formula: Schemas['Formula'];
+  fontSize: number;
+  /** A wider formula is scaled down. */
+  maxWidth: number;
+}
+
+export function InlineFormula({
+  tex,
+  formula,
+  fontSize,
+  maxWidth,
+}: InlineFormulaProps): ReactElement {
+  const { colors } = useTheme();
+  const emSize = Math.min(fontSize * FORMULA_SCALE, maxWidth / formula.widthEm);
+  const width = formula.widthEm * emSize;
+  const height = formula.heightEm * emSize;
+  const depth = formula.depthEm * emSize;
+  // The baseline of a box with no in-flow child is its bottom edge, in Yoga and in CSS.
+  // So the box ends at the formula's baseline, and the drawing extends into the margin.
+  const boxStyle = {
+    width,
+    height: height - depth,
+    marginBottom: depth + LINE_CLEARANCE,
+  };
+  return (
+    <View
+      role="img"
+      aria-label={describeFormula(tex)}
+      style={[styles.box, boxStyle]}
+    >
+      <View style={styles.drawing}>
+        <SvgXml
+          xml={formula.svg}
+          color={colors.text}
+          width={width}
+          height={height}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { marginTop: LINE_CLEARANCE },
+  drawing: { position: 'absolute', top: 0, left: 0 },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+
+interface QuestionHeadingProps {
+  index: number;
+  questionCount: number;
+  section: string;
+  /** Badges, shown at the end of the row. */
+  children?: ReactNode;
+}
+
+export function QuestionHeading({
+  index,
+  questionCount,
+  section,
+  children,
+}: QuestionHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="button" headingLevel={2}>
+          {t('questions.position', { number: index + 1, total: questionCount })}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {section}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,22 @@
+import { createContext, type ReactElement } from 'react';
+import type { RefreshControlProps } from 'react-native';
+
+/** The width that the side rail takes from the window. */
+export const RailWidthContext = createContext(0);
+
+/** The height that the floating tab bar covers; undefined outside the tabs. */
+export const TabBarHeightContext = createContext<number | undefined>(undefined);
+
+export interface ScreenLayout {
+  contentWidth: number;
+  paddingHorizontal: number;
+  paddingBottom: number;
+  refreshControl?: ReactElement<RefreshControlProps>;
+}
+
+/** Provided by `Screen` to the lists and columns inside it. */
+export const ScreenLayoutContext = createContext<ScreenLayout>({
+  contentWidth: 0,
+  paddingHorizontal: 0,
+  paddingBottom: 0,
+});

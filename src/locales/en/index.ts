@@ -1,0 +1,35 @@
+import { attempt } from './attempt';
+import { auth } from './auth';
+import { common } from './common';
+import { dates } from './dates';
+import { errors } from './errors';
+import { exams } from './exams';
+import { home } from './home';
+import { legal } from './legal';
+import { navigation } from './navigation';
+import { notices } from './notices';
+import { practice } from './practice';
+import { proctoring } from './proctoring';
+import { profile } from './profile';
+import { questions } from './questions';
+import { results } from './results';
+import { settings } from './settings';
+
+export const en = {
+  attempt,
+  auth,
+  common,
+  dates,
+  errors,
+  exams,
+  home,
+  legal,
+  navigation,
+  notices,
+  practice,
+  proctoring,
+  profile,
+  questions,
+  results,
+  settings,
+};

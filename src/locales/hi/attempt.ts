@@ -1,0 +1,3 @@
+import type { attempt as en } from '../en/attempt';
+
+export const attempt: typeof en = {};

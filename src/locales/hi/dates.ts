@@ -1,0 +1,42 @@
+import type { dates as en } from '../en/dates';
+
+export const dates: typeof en = {
+  months: [
+    'जनवरी',
+    'फ़रवरी',
+    'मार्च',
+    'अप्रैल',
+    'मई',
+    'जून',
+    'जुलाई',
+    'अगस्त',
+    'सितंबर',
+    'अक्टूबर',
+    'नवंबर',
+    'दिसंबर',
+  ],
+  weekdays: ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'],
+  time: '{{period}} {{time}}',
+  periods: {
+    afterMidnight: 'रात',
+    morning: 'सुबह',
+    afternoon: 'दोपहर',
+    evening: 'शाम',
+    night: 'रात',
+  },
+  units: {
+    days_one: '{{count}} दिन',
+    days_other: '{{count}} दिन',
+    hours_one: '{{count}} घंटा',
+    hours_other: '{{count}} घंटे',
+    minutes: '{{count}} मिनट',
+    seconds: '{{count}} सेकंड',
+  },
+  justNow: 'अभी-अभी',
+  minutesAgo_one: '{{count}} मिनट पहले',
+  minutesAgo_other: '{{count}} मिनट पहले',
+  hoursAgo_one: '{{count}} घंटा पहले',
+  hoursAgo_other: '{{count}} घंटे पहले',
+  daysAgo_one: 'कल',
+  daysAgo_other: '{{count}} दिन पहले',
+};

@@ -1,0 +1,81 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Exams: undefined;
+  Practice: { examId?: string } | undefined;
+  Results: undefined;
+  Settings: undefined;
+};
+
+/** Params appear in web URLs, except for the routes in linking.ts's PRIVATE_ROUTE_PATHS. */
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  VerifyCode: {
+    challengeId: string;
+    identifier: string;
+    resendAfterSeconds: number;
+  };
+  ResetPassword: { identifier?: string } | undefined;
+  ProfileSetup: undefined;
+  PendingDeletion: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ExamDetail: { examId: string };
+  SampleQuestions: { paperId: string };
+  MockStart: { paperId: string };
+  PreExam: { enrolmentId: string };
+  DeviceCheck: undefined;
+  Player: { attemptId: string };
+  Submitted: { attemptId: string };
+
+  Analysis: { attemptId: string };
+  QuestionReview: { attemptId: string; questionId?: string };
+  Leaderboard: { sessionId: string };
+  Certificate: { attemptId: string };
+  Mistakes: { examId?: string } | undefined;
+
+  NoticeList: undefined;
+  NoticeDetail: { noticeId: string };
+
+  EditProfile: undefined;
+  AddStudent: undefined;
+  ChangePassword: undefined;
+  ChangeIdentifier: undefined;
+  RequestDeletion: undefined;
+
+  DeleteData: undefined;
+  DeletionStatus: undefined;
+  Help: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+};
+
+export type ScreenName =
+  Exclude<keyof RootStackParamList, 'Tabs'> | keyof TabParamList;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    RootScreenProps<'Tabs'>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

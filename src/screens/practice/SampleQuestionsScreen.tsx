@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+
+export function SampleQuestionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('navigation.titles.SampleQuestions')}>{null}</Screen>;
+}

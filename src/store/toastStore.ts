@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'error' | 'info';
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({
+  toast: null,
+}));
+
+/** Replaces the toast on screen. An open sheet or dialog covers it. */
+export function showToast(
+  message: string,
+  tone: Toast['tone'] = 'success',
+): void {
+  useToastStore.setState({ toast: { message, tone } });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
