@@ -1,10 +1,14 @@
 CREATE TYPE "public"."attempt_status" AS ENUM('inProgress', 'submitted', 'autoSubmitted');--> statement-breakpoint
 CREATE TYPE "public"."submit_reason" AS ENUM('manual', 'deadline', 'backgroundLimit');--> statement-breakpoint
+CREATE TYPE "public"."code_purpose" AS ENUM('signUp', 'passwordReset', 'identifierChange', 'staffSignIn', 'staffPasswordReset');--> statement-breakpoint
 CREATE TYPE "public"."enrolment_status" AS ENUM('enrolled', 'started', 'submitted', 'absent', 'resultPublished');--> statement-breakpoint
 CREATE TYPE "public"."marking_rule" AS ENUM('acceptOptions', 'marksToAll', 'dropped');--> statement-breakpoint
 CREATE TYPE "public"."paper_kind" AS ENUM('sample', 'mock', 'exam');--> statement-breakpoint
 CREATE TYPE "public"."question_skill" AS ENUM('recall', 'application', 'reasoning');--> statement-breakpoint
-CREATE TYPE "public"."deletion_status" AS ENUM('pending', 'completed');--> statement-breakpoint
+CREATE TYPE "public"."deletion_scope" AS ENUM('student', 'account');--> statement-breakpoint
+CREATE TYPE "public"."deletion_status" AS ENUM('pending', 'completed', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."proctor_event_type" AS ENUM('snapshot', 'referencePhoto', 'noFace', 'multipleFaces', 'loudAudio', 'appBackgrounded', 'cameraLost', 'deviceChanged');--> statement-breakpoint
+CREATE TYPE "public"."review_verdict" AS ENUM('cleared', 'disqualified');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('administrator', 'author', 'reviewer');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -29,6 +33,7 @@ CREATE TABLE "attempts" (
 	"status" "attempt_status" DEFAULT 'inProgress' NOT NULL,
 	"submit_reason" "submit_reason",
 	"time_used_sec" integer,
+	"closed_sec" integer DEFAULT 0 NOT NULL,
 	"background_count" integer DEFAULT 0 NOT NULL,
 	"score" numeric(9, 2),
 	"device_id" text,
@@ -70,6 +75,47 @@ CREATE TABLE "audit_entries" (
 	"target_id" uuid,
 	"student_id" uuid,
 	"details" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "account_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"device_id" text,
+	"is_persistent" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "code_challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purpose" "code_purpose" NOT NULL,
+	"identifier" text NOT NULL,
+	"account_id" uuid,
+	"password_hash" text,
+	"code_hash" text NOT NULL,
+	"try_count" integer NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "known_devices" (
+	"account_id" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"signed_in_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "known_devices_account_id_device_id_pk" PRIMARY KEY("account_id","device_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"superseded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "enrolments" (
@@ -130,6 +176,11 @@ CREATE TABLE "key_corrections" (
 	"corrected_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "content_imports" (
+	"key" text PRIMARY KEY NOT NULL,
+	"imported_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "paper_sections" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"paper_id" uuid NOT NULL,
@@ -151,11 +202,21 @@ CREATE TABLE "papers" (
 	"marks_wrong" numeric(9, 2) NOT NULL,
 	"duration_minutes" integer,
 	"shuffle_questions" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"settings_version" integer DEFAULT 1 NOT NULL,
 	"published_at" timestamp (3) with time zone,
 	"frozen_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "papers_sessionId_unique" UNIQUE("session_id"),
 	CONSTRAINT "papers_marks_sign" CHECK ("papers"."marks_correct" > 0 and "papers"."marks_wrong" <= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "question_images" (
+	"id" text PRIMARY KEY NOT NULL,
+	"content_type" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"bytes" "bytea" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "questions" (
@@ -169,14 +230,62 @@ CREATE TABLE "questions" (
 	"explanation" text DEFAULT '' NOT NULL,
 	"topic" text,
 	"skill" "question_skill",
+	"image" jsonb,
+	"option_images" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"formulas" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "questions_option_count" CHECK (cardinality("questions"."options") between 2 and 5),
 	CONSTRAINT "questions_correct_index_range" CHECK ("questions"."correct_index" between 0 and cardinality("questions"."options") - 1)
 );
 --> statement-breakpoint
 CREATE TABLE "deletion_requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"scope" "deletion_scope" NOT NULL,
 	"status" "deletion_status" DEFAULT 'pending' NOT NULL,
-	"requested_at" timestamp (3) with time zone NOT NULL
+	"account_id" uuid,
+	"student_id" uuid,
+	"receipt_code" text NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "deletion_requests_receiptCode_unique" UNIQUE("receipt_code")
+);
+--> statement-breakpoint
+CREATE TABLE "proctor_counters" (
+	"attempt_id" uuid PRIMARY KEY NOT NULL,
+	"last_flagged_at" timestamp (3) with time zone,
+	"event_count" integer DEFAULT 0 NOT NULL,
+	"file_count" integer DEFAULT 0 NOT NULL,
+	"snapshot_count" integer DEFAULT 0 NOT NULL,
+	"no_face_count" integer DEFAULT 0 NOT NULL,
+	"multiple_faces_count" integer DEFAULT 0 NOT NULL,
+	"loud_audio_count" integer DEFAULT 0 NOT NULL,
+	"app_backgrounded_count" integer DEFAULT 0 NOT NULL,
+	"camera_lost_count" integer DEFAULT 0 NOT NULL,
+	"device_changed_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "proctor_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"type" "proctor_event_type" NOT NULL,
+	"level" real,
+	"device_model" text,
+	"file_key" text
+);
+--> statement-breakpoint
+CREATE TABLE "review_verdicts" (
+	"attempt_id" uuid PRIMARY KEY NOT NULL,
+	"verdict" "review_verdict" NOT NULL,
+	"reason" text NOT NULL,
+	"reviewer_id" uuid NOT NULL,
+	"reviewed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "snapshot_purges" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"completed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "staff_members" (
@@ -185,9 +294,12 @@ CREATE TABLE "staff_members" (
 	"name" text NOT NULL,
 	"role" "staff_role" NOT NULL,
 	"password_hash" text,
+	"invitation_token_hash" text,
+	"invitation_expires_at" timestamp (3) with time zone,
 	"deactivated_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "staff_members_email_unique" UNIQUE("email")
+	CONSTRAINT "staff_members_email_unique" UNIQUE("email"),
+	CONSTRAINT "staff_members_invitationTokenHash_unique" UNIQUE("invitation_token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "staff_sessions" (
@@ -224,6 +336,10 @@ ALTER TABLE "replaced_devices" ADD CONSTRAINT "replaced_devices_attempt_id_attem
 ALTER TABLE "responses" ADD CONSTRAINT "responses_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "account_sessions" ADD CONSTRAINT "account_sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "code_challenges" ADD CONSTRAINT "code_challenges_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_devices" ADD CONSTRAINT "known_devices_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_account_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."account_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_session_id_exam_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."exam_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_sessions" ADD CONSTRAINT "exam_sessions_exam_id_exams_id_fk" FOREIGN KEY ("exam_id") REFERENCES "public"."exams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -234,22 +350,40 @@ ALTER TABLE "papers" ADD CONSTRAINT "papers_exam_id_exams_id_fk" FOREIGN KEY ("e
 ALTER TABLE "papers" ADD CONSTRAINT "papers_session_id_exam_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."exam_sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_paper_id_papers_id_fk" FOREIGN KEY ("paper_id") REFERENCES "public"."papers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_section_id_paper_sections_id_fk" FOREIGN KEY ("section_id") REFERENCES "public"."paper_sections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proctor_counters" ADD CONSTRAINT "proctor_counters_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proctor_events" ADD CONSTRAINT "proctor_events_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_verdicts" ADD CONSTRAINT "review_verdicts_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_verdicts" ADD CONSTRAINT "review_verdicts_reviewer_id_staff_members_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "snapshot_purges" ADD CONSTRAINT "snapshot_purges_session_id_exam_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."exam_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_deletion_request_id_deletion_requests_id_fk" FOREIGN KEY ("deletion_request_id") REFERENCES "public"."deletion_requests"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attempts_student_index" ON "attempts" USING btree ("student_id","started_at");--> statement-breakpoint
 CREATE INDEX "attempts_paper_index" ON "attempts" USING btree ("paper_id");--> statement-breakpoint
+CREATE INDEX "attempts_reopened_index" ON "attempts" USING btree ("paper_id") WHERE "attempts"."reopened_at" is not null;--> statement-breakpoint
 CREATE INDEX "attempts_in_progress_index" ON "attempts" USING btree ("deadline") WHERE "attempts"."status" = 'inProgress';--> statement-breakpoint
 CREATE INDEX "audit_entries_staff_index" ON "audit_entries" USING btree ("staff_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_student_index" ON "audit_entries" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "account_sessions_account_index" ON "account_sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "account_sessions_expiry_index" ON "account_sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "code_challenges_identifier_index" ON "code_challenges" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_superseded_index" ON "refresh_tokens" USING btree ("superseded_at");--> statement-breakpoint
 CREATE INDEX "enrolments_session_index" ON "enrolments" USING btree ("session_id","status");--> statement-breakpoint
+CREATE INDEX "enrolments_extended_index" ON "enrolments" USING btree ("session_id") WHERE "enrolments"."extra_minutes" > 0;--> statement-breakpoint
 CREATE INDEX "exam_sessions_class_index" ON "exam_sessions" USING btree ("class_level","starts_at");--> statement-breakpoint
 CREATE INDEX "paper_sections_paper_index" ON "paper_sections" USING btree ("paper_id");--> statement-breakpoint
 CREATE INDEX "papers_class_index" ON "papers" USING btree ("class_level","exam_id");--> statement-breakpoint
 CREATE INDEX "questions_paper_index" ON "questions" USING btree ("paper_id");--> statement-breakpoint
 CREATE INDEX "questions_section_index" ON "questions" USING btree ("section_id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_account_index" ON "deletion_requests" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_status_index" ON "deletion_requests" USING btree ("status","due_at");--> statement-breakpoint
+CREATE INDEX "proctor_events_attempt_index" ON "proctor_events" USING btree ("attempt_id");--> statement-breakpoint
 CREATE INDEX "students_account_index" ON "students" USING btree ("account_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "students_sequence_index" ON "students" USING btree ("sequence_number");--> statement-breakpoint
+CREATE INDEX "students_school_index" ON "students" USING btree ("state","school","city");--> statement-breakpoint
 CREATE INDEX "students_deletion_request_index" ON "students" USING btree ("deletion_request_id") WHERE "students"."deletion_request_id" is not null;--> statement-breakpoint
 CREATE VIEW "public"."question_markings" AS (
   select questions.id as question_id, questions.paper_id, questions.section_id, marking.rule, marking.accepted_indexes,

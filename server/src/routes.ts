@@ -1,7 +1,45 @@
 import type { Route } from './http/route.ts';
+import { paperAdminRoutes } from './modules/papers/papers.admin.routes.ts';
+import { paperRoutes } from './modules/papers/papers.routes.ts';
+import { auditAdminRoutes } from './modules/audit/audit.admin.routes.ts';
+import { accountRoutes } from './modules/auth/account.routes.ts';
+import { authRoutes } from './modules/auth/auth.routes.ts';
+import { privacyAdminRoutes } from './modules/privacy/privacy.admin.routes.ts';
+import { privacyRoutes } from './modules/privacy/privacy.routes.ts';
+import { staffAdminRoutes } from './modules/staff/staff.admin.routes.ts';
+import { staffAuthRoutes } from './modules/staff/staffAuth.admin.routes.ts';
+import { studentAdminRoutes } from './modules/students/students.admin.routes.ts';
+import { studentRoutes } from './modules/students/students.routes.ts';
+import { attemptAdminRoutes } from './modules/attempts/attempts.admin.routes.ts';
+import { attemptRoutes } from './modules/attempts/attempts.routes.ts';
+import { enrolmentRoutes } from './modules/enrolments/enrolments.routes.ts';
+import { examAdminRoutes } from './modules/exams/exams.admin.routes.ts';
+import { examRoutes } from './modules/exams/exams.routes.ts';
+import { sessionAdminRoutes } from './modules/exams/sessions.admin.routes.ts';
+import { proctoringAdminRoutes } from './modules/proctoring/proctoring.admin.routes.ts';
+import { proctoringRoutes } from './modules/proctoring/proctoring.routes.ts';
 import { timeRoutes } from './modules/time/time.routes.ts';
 
 export const routes: Route[] = [
   // A literal path must precede a parameterized path that also matches it.
+  ...attemptRoutes,
+  ...proctoringRoutes,
   ...timeRoutes,
+  ...examRoutes,
+  ...enrolmentRoutes,
+  ...examAdminRoutes,
+  ...sessionAdminRoutes,
+  ...attemptAdminRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...studentRoutes,
+  ...privacyRoutes,
+  ...staffAuthRoutes,
+  ...staffAdminRoutes,
+  ...studentAdminRoutes,
+  ...privacyAdminRoutes,
+  ...auditAdminRoutes,
+  ...paperRoutes,
+  ...paperAdminRoutes,
+  ...proctoringAdminRoutes,
 ];

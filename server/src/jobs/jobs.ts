@@ -1,4 +1,8 @@
 import type { Dependencies } from '../dependencies.ts';
+import { autoSubmitOverdueAttempts } from '../modules/attempts/autoSubmit.ts';
+import { markAbsentEnrolments } from '../modules/enrolments/absence.ts';
+import { deleteExpiredCredentials } from '../modules/auth/auth.jobs.ts';
+import { deleteExpiredSnapshots } from '../modules/proctoring/retention.ts';
 
 type PeriodicJob = (dependencies: Dependencies, now: Date) => Promise<void>;
 type QueuedTask = (
@@ -10,7 +14,14 @@ type QueuedTask = (
  * Each runs every minute, selects whatever is due and is idempotent, so the next run finishes what a crash left.
  * Two runs of one job can overlap.
  */
-export const periodicJobs: Record<string, PeriodicJob> = {};
+export const periodicJobs: Record<string, PeriodicJob> = {
+  autoSubmitOverdueAttempts: ({ database }, now) =>
+    autoSubmitOverdueAttempts(database, now),
+  markAbsentEnrolments: ({ database }, now) =>
+    markAbsentEnrolments(database, now),
+  deleteExpiredSnapshots,
+  deleteExpiredCredentials,
+};
 
 /** Each runs once per `enqueueTask` call, and is retried with backoff when it throws. */
 export const queuedTasks: Record<string, QueuedTask> = {};

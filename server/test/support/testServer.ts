@@ -11,7 +11,7 @@ import {
   createSettableClock,
   type SettableClock,
 } from '../../dev/settableClock.ts';
-import { createApp } from '../../src/app.ts';
+import { createDevApp } from '../../dev/devApp.ts';
 import { configSchema, parseConfig } from '../../src/config.ts';
 import { connectDatabase, type Database } from '../../src/db/database.ts';
 import type { StaffRole } from '../../src/db/schema/index.ts';
@@ -90,7 +90,7 @@ export async function startTestServer(
     ...options.dependencies,
   };
   const httpServer = await startHttpServer(
-    createApp(dependencies),
+    createDevApp(dependencies, { clock, sentMessages }),
     '127.0.0.1',
     0,
   );

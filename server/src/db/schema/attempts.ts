@@ -56,6 +56,8 @@ export const attempts = pgTable(
     status: attemptStatus().notNull().default('inProgress'),
     submitReason: submitReason(),
     timeUsedSec: integer(),
+    /** The time between a submit and the reopening that followed it, which is not time used. */
+    closedSec: integer().notNull().default(0),
     /** The `appBackgrounded` events since the start or the latest reopening. */
     backgroundCount: integer().notNull().default(0),
     /** Null while the attempt is in progress. */
@@ -68,6 +70,9 @@ export const attempts = pgTable(
   table => [
     index('attempts_student_index').on(table.studentId, table.startedAt),
     index('attempts_paper_index').on(table.paperId),
+    index('attempts_reopened_index')
+      .on(table.paperId)
+      .where(sql`${table.reopenedAt} is not null`),
     index('attempts_in_progress_index')
       .on(table.deadline)
       .where(sql`${table.status} = 'inProgress'`),

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -47,6 +48,9 @@ export const enrolments = pgTable(
       table.sessionId,
     ),
     index('enrolments_session_index').on(table.sessionId, table.status),
+    index('enrolments_extended_index')
+      .on(table.sessionId)
+      .where(sql`${table.extraMinutes} > 0`),
   ],
 );
 

@@ -1,0 +1,110 @@
+import { definePreparedQuery, type Database } from '../../db/database.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import type {
+  Attempt,
+  AttemptSummary,
+  SavedResponse,
+} from './attempts.schemas.ts';
+import { loadQuestionOrder } from './questionOrder.ts';
+
+export type StoredAttempt = AttemptSummary & {
+  questionIndexes: number[] | null;
+};
+
+/** The attempts of student $1. The stored score of an exam is withheld until its results are published. */
+const STUDENT_ATTEMPTS_SQL = `
+  select attempts.id, student_id as "studentId", paper_id as "paperId", enrolment_id as "enrolmentId",
+    papers.kind, papers.exam_id as "examId", exams.title as "examTitle",
+    case when papers.kind = 'exam' then exams.title else papers.title end as title,
+    coalesce(exam_sessions.proctored, false) as proctored, exam_sessions.results_at as "resultsAt",
+    started_at as "startedAt", deadline, submitted_at as "submittedAt", finalized_at as "finalizedAt",
+    reopened_at as "reopenedAt", attempts.status, submit_reason as "submitReason", time_used_sec as "timeUsedSec",
+    device_id as "deviceId", background_count as "backgroundCount", question_indexes as "questionIndexes",
+    case when finalized_at is not null and (papers.kind = 'mock' or exam_sessions.results_published_at is not null)
+      then attempts.score
+    end as score
+  from attempts
+  join papers on papers.id = attempts.paper_id
+  join exams on exams.id = papers.exam_id
+  left join exam_sessions on exam_sessions.id = papers.session_id
+  where attempts.student_id = $1`;
+
+type AttemptKey = [studentId: string, attemptId: string];
+
+const selectAttempt = definePreparedQuery<AttemptKey, StoredAttempt>(
+  'select_attempt',
+  `${STUDENT_ATTEMPTS_SQL} and attempts.id = $2`,
+);
+
+const selectAttemptForUpdate = definePreparedQuery<AttemptKey, StoredAttempt>(
+  'select_attempt_for_update',
+  `${STUDENT_ATTEMPTS_SQL} and attempts.id = $2 for no key update of attempts`,
+);
+
+export const selectAttemptPage = definePreparedQuery<
+  [
+    studentId: string,
+    kind: string | null,
+    examId: string | null,
+    limit: number,
+    offset: number,
+  ],
+  StoredAttempt
+>(
+  'select_attempt_page',
+  `${STUDENT_ATTEMPTS_SQL} and ($2::paper_kind is null or papers.kind = $2) and ($3::uuid is null or papers.exam_id = $3)
+  order by started_at desc, attempts.id
+  limit $4 offset $5`,
+);
+
+const selectResponses = definePreparedQuery<[attemptId: string], SavedResponse>(
+  'select_responses',
+  `select attempt_id as "attemptId", question_id as "questionId", chosen_index as "chosenIndex",
+    marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec", updated_at as "updatedAt"
+  from responses
+  where attempt_id = $1`,
+);
+
+function requireAttempt(
+  [attempt]: StoredAttempt[],
+  attemptId: string,
+): StoredAttempt {
+  if (!attempt) {
+    throw new NotFoundError('attempt', attemptId);
+  }
+  return attempt;
+}
+
+/** Waits for a concurrent save or submit. Later statements of the transaction see what that one stored. */
+export async function lockAttempt(
+  transaction: Database,
+  studentId: string,
+  attemptId: string,
+): Promise<StoredAttempt> {
+  return requireAttempt(
+    await selectAttemptForUpdate(transaction, studentId, attemptId),
+    attemptId,
+  );
+}
+
+export async function loadAttempt(
+  database: Database,
+  studentId: string,
+  attemptId: string,
+  now: Date,
+): Promise<Attempt> {
+  const attempt = requireAttempt(
+    await selectAttempt(database, studentId, attemptId),
+    attemptId,
+  );
+  return {
+    ...attempt,
+    serverTime: now,
+    responses: await selectResponses(database, attemptId),
+    questionOrder: await loadQuestionOrder(
+      database,
+      attempt.paperId,
+      attempt.questionIndexes,
+    ),
+  };
+}

@@ -1,0 +1,89 @@
+import { getRequestedStudentId } from '../../http/access.ts';
+import { createListSchema } from '../../http/pagination.ts';
+import { defineRoute } from '../../http/route.ts';
+import { idParamsSchema } from '../../http/schemas.ts';
+import {
+  attemptFilterSchema,
+  attemptSchema,
+  attemptSummarySchema,
+  MAX_RESPONSES_BODY_BYTES,
+  saveInputSchema,
+  startInputSchema,
+  submitInputSchema,
+  syncStateSchema,
+} from './attempts.schemas.ts';
+import { getAttempt, listAttempts } from './attempts.service.ts';
+import { saveResponses } from './responses.service.ts';
+import { startAttempt } from './start.service.ts';
+import { submitAttempt } from './submit.service.ts';
+
+export const attemptRoutes = [
+  defineRoute({
+    operationId: 'saveResponses',
+    method: 'post',
+    path: '/attempts/:id/responses',
+    summary:
+      'Save changed responses of the student in X-Student-Id. An empty batch is a heartbeat',
+    // The save statement checks the student itself, which spares the busiest route a round trip.
+    access: 'account',
+    params: idParamsSchema,
+    body: saveInputSchema,
+    maxBodyBytes: MAX_RESPONSES_BODY_BYTES,
+    response: syncStateSchema,
+    handle: ({ dependencies, accountId, request, params, body, now }) =>
+      saveResponses(
+        dependencies.database,
+        { accountId, studentId: getRequestedStudentId(request) },
+        params.id,
+        body,
+        now,
+      ),
+  }),
+  defineRoute({
+    operationId: 'startAttempt',
+    method: 'post',
+    path: '/attempts',
+    summary: 'Start a mock or an exam, or resume the attempt in progress',
+    access: 'student',
+    body: startInputSchema,
+    response: attemptSchema,
+    handle: ({ dependencies, student, body, now }) =>
+      startAttempt(dependencies.database, student, body, now),
+  }),
+  defineRoute({
+    operationId: 'submitAttempt',
+    method: 'post',
+    path: '/attempts/:id/submit',
+    summary:
+      'Save the unsent responses and finalize the attempt. A stale submit leaves finalizedAt null',
+    access: 'student',
+    params: idParamsSchema,
+    body: submitInputSchema,
+    maxBodyBytes: MAX_RESPONSES_BODY_BYTES,
+    response: attemptSchema,
+    handle: ({ dependencies, student, params, body, now }) =>
+      submitAttempt(dependencies.database, student.id, params.id, body, now),
+  }),
+  defineRoute({
+    operationId: 'listAttempts',
+    method: 'get',
+    path: '/attempts',
+    summary: "The student's attempts, newest first",
+    access: 'student',
+    query: attemptFilterSchema,
+    response: createListSchema(attemptSummarySchema),
+    handle: ({ dependencies, student, query, now }) =>
+      listAttempts(dependencies.database, student.id, query, now),
+  }),
+  defineRoute({
+    operationId: 'getAttempt',
+    method: 'get',
+    path: '/attempts/:id',
+    summary: 'An attempt with its saved responses',
+    access: 'student',
+    params: idParamsSchema,
+    response: attemptSchema,
+    handle: ({ dependencies, student, params, now }) =>
+      getAttempt(dependencies.database, student.id, params.id, now),
+  }),
+];

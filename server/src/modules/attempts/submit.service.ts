@@ -1,0 +1,88 @@
+import { clamp, differenceInMilliseconds, min } from 'date-fns';
+import {
+  definePreparedQuery,
+  runTransaction,
+  type Database,
+  type PooledDatabase,
+} from '../../db/database.ts';
+import { lockAttempt, type StoredAttempt } from './attempts.queries.ts';
+import type { Attempt, SubmitInput } from './attempts.schemas.ts';
+import { getAttempt } from './attempts.service.ts';
+import { isHeldByDevice } from './devices.ts';
+import { isStampedInTime, storeResponses } from './responses.service.ts';
+import { scoreAttempts } from './scoring.ts';
+
+/** A `deadline` submit that arrives earlier than this comes from a wrong clock, or predates an extension. */
+const DEADLINE_TOLERANCE_MS = 5000;
+
+const closeAttempt = definePreparedQuery<
+  [
+    attemptId: string,
+    status: Attempt['status'],
+    reason: SubmitInput['reason'],
+    submittedAt: Date,
+    now: Date,
+  ]
+>(
+  'close_attempt',
+  `with closed as (
+    update attempts
+    set status = $2, submit_reason = $3, submitted_at = $4, finalized_at = $5, last_seen_at = $5,
+      time_used_sec = extract(epoch from least($4, deadline) - started_at) - closed_sec
+    where id = $1
+    returning enrolment_id
+  )
+  update enrolments set status = 'submitted' where id = (select enrolment_id from closed)`,
+);
+
+function isStaleSubmit(
+  attempt: StoredAttempt,
+  { deviceId, submittedAt, reason }: SubmitInput,
+  now: Date,
+): boolean {
+  const precedesReopening =
+    attempt.reopenedAt !== null && submittedAt < attempt.reopenedAt;
+  const hasTimeLeft =
+    differenceInMilliseconds(attempt.deadline, now) > DEADLINE_TOLERANCE_MS;
+  return (
+    !isHeldByDevice(attempt, deviceId) ||
+    precedesReopening ||
+    (reason === 'deadline' && hasTimeLeft)
+  );
+}
+
+async function finalizeAttempt(
+  transaction: Database,
+  attempt: StoredAttempt,
+  input: SubmitInput,
+  now: Date,
+): Promise<void> {
+  const reason = isStampedInTime(attempt, input.submittedAt, now)
+    ? input.reason
+    : 'deadline';
+  const status = reason === 'manual' ? 'submitted' : 'autoSubmitted';
+  const submittedAt =
+    reason === 'deadline'
+      ? min([attempt.deadline, now])
+      : clamp(input.submittedAt, { start: attempt.startedAt, end: now });
+  await closeAttempt(transaction, attempt.id, status, reason, submittedAt, now);
+  await scoreAttempts(transaction, [attempt.id]);
+}
+
+/** Idempotent. A stale submit stores its responses and leaves the attempt open. */
+export async function submitAttempt(
+  database: PooledDatabase,
+  studentId: string,
+  attemptId: string,
+  input: SubmitInput,
+  now: Date,
+): Promise<Attempt> {
+  await runTransaction(database, async transaction => {
+    const attempt = await lockAttempt(transaction, studentId, attemptId);
+    await storeResponses(transaction, attempt, input, now);
+    if (!attempt.finalizedAt && !isStaleSubmit(attempt, input, now)) {
+      await finalizeAttempt(transaction, attempt, input, now);
+    }
+  });
+  return getAttempt(database, studentId, attemptId, now);
+}
