@@ -2,14 +2,17 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  customType,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   smallint,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { Formulas } from '../../modules/papers/papers.schemas.ts';
 import {
   defineIdColumn,
   defineInstantColumn,
@@ -43,6 +46,10 @@ export const papers = pgTable(
     /** A mock's duration. An exam paper takes its session's. */
     durationMinutes: integer(),
     shuffleQuestions: boolean().notNull().default(false),
+    /** Increases with every change, and keys the cached content. */
+    version: integer().notNull().default(1),
+    /** Increases when the settings or sections change, to detect a concurrent edit. */
+    settingsVersion: integer().notNull().default(1),
     /** Null for a draft. */
     publishedAt: defineInstantColumn(),
     /** Set by the first attempt. From then on the questions cannot change. */
@@ -76,6 +83,28 @@ export const paperSections = pgTable(
   table => [index('paper_sections_paper_index').on(table.paperId)],
 );
 
+const defineBytesColumn = customType<{ data: Buffer }>({
+  dataType: () => 'bytea',
+});
+
+/** Personal data: no. Immutable, and small enough to be stored and backed up with the papers. */
+export const questionImages = pgTable('question_images', {
+  /** The SHA-256 digest of the uploaded file. */
+  id: text().primaryKey(),
+  contentType: text().notNull(),
+  width: integer().notNull(),
+  height: integer().notNull(),
+  bytes: defineBytesColumn().notNull(),
+});
+
+/** A row of `questionImages` as one question uses it. */
+export interface AttachedImage {
+  id: string;
+  width: number;
+  height: number;
+  description: string;
+}
+
 /** Personal data: no. A paper's questions are ordered by section position, then by their own. */
 export const questions = pgTable(
   'questions',
@@ -94,6 +123,15 @@ export const questions = pgTable(
     explanation: text().notNull().default(''),
     topic: text(),
     skill: questionSkill(),
+    image: jsonb().$type<AttachedImage>(),
+    optionImages: jsonb()
+      .$type<(AttachedImage | null)[]>()
+      .notNull()
+      .default([]),
+    /** Rendered from the text, the options and the explanation. */
+    formulas: jsonb().$type<Formulas>().notNull().default({}),
+    /** Increases with every edit, to detect a concurrent one. */
+    version: integer().notNull().default(1),
   },
   table => [
     index('questions_paper_index').on(table.paperId),
@@ -109,5 +147,12 @@ export const questions = pgTable(
   ],
 );
 
+/** Personal data: no. The starter content imported so far. A row outlives what it created, so a deletion is permanent. */
+export const contentImports = pgTable('content_imports', {
+  key: text().primaryKey(),
+  importedAt: defineInstantColumn().notNull(),
+});
+
+export type PaperSectionRow = typeof paperSections.$inferSelect;
 export type PaperRow = typeof papers.$inferSelect;
 export type QuestionRow = typeof questions.$inferSelect;

@@ -1,0 +1,2 @@
+/** TeX that cannot be rendered. The message is written for the author. */
+export class TexError extends Error {}
