@@ -92,6 +92,8 @@ for (const scale of [2, 3]) {
 }
 
 writeFileSync('web/public/favicon.svg', roundedIcon);
+// Browsers request this path for documents that link no icon, and accept PNG content.
+await writePng('web/public/favicon.ico', roundedIcon, 48);
 await writePng('web/public/icons/apple-touch-icon.png', squareIcon, 180);
 await writePng('web/public/icons/icon-192.png', roundedIcon, 192);
 await writePng('web/public/icons/icon-512.png', roundedIcon, 512);

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+import { OUTPUT_DIRECTORY } from './support/buildApps.ts';
+import { createLaunchOptions } from './support/chromium.ts';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.ts',
+  outputDir: path.join(OUTPUT_DIRECTORY, 'results'),
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: createLaunchOptions(),
+    actionTimeout: 30_000,
+    locale: 'en-IN',
+    // Not IST, so that a time formatted in the device's zone fails its test.
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {
+      name: 'web',
+      testIgnore: '**/e2e/admin/**',
+      use: { viewport: { width: 390, height: 844 } },
+    },
+    {
+      name: 'admin',
+      testDir: 'admin',
+      use: { viewport: { width: 1280, height: 800 } },
+    },
+  ],
+});
