@@ -5,6 +5,10 @@ function resolveProjectPath(path: string): string {
   return fileURLToPath(new URL(`../../${path}`, import.meta.url));
 }
 
+const httpsUrlSchema = z.url({
+  protocol: /^https$/,
+  error: 'expected an https:// address',
+});
 const portSchema = z.coerce.number().int().min(0).max(65535);
 
 /** The environment variables that `createApp` and the jobs read. */
@@ -28,14 +32,27 @@ export const configSchema = z.object({
   WEB_DIRECTORY: z.string().default(resolveProjectPath('web/dist')),
   ADMIN_DIRECTORY: z.string().default(resolveProjectPath('admin/dist')),
   SNAPSHOT_RETENTION_DAYS: z.coerce.number().int().min(1).default(90),
+  SUPPORT_EMAIL: z.email().default('support@example.com'),
+  MINIMUM_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'expected a version such as 1.2.0')
+    .default('1.0.0'),
+  ANDROID_STORE_URL: httpsUrlSchema.optional(),
+  IOS_STORE_URL: httpsUrlSchema.optional(),
+  SMS_CODE_TEMPLATE_ID: z.string().default('one_time_code'),
 });
 
 /** Adds the variables from which the production entry builds its gateways. */
 export const productionConfigSchema = configSchema.extend({
-  PUBLIC_URL: z.url({
-    protocol: /^https$/,
-    error: 'expected an https:// address',
+  PUBLIC_URL: httpsUrlSchema,
+  SUPPORT_EMAIL: z.email('expected an e-mail address'),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'expected an smtp:// or smtps:// address',
   }),
+  MAIL_FROM: z.email('expected an e-mail address'),
+  SMS_GATEWAY_URL: httpsUrlSchema.optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
 });
 
 export type Config = z.output<typeof configSchema>;

@@ -18,6 +18,8 @@ import { examRoutes } from './modules/exams/exams.routes.ts';
 import { sessionAdminRoutes } from './modules/exams/sessions.admin.routes.ts';
 import { proctoringAdminRoutes } from './modules/proctoring/proctoring.admin.routes.ts';
 import { proctoringRoutes } from './modules/proctoring/proctoring.routes.ts';
+import { monitorAdminRoutes } from './modules/monitor/monitor.admin.routes.ts';
+import { overviewAdminRoutes } from './modules/overview/overview.admin.routes.ts';
 import { timeRoutes } from './modules/time/time.routes.ts';
 
 export const routes: Route[] = [
@@ -30,6 +32,8 @@ export const routes: Route[] = [
   ...examAdminRoutes,
   ...sessionAdminRoutes,
   ...attemptAdminRoutes,
+  ...monitorAdminRoutes,
+  ...overviewAdminRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...studentRoutes,

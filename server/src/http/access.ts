@@ -1,4 +1,3 @@
-import { parseCookie } from 'cookie';
 import type { Request } from 'express';
 import type { StaffRole } from '../db/schema/index.ts';
 import type { Dependencies } from '../dependencies.ts';
@@ -12,6 +11,7 @@ import {
   loadActiveStudent,
   type ActiveStudent,
 } from '../modules/students/activeStudent.ts';
+import { getCookie } from './cookies.ts';
 import {
   ForbiddenError,
   UnauthorizedError,
@@ -64,9 +64,7 @@ async function authorizeStaff(
   request: Request,
   roles: readonly StaffRole[],
 ): Promise<Staff> {
-  const sessionToken = parseCookie(request.get('Cookie') ?? '')[
-    STAFF_SESSION_COOKIE
-  ];
+  const sessionToken = getCookie(request, STAFF_SESSION_COOKIE);
   const staff =
     sessionToken &&
     (await findSessionStaff(database, sessionToken, clock.getNow()));

@@ -9,3 +9,5 @@ export const accounts = pgTable('accounts', {
   passwordHash: text().notNull(),
   createdAt: defineInstantColumn().notNull(),
 });
+
+export type AccountRow = typeof accounts.$inferSelect;

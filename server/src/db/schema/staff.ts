@@ -17,9 +17,13 @@ export const staffMembers = pgTable('staff_members', {
   role: staffRole().notNull(),
   /** Null until the invitation is accepted. */
   passwordHash: text(),
+  invitationTokenHash: text().unique(),
+  invitationExpiresAt: defineInstantColumn(),
   deactivatedAt: defineInstantColumn(),
   createdAt: defineInstantColumn().notNull(),
 });
+
+export type StaffMemberRow = typeof staffMembers.$inferSelect;
 
 /** Personal data: no. */
 export const staffSessions = pgTable('staff_sessions', {

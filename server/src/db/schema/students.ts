@@ -43,6 +43,8 @@ export const students = pgTable(
   },
   table => [
     index('students_account_index').on(table.accountId, table.sequenceNumber),
+    index('students_sequence_index').on(table.sequenceNumber),
+    index('students_school_index').on(table.state, table.school, table.city),
     index('students_deletion_request_index')
       .on(table.deletionRequestId)
       .where(sql`${table.deletionRequestId} is not null`),

@@ -25,13 +25,11 @@ export async function createStaffSession(
   now: Date,
 ): Promise<string> {
   const sessionToken = generateOpaqueToken();
-  await database
-    .insert(staffSessions)
-    .values({
-      tokenHash: hashOpaqueToken(sessionToken),
-      staffId,
-      expiresAt: addHours(now, STAFF_SESSION_LIFETIME_HOURS),
-    });
+  await database.insert(staffSessions).values({
+    tokenHash: hashOpaqueToken(sessionToken),
+    staffId,
+    expiresAt: addHours(now, STAFF_SESSION_LIFETIME_HOURS),
+  });
   return sessionToken;
 }
 

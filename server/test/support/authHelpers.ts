@@ -1,0 +1,57 @@
+import type { Response } from 'supertest';
+import { FIXTURE_PASSWORD } from '../../dev/fixtures.ts';
+import type { TestServer } from './testServer.ts';
+
+export interface CodeAnswer {
+  challengeId: string;
+  code: string | undefined;
+}
+
+export interface AuthHelpers {
+  /** Pairs the challenge in `response` with the latest code that the fake gateways received. */
+  getCodeAnswer(response: Response): CodeAnswer;
+  signIn(identifier: string, options?: object): Promise<Response>;
+  refreshTokens(refreshToken: string): Promise<Response>;
+}
+
+export function createAuthHelpers({
+  anonymousClient,
+  sentMessages,
+}: TestServer): AuthHelpers {
+  return {
+    getCodeAnswer: response => ({
+      challengeId: response.body.challengeId,
+      code: sentMessages.at(-1)?.code,
+    }),
+    signIn: (identifier, options) =>
+      anonymousClient.post('/auth/login', {
+        identifier,
+        password: FIXTURE_PASSWORD,
+        ...options,
+      }),
+    refreshTokens: refreshToken =>
+      anonymousClient.post('/auth/refresh', { refreshToken }),
+  };
+}
+
+export function createWrongAnswer(answer: CodeAnswer): CodeAnswer {
+  return { ...answer, code: answer.code === '000000' ? '000001' : '000000' };
+}
+
+export function getSetCookieHeader(response: Response): string {
+  return response.get('Set-Cookie')?.[0] ?? '';
+}
+
+/** The `name=value` pair that a browser would send back. */
+export function getCookiePair(response: Response): string {
+  return getSetCookieHeader(response).replace(/;.*/, '');
+}
+
+export function sendInParallel(
+  requestCount: number,
+  sendRequest: (index: number) => Promise<Response>,
+): Promise<Response[]> {
+  return Promise.all(
+    Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
+  );
+}
