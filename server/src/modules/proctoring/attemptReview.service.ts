@@ -1,0 +1,279 @@
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import {
+  runTransaction,
+  type Database,
+  type PooledDatabase,
+} from '../../db/database.ts';
+import {
+  attempts,
+  earlierAnswers,
+  enrolments,
+  examSessions,
+  proctorEvents,
+  replacedDevices,
+  responses,
+  reviewVerdicts,
+  staffMembers,
+  students,
+  type AttemptRow,
+  type EnrolmentRow,
+} from '../../db/schema/index.ts';
+import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import {
+  calculateEarlierScore,
+  restoreEarlierAnswers,
+} from '../attempts/lateUpload.ts';
+import { recordAudit } from '../audit/recordAudit.ts';
+import { selectReview } from './review.queries.ts';
+import type { AttemptReview, VerdictBody } from './review.schemas.ts';
+import { listFlags } from './reviewFlags.ts';
+
+interface Reviewer {
+  staff: { id: string };
+  now: Date;
+}
+
+interface ExamAttempt {
+  attempt: AttemptRow;
+  enrolment: EnrolmentRow;
+  studentId: string;
+  accountId: string;
+  proctored: boolean;
+}
+
+/** A mock, and the attempt of a deleted student, cannot be reviewed. */
+async function loadExamAttempt(
+  database: Database,
+  attemptId: string,
+): Promise<ExamAttempt> {
+  const [row] = await database
+    .select({
+      attempt: attempts,
+      enrolment: enrolments,
+      studentId: students.id,
+      accountId: students.accountId,
+      proctored: examSessions.proctored,
+    })
+    .from(attempts)
+    .innerJoin(students, eq(students.id, attempts.studentId))
+    .innerJoin(enrolments, eq(enrolments.id, attempts.enrolmentId))
+    .innerJoin(examSessions, eq(examSessions.id, enrolments.sessionId))
+    .where(eq(attempts.id, attemptId));
+  if (!row) {
+    throw new NotFoundError('exam attempt', attemptId);
+  }
+  return row;
+}
+
+function listEvents(
+  database: Database,
+  attemptId: string,
+): Promise<AttemptReview['events']> {
+  const { id, type, at, level, deviceModel, fileKey } = proctorEvents;
+  return database
+    .select({
+      id,
+      type,
+      at,
+      level,
+      deviceModel,
+      hasSnapshot: isNotNull(fileKey).mapWith(Boolean),
+    })
+    .from(proctorEvents)
+    .where(eq(proctorEvents.attemptId, attemptId))
+    .orderBy(at, id);
+}
+
+async function listDevices(
+  database: Database,
+  attempt: AttemptRow,
+): Promise<AttemptReview['devices']> {
+  const earlierDevices = await database
+    .select({
+      deviceModel: replacedDevices.deviceModel,
+      replacedAt: replacedDevices.replacedAt,
+    })
+    .from(replacedDevices)
+    .where(eq(replacedDevices.attemptId, attempt.id))
+    .orderBy(replacedDevices.replacedAt);
+  return [
+    ...earlierDevices,
+    { deviceModel: attempt.deviceModel, replacedAt: null },
+  ];
+}
+
+function listSharedAccountAttempts(
+  database: Database,
+  { attempt, accountId }: ExamAttempt,
+): Promise<AttemptReview['sharedAccountAttempts']> {
+  return database
+    .select({
+      attemptId: attempts.id,
+      studentName: students.name,
+      score: attempts.score,
+    })
+    .from(students)
+    .innerJoin(attempts, eq(attempts.studentId, students.id))
+    .where(
+      and(
+        eq(students.accountId, accountId),
+        eq(attempts.paperId, attempt.paperId),
+        ne(attempts.id, attempt.id),
+      ),
+    )
+    .orderBy(students.name);
+}
+
+async function describeLateUpload(
+  database: Database,
+  attempt: AttemptRow,
+): Promise<AttemptReview['lateUpload']> {
+  if (!attempt.lateUploadAt) {
+    return null;
+  }
+  const changedAnswers = await database
+    .select({ questionId: earlierAnswers.questionId })
+    .from(earlierAnswers)
+    .innerJoin(
+      responses,
+      and(
+        eq(responses.attemptId, attempt.id),
+        eq(responses.questionId, earlierAnswers.questionId),
+      ),
+    )
+    .where(
+      and(
+        eq(earlierAnswers.attemptId, attempt.id),
+        sql`${responses.chosenIndex} is distinct from ${earlierAnswers.chosenIndex}`,
+      ),
+    );
+  return {
+    receivedAt: attempt.lateUploadAt,
+    changedAnswerCount: changedAnswers.length,
+    earlierScore: await calculateEarlierScore(database, attempt.id),
+  };
+}
+
+async function findVerdict(
+  database: Database,
+  attemptId: string,
+): Promise<AttemptReview['verdict']> {
+  const { verdict, reason, reviewedAt, reviewerId } = reviewVerdicts;
+  const [row] = await database
+    .select({ verdict, reason, reviewedAt, reviewerName: staffMembers.name })
+    .from(reviewVerdicts)
+    .innerJoin(staffMembers, eq(staffMembers.id, reviewerId))
+    .where(eq(reviewVerdicts.attemptId, attemptId));
+  return row ?? null;
+}
+
+async function buildAttemptReview(
+  database: Database,
+  attemptId: string,
+): Promise<AttemptReview> {
+  const examAttempt = await loadExamAttempt(database, attemptId);
+  const { attempt, enrolment, studentId, accountId, proctored } = examAttempt;
+  const { sessionId, school, city, state } = enrolment;
+  const review = await selectReview(database, {
+    attemptId,
+    accountId,
+    paperId: attempt.paperId,
+    proctored,
+  });
+  return {
+    ...attempt,
+    ...review,
+    sessionId,
+    studentId,
+    school,
+    city,
+    state,
+    flags: listFlags(review),
+    devices: await listDevices(database, attempt),
+    events: await listEvents(database, attemptId),
+    sharedAccountAttempts: await listSharedAccountAttempts(
+      database,
+      examAttempt,
+    ),
+    lateUpload: await describeLateUpload(database, attempt),
+    verdict: await findVerdict(database, attemptId),
+  };
+}
+
+/** The only source of event ids, so no snapshot is viewed without this audit entry. */
+export async function viewAttemptReview(
+  database: Database,
+  reviewer: Reviewer,
+  attemptId: string,
+): Promise<AttemptReview> {
+  const review = await buildAttemptReview(database, attemptId);
+  await recordAudit(database, reviewer, {
+    action: 'attempt.viewed',
+    targetId: attemptId,
+    studentId: review.studentId,
+  });
+  return review;
+}
+
+/** Replaces any earlier verdict. Published results change only when they are republished. */
+export function saveVerdict(
+  database: PooledDatabase,
+  reviewer: Reviewer,
+  attemptId: string,
+  { verdict, reason }: VerdictBody,
+): Promise<AttemptReview> {
+  return runTransaction(database, async transaction => {
+    const { studentId } = await loadExamAttempt(transaction, attemptId);
+    const values = {
+      verdict,
+      reason,
+      reviewerId: reviewer.staff.id,
+      reviewedAt: reviewer.now,
+    };
+    await transaction
+      .insert(reviewVerdicts)
+      .values({ attemptId, ...values })
+      .onConflictDoUpdate({ target: reviewVerdicts.attemptId, set: values });
+    await recordAudit(transaction, reviewer, {
+      action: `attempt.${verdict}`,
+      targetId: attemptId,
+      studentId,
+      details: { reason },
+    });
+    return buildAttemptReview(transaction, attemptId);
+  });
+}
+
+/** Discards the answer changes that arrived after the grace period, and rescores the attempt. */
+export function discardLateUpload(
+  database: PooledDatabase,
+  reviewer: Reviewer,
+  attemptId: string,
+  reason: string,
+): Promise<AttemptReview> {
+  return runTransaction(database, async transaction => {
+    const { attempt, studentId } = await loadExamAttempt(
+      transaction,
+      attemptId,
+    );
+    const lateUpload = await describeLateUpload(transaction, attempt);
+    if (!lateUpload?.changedAnswerCount) {
+      throw new ConflictError(
+        'no_late_upload',
+        `attempt ${attemptId} has no late answer changes`,
+      );
+    }
+    await restoreEarlierAnswers(transaction, attemptId);
+    await recordAudit(transaction, reviewer, {
+      action: 'attempt.answersRestored',
+      targetId: attemptId,
+      studentId,
+      details: {
+        reason,
+        previousScore: attempt.score,
+        score: lateUpload.earlierScore,
+      },
+    });
+    return buildAttemptReview(transaction, attemptId);
+  });
+}
