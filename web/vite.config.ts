@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, normalizePath, type Plugin } from 'vite';
+import { buildServiceWorker, copyFaceDetectionAssets } from './offlinePlugins';
 
 const WEB_PORT = Number(process.env.WEB_PORT ?? 5173);
 const SERVER_URL =
@@ -67,7 +68,13 @@ function serveDevEntry(): Plugin {
 }
 
 export default defineConfig(({ mode }) => ({
-  plugins: [compileWorklets(), react(), serveDevEntry()],
+  plugins: [
+    compileWorklets(),
+    react(),
+    serveDevEntry(),
+    copyFaceDetectionAssets(),
+    buildServiceWorker(),
+  ],
   cacheDir: `../node_modules/.vite/web-${WEB_PORT}`,
   define: {
     __DEV__: JSON.stringify(mode === 'development'),

@@ -1,0 +1,54 @@
+import { clientsClaim } from 'workbox-core';
+import {
+  cleanupOutdatedCaches,
+  PrecacheFallbackPlugin,
+  precacheAndRoute,
+} from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { CacheFirst, NetworkOnly } from 'workbox-strategies';
+import { isFaceDetectionAsset } from './proctor/faceDetectionAssets';
+
+declare const self: ServiceWorkerGlobalScope;
+
+/** Paths that the server renders itself. */
+const SERVER_PATHS = /^\/(api|admin|verify)([/?]|$)/;
+const NAVIGATION_TIMEOUT_SECONDS = 3;
+
+/** A proxy answers 502 or 503 while the server is down, which is an outage too. */
+async function rejectServerError({
+  response,
+}: {
+  response: Response;
+}): Promise<Response> {
+  if (response.status >= 500) {
+    throw new Error(`navigation failed with status ${response.status}`);
+  }
+  return response;
+}
+
+// A page comes from the network, so that a reload gets a new release, and otherwise from the precache.
+registerRoute(
+  new NavigationRoute(
+    new NetworkOnly({
+      networkTimeoutSeconds: NAVIGATION_TIMEOUT_SECONDS,
+      plugins: [
+        { fetchDidSucceed: rejectServerError },
+        new PrecacheFallbackPlugin({ fallbackURL: '/index.html' }),
+      ],
+    }),
+    { denylist: [SERVER_PATHS] },
+  ),
+);
+
+precacheAndRoute(self.__WB_MANIFEST);
+cleanupOutdatedCaches();
+
+// Only proctored exams need these files, so they are cached on first use.
+registerRoute(
+  ({ url }) => isFaceDetectionAsset(url.pathname),
+  new CacheFirst({ cacheName: 'face-detection' }),
+);
+
+// There is no `skipWaiting`: an update activates only after every tab has closed, so it never
+// reloads a running exam or deletes the files that the exam's release still needs.
+clientsClaim();
