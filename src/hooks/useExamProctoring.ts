@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { BACKGROUND_LIMIT } from '../services/proctoring/absenceRules';
+import {
+  loadProctoringRecord,
+  startExamProctoring,
+  type ExamProctoring,
+} from '../services/proctoring/examProctoring';
+import { useAttempt } from './useAttempt';
+import { useRuntime } from './useRuntime';
+
+export interface ExamProctoringInput {
+  attemptId: string;
+  backgroundCount: number;
+  onBackgroundLimit: () => void;
+}
+
+interface ExamProctoringState {
+  proctoring: ExamProctoring | null;
+  backgroundCount: number;
+  isCameraLost: boolean;
+}
+
+/** Proctors the attempt while the caller is mounted. Re-renders never restart the camera. */
+export function useExamProctoring(
+  input: ExamProctoringInput,
+): ExamProctoringState {
+  const { attemptId } = input;
+  const { services, records, clock } = useRuntime();
+  const enqueueEvent = useAttempt(state => state.enqueueProctorEvent);
+  const reopenedAt = useAttempt(state => state.attempt?.reopenedAt ?? null);
+  const [proctoring, setProctoring] = useState<ExamProctoring | null>(null);
+  const [backgroundCount, setBackgroundCount] = useState(0);
+  const [isCameraLost, setIsCameraLost] = useState(false);
+
+  const getServerBackgroundCount = useEffectEvent(() => input.backgroundCount);
+  const applyBackgroundCount = useEffectEvent((count: number) => {
+    setBackgroundCount(count);
+    if (count >= BACKGROUND_LIMIT) {
+      input.onBackgroundLimit();
+    }
+  });
+
+  useEffect(() => {
+    const attempt = {
+      id: attemptId,
+      reopenedAt,
+      backgroundCount: getServerBackgroundCount(),
+    };
+    let started: ExamProctoring | undefined;
+    let isCurrent = true;
+    loadProctoringRecord(records, attempt).then(record => {
+      if (isCurrent) {
+        started = startExamProctoring(
+          {
+            proctor: services.proctor,
+            records,
+            attempt,
+            enqueueEvent,
+            getServerTimeMs: clock.getTime,
+            getMonotonicTimeMs: services.deviceClock.getMonotonicTime,
+            onBackgroundCount: count => applyBackgroundCount(count),
+            onCameraChange: setIsCameraLost,
+          },
+          record,
+        );
+        setProctoring(started);
+      }
+    });
+    return () => {
+      isCurrent = false;
+      started?.stop();
+    };
+  }, [attemptId, reopenedAt, services, records, clock, enqueueEvent]);
+
+  return { proctoring, backgroundCount, isCameraLost };
+}

@@ -1,0 +1,40 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { DeviceCheckPanel } from '../../components/proctoring/DeviceCheckPanel';
+import { Screen } from '../../components/Screen';
+import { useDeviceCheck } from '../../hooks/useDeviceCheck';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function DeviceCheckScreen({
+  navigation,
+}: RootScreenProps<'DeviceCheck'>): ReactElement {
+  const { t } = useTranslation();
+  const { deviceCheck, areDevicesWorking } = useDeviceCheck();
+  const isOnline = useIsOnline();
+  return (
+    <Screen
+      title={t('proctoring.deviceCheck.title')}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+    >
+      <DeviceCheckPanel deviceCheck={deviceCheck}>
+        {areDevicesWorking && isOnline && (
+          <Callout
+            tone="success"
+            icon={CircleCheck}
+            title={t('proctoring.deviceCheck.ready')}
+            message={t('proctoring.deviceCheck.advice')}
+          />
+        )}
+        <Callout
+          icon={ShieldCheck}
+          message={t('proctoring.deviceCheck.privacy')}
+        />
+      </DeviceCheckPanel>
+    </Screen>
+  );
+}

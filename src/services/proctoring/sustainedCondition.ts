@@ -1,0 +1,42 @@
+interface SustainedConditionOptions {
+  /** How long the condition must hold before it is reported. */
+  holdMs: number;
+  /** How long it must be absent before it can be reported again. Absorbs detector flicker. */
+  releaseMs: number;
+  onSustained(): void;
+}
+
+export interface SustainedCondition {
+  update(isMet: boolean, nowMs: number): void;
+}
+
+/** Reports one continuous condition once, however many samples it spans. */
+export function createSustainedCondition({
+  holdMs,
+  releaseMs,
+  onSustained,
+}: SustainedConditionOptions): SustainedCondition {
+  let wasMet = false;
+  let changedAtMs = 0;
+  let isReported = false;
+
+  function evaluateElapsedTime(nowMs: number): void {
+    const elapsedMs = nowMs - changedAtMs;
+    if (wasMet && !isReported && elapsedMs >= holdMs) {
+      isReported = true;
+      onSustained();
+    } else if (!wasMet && elapsedMs >= releaseMs) {
+      isReported = false;
+    }
+  }
+
+  return {
+    update(isMet, nowMs) {
+      if (isMet !== wasMet) {
+        wasMet = isMet;
+        changedAtMs = nowMs;
+      }
+      evaluateElapsedTime(nowMs);
+    },
+  };
+}
