@@ -1,0 +1,4 @@
+import { createBrowserServices } from '../web/createBrowserServices';
+import { mountApp } from '../web/mountApp';
+
+mountApp({ ...createBrowserServices() });

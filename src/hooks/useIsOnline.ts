@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+import { useServices } from './useRuntime';
+
+export function useIsOnline(): boolean {
+  const { connectivity } = useServices();
+  return useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+}

@@ -1,0 +1,42 @@
+import type { AxiosInstance } from 'axios';
+import type { FileStorage } from './FileStorage';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { Proctor } from './Proctor';
+import type { TokenStorage } from './TokenStorage';
+
+/** Whether the device has a network connection; the server may still be unreachable. */
+export interface Connectivity {
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface AppStateSource {
+  subscribe(listener: (isForeground: boolean) => void): () => void;
+}
+
+export interface DeviceClock {
+  /** Epoch milliseconds. The user can change this clock. */
+  getWallTime(): number;
+  /** Milliseconds that never decrease, but may stop while the device sleeps. */
+  getMonotonicTime(): number;
+}
+
+export interface PlayerLock {
+  /** Resolves to the release function, or to null while another tab holds the lock. */
+  acquireLock(attemptId: string): Promise<(() => void) | null>;
+}
+
+/** Everything that differs between platforms. Each entry point passes one to App. */
+export interface Services {
+  httpClient: AxiosInstance;
+  tokenStorage: TokenStorage;
+  keyValueStorage: KeyValueStorage;
+  fileStorage: FileStorage;
+  connectivity: Connectivity;
+  appState: AppStateSource;
+  deviceClock: DeviceClock;
+  device: { model: string; appVersion: string };
+  playerLock: PlayerLock;
+  hideSplashScreen(): void;
+  proctor: Proctor;
+}

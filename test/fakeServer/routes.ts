@@ -1,0 +1,15 @@
+import { attemptRoutes } from './attemptRoutes';
+import { authRoutes } from './authRoutes';
+import { examRoutes } from './examRoutes';
+import { paperRoutes } from './paperRoutes';
+import { defineFakeRoute, type FakeRoute } from './route';
+import { studentRoutes } from './studentRoutes';
+
+export const routes: FakeRoute[] = [
+  defineFakeRoute('get', '/time', 'public', ({ now }) => ({ serverTime: now })),
+  ...attemptRoutes,
+  ...authRoutes,
+  ...examRoutes,
+  ...paperRoutes,
+  ...studentRoutes,
+];

@@ -1,0 +1,44 @@
+import type { Schemas } from '../../src/services/api';
+
+export type FakeAccount = Schemas['Account'] & { password: string };
+
+export type FakePaper = Schemas['Paper'] & {
+  sessionId: string | null;
+  solutions: Schemas['Solution'][];
+};
+
+export type FakeAttempt = Omit<Schemas['Attempt'], 'serverTime'>;
+
+/** The fake's database. Tests read and change it directly. */
+export interface FakeState {
+  accounts: FakeAccount[];
+  /** Token to account id. Clear one of these maps to expire its tokens. */
+  accessTokens: Map<string, string>;
+  refreshTokens: Map<string, string>;
+  exams: Schemas['Exam'][];
+  syllabi: Schemas['Syllabus'][];
+  sessions: Schemas['ExamSession'][];
+  papers: FakePaper[];
+  enrolments: Schemas['Enrolment'][];
+  attempts: FakeAttempt[];
+  replacedDevices: {
+    attemptId: string;
+    deviceId: string;
+    replacedAt: string;
+  }[];
+}
+
+export function createFakeState(): FakeState {
+  return {
+    accounts: [],
+    accessTokens: new Map(),
+    refreshTokens: new Map(),
+    exams: [],
+    syllabi: [],
+    sessions: [],
+    papers: [],
+    enrolments: [],
+    attempts: [],
+    replacedDevices: [],
+  };
+}

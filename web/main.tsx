@@ -1,0 +1,6 @@
+import { createBrowserServices } from './createBrowserServices';
+import { mountApp } from './mountApp';
+import { registerServiceWorker } from './registerServiceWorker';
+
+mountApp(createBrowserServices());
+registerServiceWorker();

@@ -1,0 +1,11 @@
+import { createRoot } from 'react-dom/client';
+import App from '../App';
+import type { Services } from '../src/platform/Services';
+
+export function mountApp(services: Services): void {
+  const container = document.getElementById('root');
+  if (!container) {
+    throw new Error('index.html has no element with id "root"');
+  }
+  createRoot(container).render(<App services={services} />);
+}
