@@ -1,0 +1,47 @@
+.rail {
+  --padak-focus-ring: var(--mantine-color-white);
+  color: var(--mantine-color-white);
+  background-color: var(--padak-rail);
+}
+
+.sideBar {
+  display: flex;
+  flex-direction: column;
+  gap: var(--mantine-spacing-md);
+  height: 100dvh;
+  padding: var(--mantine-spacing-md) var(--mantine-spacing-sm)
+    var(--mantine-spacing-sm);
+  overflow-y: auto;
+}
+
+.entry {
+  display: flex;
+  align-items: center;
+  gap: var(--mantine-spacing-sm);
+  width: 100%;
+  min-height: 2.625rem;
+  padding: var(--mantine-spacing-xs) var(--mantine-spacing-sm);
+  border-radius: var(--mantine-radius-md);
+  color: var(--padak-rail-text);
+  font-size: var(--mantine-font-size-sm);
+}
+
+.entry:hover {
+  background-color: var(--padak-rail-hover);
+}
+
+.entry[aria-current='page'] {
+  color: var(--mantine-color-black);
+  background-color: var(--mantine-primary-color-filled);
+  font-weight: 700;
+}
+
+.main {
+  flex: 1;
+  min-width: 0;
+  outline: none;
+}
+
+.skipLink:not(:focus) {
+  transform: translateY(-200%);
+}
