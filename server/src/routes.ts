@@ -20,12 +20,15 @@ import { proctoringAdminRoutes } from './modules/proctoring/proctoring.admin.rou
 import { proctoringRoutes } from './modules/proctoring/proctoring.routes.ts';
 import { monitorAdminRoutes } from './modules/monitor/monitor.admin.routes.ts';
 import { overviewAdminRoutes } from './modules/overview/overview.admin.routes.ts';
+import { resultAdminRoutes } from './modules/results/results.admin.routes.ts';
+import { resultRoutes } from './modules/results/results.routes.ts';
 import { timeRoutes } from './modules/time/time.routes.ts';
 
 export const routes: Route[] = [
   // A literal path must precede a parameterized path that also matches it.
   ...attemptRoutes,
   ...proctoringRoutes,
+  ...resultRoutes,
   ...timeRoutes,
   ...examRoutes,
   ...enrolmentRoutes,
@@ -46,4 +49,5 @@ export const routes: Route[] = [
   ...paperRoutes,
   ...paperAdminRoutes,
   ...proctoringAdminRoutes,
+  ...resultAdminRoutes,
 ];

@@ -6,7 +6,6 @@ import {
   attemptFilterSchema,
   attemptSchema,
   attemptSummarySchema,
-  MAX_RESPONSES_BODY_BYTES,
   saveInputSchema,
   startInputSchema,
   submitInputSchema,
@@ -28,7 +27,6 @@ export const attemptRoutes = [
     access: 'account',
     params: idParamsSchema,
     body: saveInputSchema,
-    maxBodyBytes: MAX_RESPONSES_BODY_BYTES,
     response: syncStateSchema,
     handle: ({ dependencies, accountId, request, params, body, now }) =>
       saveResponses(
@@ -59,7 +57,6 @@ export const attemptRoutes = [
     access: 'student',
     params: idParamsSchema,
     body: submitInputSchema,
-    maxBodyBytes: MAX_RESPONSES_BODY_BYTES,
     response: attemptSchema,
     handle: ({ dependencies, student, params, body, now }) =>
       submitAttempt(dependencies.database, student.id, params.id, body, now),

@@ -8,9 +8,8 @@ import {
   reasonSchema,
 } from '../../http/schemas.ts';
 
-const MAX_RESPONSE_COUNT = 2000;
+const MAX_RESPONSE_COUNT = 500;
 const MAX_TIME_SPENT_SECONDS = 7 * 24 * 60 * 60;
-export const MAX_RESPONSES_BODY_BYTES = 400 * 1024;
 
 const attemptStatusSchema = z.enum(attemptStatus.enumValues);
 const attemptKindSchema = z.enum(['mock', 'exam']);

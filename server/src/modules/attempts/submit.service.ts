@@ -5,6 +5,7 @@ import {
   type Database,
   type PooledDatabase,
 } from '../../db/database.ts';
+import { recordMockResult } from '../results/analysis/mockCohort.ts';
 import { lockAttempt, type StoredAttempt } from './attempts.queries.ts';
 import type { Attempt, SubmitInput } from './attempts.schemas.ts';
 import { getAttempt } from './attempts.service.ts';
@@ -67,6 +68,9 @@ async function finalizeAttempt(
       : clamp(input.submittedAt, { start: attempt.startedAt, end: now });
   await closeAttempt(transaction, attempt.id, status, reason, submittedAt, now);
   await scoreAttempts(transaction, [attempt.id]);
+  if (attempt.kind === 'mock') {
+    await recordMockResult(transaction, attempt.studentId, attempt.id);
+  }
 }
 
 /** Idempotent. A stale submit stores its responses and leaves the attempt open. */
