@@ -22,7 +22,7 @@ import type { Dependencies } from '../src/dependencies.ts';
 
 /** The password of every account and staff member that the fixtures create. */
 export const FIXTURE_PASSWORD = 'fixture-password';
-const FIXTURE_PASSWORD_HASH =
+export const FIXTURE_PASSWORD_HASH =
   '$argon2id$v=19$m=19456,t=2,p=1$KNPMzwGQ9lOY0kGXwCtWNQ$QcswqxT+KhsAVonVa0jlAFoM4XuylXwzbHNtvWQsMCI';
 
 type StaffRow = typeof staffMembers.$inferSelect;
