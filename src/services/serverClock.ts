@@ -42,6 +42,7 @@ export function createServerClock(
   let isEstimate = true;
   let isForeground = true;
   let wasSuspended = false;
+  let returnCount = 0;
   let pendingRequestCount = 0;
   const correctionListeners = new Set<() => void>();
 
@@ -73,7 +74,12 @@ export function createServerClock(
     sendRequest: () => Promise<Reply>,
   ): Promise<Reply> {
     const sentAt = getMonotonicTime();
+    const sentReturnCount = returnCount;
     const reply = await sendRequest();
+    if (sentReturnCount !== returnCount) {
+      // The reply may have waited through a sleep of unknown length.
+      return reply;
+    }
     const roundTripMs = getMonotonicTime() - sentAt;
     const serverTime = Date.parse(reply.serverTime);
     // The true time is at most one round trip after serverTime. A clock inside that
@@ -112,6 +118,7 @@ export function createServerClock(
       isForeground = value;
       wasSuspended = true;
       if (isForeground) {
+        returnCount += 1;
         resynchronize();
       }
     },

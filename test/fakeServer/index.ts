@@ -25,7 +25,7 @@ export interface FakeRequest {
 export interface FakeServer {
   state: FakeState;
   fixtures: Fixtures;
-  /** Starts at FAKE_START_TIME and runs with `Date.now`. */
+  /** Starts at FAKE_START_TIME. */
   clock: { getTime(): number; setTime(instant: string | number): void };
   adapter: AxiosAdapter;
   requests: FakeRequest[];
@@ -88,18 +88,21 @@ function createProblemError(
   });
 }
 
-export function createFakeServer(): FakeServer {
+/** A constant `getBaseTime` stops the clock. */
+export function createFakeServer(
+  getBaseTime = (): number => Date.now(),
+): FakeServer {
   const state = createFakeState();
   const requests: FakeRequest[] = [];
   const refusals = new Map<string, FakeProblem>();
   const droppedRoutes = new Set<string>();
   const switches = { delayMs: 0, isOffline: false };
-  let clockOffsetMs = Date.parse(FAKE_START_TIME) - Date.now();
+  let clockOffsetMs = Date.parse(FAKE_START_TIME) - getBaseTime();
 
   const clock: FakeServer['clock'] = {
-    getTime: () => Date.now() + clockOffsetMs,
+    getTime: () => getBaseTime() + clockOffsetMs,
     setTime(instant) {
-      clockOffsetMs = new Date(instant).getTime() - Date.now();
+      clockOffsetMs = new Date(instant).getTime() - getBaseTime();
     },
   };
 

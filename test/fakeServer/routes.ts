@@ -2,6 +2,7 @@ import { attemptRoutes } from './attemptRoutes';
 import { authRoutes } from './authRoutes';
 import { examRoutes } from './examRoutes';
 import { paperRoutes } from './paperRoutes';
+import { proctoringRoutes } from './proctoringRoutes';
 import { defineFakeRoute, type FakeRoute } from './route';
 import { studentRoutes } from './studentRoutes';
 
@@ -11,5 +12,6 @@ export const routes: FakeRoute[] = [
   ...authRoutes,
   ...examRoutes,
   ...paperRoutes,
+  ...proctoringRoutes,
   ...studentRoutes,
 ];

@@ -21,6 +21,10 @@ export interface FakeState {
   papers: FakePaper[];
   enrolments: Schemas['Enrolment'][];
   attempts: FakeAttempt[];
+  proctorEvents: (Schemas['ProctorEvent'] & {
+    attemptId: string;
+    hasSnapshot: boolean;
+  })[];
   replacedDevices: {
     attemptId: string;
     deviceId: string;
@@ -39,6 +43,7 @@ export function createFakeState(): FakeState {
     papers: [],
     enrolments: [],
     attempts: [],
+    proctorEvents: [],
     replacedDevices: [],
   };
 }

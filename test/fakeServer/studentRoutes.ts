@@ -8,7 +8,10 @@ export const studentRoutes = [
     if (account.students.length >= MAX_STUDENT_COUNT) {
       throw new FakeProblem(409, 'student_limit_reached');
     }
-    const { consentNoticeVersion: _version, ...profile } = body;
+    const { consentNoticeVersion, ...profile } = body;
+    if (consentNoticeVersion !== '1') {
+      throw new FakeProblem(409, 'consent_outdated');
+    }
     const student = buildStudent(account.id, now, profile);
     account.students.push(student);
     return student;
