@@ -76,15 +76,20 @@ async function findExposedQuestionIds(
   const rows = await queryRows<{ id: string }>(
     transaction,
     sql`
-      select distinct own.id
-      from questions as own
-      join questions as other
-        on other.text = own.text
-        and other.options @> own.options
-        and other.image ->> 'id' is not distinct from own.image ->> 'id'
-      join papers on papers.id = other.paper_id
-      left join exam_sessions on exam_sessions.id = papers.session_id
-      where own.paper_id = ${paper.id} and ${isCounterpart}`,
+      with counterparts as materialized (
+        select distinct text, options, image ->> 'id' as image_id
+        from questions
+        join papers on papers.id = questions.paper_id
+        left join exam_sessions on exam_sessions.id = papers.session_id
+        where ${isCounterpart}
+      )
+      select distinct questions.id
+      from questions
+      join counterparts
+        on counterparts.text = questions.text
+        and counterparts.options @> questions.options
+        and counterparts.image_id is not distinct from questions.image ->> 'id'
+      where questions.paper_id = ${paper.id}`,
   );
   return rows.map(({ id }) => id);
 }

@@ -11,6 +11,7 @@ import {
 } from '../../../db/schema/index.ts';
 import { ConflictError, ValidationError } from '../../../http/errors.ts';
 import { recordAudit, type Actor } from '../../audit/recordAudit.ts';
+import { truncateText } from '../import/fileRows.ts';
 import {
   assertNotFrozen,
   changePaper,
@@ -98,7 +99,7 @@ export async function duplicatePaper(
   const source = await loadCorrectedPaper(database, sourceId);
   const settings = paperSettingsSchema.parse({
     ...source,
-    title: `${source.title.slice(0, 110)} (copy)`,
+    title: `${truncateText(source.title, 110)} (copy)`,
   });
 
   return runTransaction(database, async transaction => {

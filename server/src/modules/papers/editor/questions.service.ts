@@ -135,14 +135,12 @@ export async function addQuestion(
       assertNotFrozen(paper);
       assertQuestionCapacity(paper, 1);
       assertSectionExists(paper, sectionId);
-      await transaction
-        .insert(questions)
-        .values({
-          ...values,
-          paperId,
-          sectionId,
-          position: getNextPosition(paper, sectionId),
-        });
+      await transaction.insert(questions).values({
+        ...values,
+        paperId,
+        sectionId,
+        position: getNextPosition(paper, sectionId),
+      });
     },
   );
 }

@@ -49,11 +49,18 @@ export function rejectRow(row: number, text: string, error: string): FileRow {
 }
 
 export function truncateText(text: string, maxLength = 60): string {
-  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+  return text.length > maxLength
+    ? `${text.slice(0, maxLength).replace(/\p{Surrogate}$/u, '')}…`
+    : text;
 }
 
 export function listImageReferences(question: FileQuestion): ImageReference[] {
   return [question.image, ...question.optionImages].filter(
     image => image !== null,
   );
+}
+
+/** Text pasted from a web page has no-break spaces, at which a phone cannot wrap a line. */
+export function normalizeWhitespace(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ');
 }

@@ -31,7 +31,7 @@ function appendLine(
   followsBlankLine: boolean,
 ): boolean {
   const key = AIKEN_ANSWER_LINE.exec(line)?.groups?.key;
-  if (key !== undefined) {
+  if (key !== undefined && !(block.key && followsBlankLine)) {
     block.key = block.key ? `${block.key}, ${key}` : key;
     return true;
   }

@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import path from 'node:path';
 import { MAX_QUESTION_COUNT, MAX_UPLOAD_BYTES } from '../paperLimits.ts';
 import { UnreadableFileError } from '../UnreadableFileError.ts';
-import { TOO_MANY_QUESTIONS_MESSAGE } from './fileRows.ts';
+import { normalizeWhitespace, TOO_MANY_QUESTIONS_MESSAGE } from './fileRows.ts';
 import type { FileQuestion, FileRow } from './fileRows.ts';
 import type {
   FileError,
@@ -29,7 +29,7 @@ const SUPPORTED_EXTENSIONS = new Set([
   '',
 ]);
 const ZIP_SIGNATURE = Buffer.from('504b0304', 'hex');
-const GIFT_ANSWER_BLOCK = /\{\s*([=~#}]|(t|f|true|false)\s*[#}])/i;
+const GIFT_ANSWER_BLOCK = /\{\s*([=~#}]|\/\/|(t|f|true|false)\s*[#}])/i;
 
 export interface SourceFile {
   fileName: string;
@@ -52,7 +52,7 @@ function decodeText(bytes: Buffer): string {
       'The file is not UTF-8 text. In Excel, save it as .xlsx or "CSV UTF-8". In a text editor, choose the UTF-8 encoding.',
     );
   }
-  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  return normalizeWhitespace(new TextDecoder().decode(bytes));
 }
 
 function detectTextFormat(extension: string, text: string): FileFormat {

@@ -14,8 +14,9 @@ import {
 import { listImageReferences, rejectRow } from './fileRows.ts';
 import type { FileQuestion, FileRow } from './fileRows.ts';
 
-// A control character, a replacement character, or UTF-8 that was decoded as Windows-1252.
-const DAMAGED_TEXT = /[^\P{Cc}\t\n]|\uFFFD|â€|â‚¹|à¤|Ã[—·©]|Â[°²³½]/u;
+// A control, unpaired surrogate or replacement character, or UTF-8 that was decoded as Windows-1252.
+const DAMAGED_TEXT =
+  /[^\P{Cc}\t\n]|\p{Surrogate}|\uFFFD|â€|â‚¹|à¤|Ã[—·©]|Â[°²³½]/u;
 
 type LimitedText = [label: string, text: string | null, maxLength: number];
 

@@ -48,6 +48,9 @@ function validateSource(source: string): void {
     if (token === '%') {
       throw new TexError('% hides the rest of a formula. Write \\% instead.');
     }
+    if (token === '\\\\') {
+      throw new TexError('It cannot contain a line break.');
+    }
     if (macro && !ALLOWED_MACROS.has(macro)) {
       throw new TexError(`The command \\${macro} is not supported.`);
     }

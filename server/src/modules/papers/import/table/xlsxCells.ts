@@ -1,6 +1,7 @@
 import { format, getFormatFromId, isDateFormat, isValidFormat } from 'numfmt';
 import { findElements, getTextContent } from '../../markup.ts';
 import type { MarkupElement } from '../../markup.ts';
+import { normalizeWhitespace } from '../fileRows.ts';
 import { convertToScript } from '../scriptCharacters.ts';
 import { DATE_PROBLEM } from './sheet.ts';
 import type { Cell } from './sheet.ts';
@@ -31,10 +32,7 @@ function readRunText(run: MarkupElement): string | null {
 export function readStringItem(item: MarkupElement): Cell {
   const runs = findElements(item, 'r');
   const texts = (runs.length > 0 ? runs : [item]).map(readRunText);
-  const text = texts
-    .join('')
-    .replace(/\r+\n?/g, '\n')
-    .trim();
+  const text = normalizeWhitespace(texts.join('')).trim();
   return texts.includes(null)
     ? {
         text,

@@ -1,0 +1,337 @@
+import { describe, expect, it } from 'vitest';
+import { readFile } from './paperHelpers.ts';
+
+const HEADER = 'Question,A,B,C,D,Answer';
+const CAPITAL_ROW = 'Capital of Goa?,Margao,Panaji,Vasco,Ponda,B';
+const CAPITAL_QUESTION = {
+  text: 'Capital of Goa?',
+  options: ['Margao', 'Panaji', 'Vasco', 'Ponda'],
+  correctIndex: 1,
+};
+const CARBON_ROW = 'Symbol of carbon?,C,Ca,Co,Cl,C';
+
+function readCsv(lines, options?) {
+  return readFile('questions.csv', lines, options);
+}
+
+describe('layout', () => {
+  it.each([
+    'question,opt1,opt2,opt3,opt4,correct option',
+    'Question Text,Option 1,Option 2,Option 3,Option 4,Correct Answer (A-D)',
+    ' QUESTION ,option_a,option_b,option_c,option_d,Ans.',
+    'Stem,Choice (A),Choice (B),Choice (C),Choice (D),Key',
+    'Question,Answer 1,Answer 2,Answer 3,Answer 4,Correct',
+    'प्रश्न,विकल्प 1,विकल्प 2,विकल्प 3,विकल्प 4,उत्तर',
+  ])('recognizes the header %s', async header => {
+    expect(await readCsv([header, CAPITAL_ROW])).toMatchObject({
+      questions: [CAPITAL_QUESTION],
+      errors: [],
+    });
+  });
+
+  it.each([';', '\t', '|'])(
+    'detects the delimiter %j below a title with commas',
+    async delimiter => {
+      const lines = [HEADER, CAPITAL_ROW].map(line =>
+        line.replaceAll(',', delimiter),
+      );
+
+      const { questions } = await readCsv([
+        `Quiz${', part'.repeat(20)}`,
+        ...lines,
+      ]);
+
+      expect(questions).toMatchObject([CAPITAL_QUESTION]);
+    },
+  );
+
+  it('reads a byte order mark, CRLF line ends and no-break spaces', async () => {
+    const { questions } = await readCsv([
+      `\ufeff${HEADER}\r`,
+      `${CAPITAL_ROW.replaceAll(' ', '\u00a0')}\r`,
+    ]);
+
+    expect(questions).toMatchObject([CAPITAL_QUESTION]);
+  });
+
+  it('orders options by their headers, not by their columns', async () => {
+    const { questions } = await readCsv([
+      'Answer,D,C,B,A,Q,Question',
+      'B,Ponda,Vasco,Panaji,Margao,1,Capital of Goa?',
+    ]);
+
+    expect(questions).toMatchObject([CAPITAL_QUESTION]);
+  });
+
+  it('numbers rows as a spreadsheet does, past titles, empty rows and multi-line cells', async () => {
+    const { errors } = await readCsv([
+      'Class 6 quiz',
+      '',
+      HEADER,
+      '"Two',
+      'lines",w,x,y,z,A',
+      ',,,,,',
+      'No key,w,x,y,z,',
+    ]);
+
+    expect(errors).toEqual([{ row: 6, message: 'The answer is missing.' }]);
+  });
+
+  it('skips a repeated header', async () => {
+    expect(
+      await readCsv([HEADER, CAPITAL_ROW, HEADER, CAPITAL_ROW]),
+    ).toMatchObject({ keys: [1, 1], errors: [] });
+  });
+
+  it('continues a section through empty Section cells', async () => {
+    const { questions } = await readCsv([
+      `Section,${HEADER}`,
+      `India,${CAPITAL_ROW}`,
+      `,${CAPITAL_ROW}`,
+    ]);
+
+    expect(questions.map(question => question.section)).toEqual([
+      'India',
+      'India',
+    ]);
+  });
+
+  it('reads a file without a header through a column mapping', async () => {
+    const columns = [
+      'text',
+      'optionA',
+      'optionB',
+      'optionC',
+      'optionD',
+      'answer',
+    ];
+
+    const { questions } = await readCsv([CAPITAL_ROW], { columns });
+
+    expect(questions).toMatchObject([CAPITAL_QUESTION]);
+  });
+
+  it.each([
+    'What does "big" mean?',
+    "'+' means add. Find 2 + 3.",
+    '<b> & </b>',
+  ])('keeps the text %s', async text => {
+    const { questions } = await readCsv([HEADER, `${text},w,x,y,z,A`]);
+
+    expect(questions[0].text).toBe(text);
+  });
+
+  it.each([
+    ['No column was found for: Answer', ['Question,A,B,C,D', CAPITAL_ROW]],
+    [
+      'More than one column is read as Option B',
+      ['Question,A,B,B,D,Answer', CAPITAL_ROW],
+    ],
+    [
+      'Column 5 ("Otpion D") follows the options',
+      ['Question,A,B,C,Otpion D,Answer', CAPITAL_ROW],
+    ],
+    [
+      'A second header row has different columns',
+      [HEADER, CAPITAL_ROW, 'Question,B,A,C,D,Answer', CAPITAL_ROW],
+    ],
+    [
+      'is not closed properly',
+      [HEADER, '"Unclosed,w,x,y,z,A', '"Next",w,x,y,z,B'],
+    ],
+  ])('reads no question and reports: %s', async (expectedMessage, lines) => {
+    expect(await readCsv(lines)).toMatchObject({
+      questions: [],
+      errors: [{ message: expect.stringContaining(expectedMessage) }],
+    });
+  });
+});
+
+describe('key convention', () => {
+  it.each([
+    ['b', 'letter'],
+    ['(B)', 'letter'],
+    ['Option B', 'letter'],
+    ['B) Panaji', 'letter'],
+    ['2', 'number'],
+    ['2.0', 'number'],
+    ['opt2', 'number'],
+    ['panaji', 'text'],
+  ])('reads the key %s as a %s', async (key, keyConvention) => {
+    const file = await readCsv([
+      HEADER,
+      `Capital of Goa?,Margao,Panaji,Vasco,Ponda,${key}`,
+    ]);
+
+    expect(file).toMatchObject({ keyConvention, keys: [1] });
+  });
+
+  it('reads C as a letter when the other keys are letters', async () => {
+    expect((await readCsv([HEADER, CARBON_ROW, CAPITAL_ROW])).keys).toEqual([
+      2, 1,
+    ]);
+  });
+
+  it('reads C as text when the other keys are text', async () => {
+    expect(
+      (await readCsv([HEADER, CARBON_ROW, 'Symbol of iron?,I,Fe,Ir,In,Fe']))
+        .keys,
+    ).toEqual([0, 1]);
+  });
+
+  it('asks when letters and text both fit and disagree', async () => {
+    expect(await readCsv([HEADER, CARBON_ROW])).toMatchObject({
+      questions: [],
+      keyAmbiguity: {
+        row: 2,
+        key: 'C',
+        readings: [
+          { convention: 'letter', option: 'Co' },
+          { convention: 'text', option: 'C' },
+        ],
+      },
+    });
+  });
+
+  it('applies the chosen convention', async () => {
+    expect(
+      (await readCsv([HEADER, CARBON_ROW], { keyConvention: 'text' })).keys,
+    ).toEqual([0]);
+  });
+
+  it('does not ask when the conventions that fit agree', async () => {
+    expect((await readCsv([HEADER, '1 + 2?,1,2,3,4,3'])).keys).toEqual([2]);
+  });
+
+  it('asks when only one mistyped key separates numbers from text', async () => {
+    const file = await readCsv([
+      HEADER,
+      ...Array(9).fill('1 + 1?,2,3,4,5,2'),
+      '2 + 2?,2,4,6,8,3',
+    ]);
+
+    expect(file.keyAmbiguity.readings).toMatchObject([
+      { convention: 'number' },
+      { convention: 'text' },
+    ]);
+  });
+
+  it('counts from 0 when the keys do', async () => {
+    const file = await readCsv([HEADER, 'First,w,x,y,z,0', 'Last,w,x,y,z,3']);
+
+    expect(file).toMatchObject({
+      keyConvention: 'zeroBasedNumber',
+      keys: [0, 3],
+    });
+  });
+
+  it('asks where a column named "index" counts from', async () => {
+    const file = await readCsv([
+      'Question,A,B,C,D,correctIndex',
+      'Which?,w,x,y,z,2',
+    ]);
+
+    expect(file.keyAmbiguity.readings).toMatchObject([
+      { option: 'x' },
+      { option: 'y' },
+    ]);
+  });
+
+  it("reports a row that does not follow the file's convention", async () => {
+    const file = await readCsv([
+      HEADER,
+      CAPITAL_ROW,
+      CAPITAL_ROW,
+      'Which?,w,x,y,z,2',
+    ]);
+
+    expect(file).toMatchObject({
+      keys: [1, 1],
+      errors: [
+        { row: 4, message: expect.stringContaining('an option letter') },
+      ],
+    });
+  });
+
+  it('distinguishes options that differ only in case', async () => {
+    expect((await readCsv([HEADER, 'Cobalt?,CO,Co,Cb,Ct,Co'])).keys).toEqual([
+      1,
+    ]);
+  });
+});
+
+describe('invalid rows', () => {
+  it.each([
+    ['Which?,w,x,y,z,"A,C"', 'names more than one option'],
+    ['Which?,w,x,y,z,E', 'matches none of the 4 options'],
+    ['Which?,w,x,y,z,B) y', 'matches none of the 4 options'],
+    ['Which?,w,,y,z,C', 'Option B is empty'],
+    ['Which?,w,,,,A', 'this one has 1'],
+    [',w,x,y,z,A', 'The question is empty'],
+    ['Red, or blue?,w,x,y,A,B', 'more cells than the header'],
+    ['Half?,01-Feb,2,3,4,A', 'Option A ("01-Feb") was turned into a date'],
+    [
+      'Half?,15/16,01/02/2027,3,4,B',
+      'Option B ("01/02/2027") was turned into a date',
+    ],
+    ['Flag?,#NAME?,x,y,z,A', 'was changed to #NAME?'],
+    ['2 Ã— 3?,w,x,y,z,A', 'damaged characters'],
+    ['Find $\\frac{1}$,w,x,y,z,A', 'Missing argument'],
+  ])('reports %s', async (line, expectedMessage) => {
+    expect(
+      await readCsv([HEADER, CAPITAL_ROW, CAPITAL_ROW, line]),
+    ).toMatchObject({
+      keys: [1, 1],
+      errors: [{ row: 4, message: expect.stringContaining(expectedMessage) }],
+    });
+  });
+
+  it.each([
+    ['Answer 2', 'C', 'more than one answer (B, C)'],
+    ['Option F', 'Mapusa', 'at most 5 options'],
+    ['Skill', 'hard', 'The skill "hard"'],
+    ['Topic', 'x'.repeat(81), 'longer than 80 characters'],
+  ])('reports an invalid %s cell', async (header, value, expectedMessage) => {
+    const { errors } = await readCsv([
+      `${HEADER},${header}`,
+      `${CAPITAL_ROW},${value}`,
+    ]);
+
+    expect(errors).toEqual([
+      { row: 2, message: expect.stringContaining(expectedMessage) },
+    ]);
+  });
+});
+
+describe('file limits', () => {
+  it('reads 2,000 questions', async () => {
+    const { questions } = await readCsv([
+      HEADER,
+      ...Array(2000).fill(CAPITAL_ROW),
+    ]);
+
+    expect(questions).toHaveLength(2000);
+  });
+
+  it.each([
+    [
+      'more than 2,000 questions',
+      'a.csv',
+      [HEADER, ...Array(2001).fill(CAPITAL_ROW)],
+    ],
+    ['larger than 5 MB', 'a.csv', Buffer.alloc(5 * 1024 * 1024 + 1, 'a')],
+    ['The file is empty', 'a.csv', []],
+    ['has no questions', 'a.csv', [HEADER]],
+    ['not UTF-8', 'a.csv', Buffer.from(`${HEADER}\n90°,w,x,y,z,A`, 'latin1')],
+    ['not UTF-8', 'a.txt', Buffer.from(HEADER, 'utf16le')],
+    ['.docx files are not supported', 'a.docx', [HEADER]],
+    ['not an .xlsx workbook', 'a.xlsx', [HEADER]],
+    ['has no header row', 'a.txt', ['Some notes.']],
+  ])('reports "%s" for %s', async (expectedMessage, fileName, content) => {
+    const { errors } = await readFile(fileName, content);
+
+    expect(errors).toEqual([
+      { row: null, message: expect.stringContaining(expectedMessage) },
+    ]);
+  });
+});
