@@ -9,6 +9,8 @@ CREATE TYPE "public"."deletion_scope" AS ENUM('student', 'account');--> statemen
 CREATE TYPE "public"."deletion_status" AS ENUM('pending', 'completed', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."proctor_event_type" AS ENUM('snapshot', 'referencePhoto', 'noFace', 'multipleFaces', 'loudAudio', 'appBackgrounded', 'cameraLost', 'deviceChanged');--> statement-breakpoint
 CREATE TYPE "public"."review_verdict" AS ENUM('cleared', 'disqualified');--> statement-breakpoint
+CREATE TYPE "public"."certificate_award" AS ENUM('participation', 'merit');--> statement-breakpoint
+CREATE TYPE "public"."result_request_kind" AS ENUM('preview', 'republication');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('administrator', 'author', 'reviewer');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -288,6 +290,108 @@ CREATE TABLE "snapshot_purges" (
 	"completed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attempt_results" (
+	"attempt_id" uuid NOT NULL,
+	"version_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"rank_national" integer,
+	"rank_state" integer,
+	"rank_class" integer,
+	"cohort_size_state" integer,
+	"cohort_size_class" integer,
+	"correct" smallint NOT NULL,
+	"wrong" smallint NOT NULL,
+	"score" numeric(9, 2) NOT NULL,
+	"percentile" numeric(10, 7),
+	"state" text,
+	"award" "certificate_award",
+	"is_disqualified" boolean NOT NULL,
+	"is_under_review" boolean NOT NULL,
+	"is_changed" boolean NOT NULL,
+	"revision" smallint NOT NULL,
+	"previous_score" numeric(9, 2),
+	"previous_rank_national" integer,
+	"late_answers" jsonb,
+	CONSTRAINT "attempt_results_attempt_id_version_id_pk" PRIMARY KEY("attempt_id","version_id")
+);
+--> statement-breakpoint
+CREATE TABLE "certificates" (
+	"code" text PRIMARY KEY NOT NULL,
+	"student_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"revision" smallint NOT NULL,
+	"student_name" text NOT NULL,
+	"award" "certificate_award" NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "certificates_revision_unique" UNIQUE("attempt_id","revision","student_name")
+);
+--> statement-breakpoint
+CREATE TABLE "mock_cohorts" (
+	"paper_id" uuid PRIMARY KEY NOT NULL,
+	"totals" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mock_results" (
+	"attempt_id" uuid PRIMARY KEY NOT NULL,
+	"max_score" numeric(9, 2) NOT NULL,
+	"correct" smallint NOT NULL,
+	"wrong" smallint NOT NULL,
+	"is_first_attempt" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "question_results" (
+	"version_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"rule" "marking_rule" NOT NULL,
+	"accepted_indexes" smallint[] NOT NULL,
+	"max_marks" numeric(9, 2) NOT NULL,
+	"blank_marks" numeric(9, 2) NOT NULL,
+	"option_marks" numeric(9, 2)[] NOT NULL,
+	"correction_reason" text,
+	"option_counts" integer[] NOT NULL,
+	"option_score_sums" double precision[] NOT NULL,
+	"time_spent_sec" double precision NOT NULL,
+	"visitor_count" integer NOT NULL,
+	CONSTRAINT "question_results_version_id_question_id_pk" PRIMARY KEY("version_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "resolved_mistakes" (
+	"student_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	CONSTRAINT "resolved_mistakes_student_id_attempt_id_question_id_pk" PRIMARY KEY("student_id","attempt_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "result_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"kind" "result_request_kind" NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "result_versions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"calculated_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"is_current" boolean DEFAULT false NOT NULL,
+	"publisher_id" uuid,
+	"reason" text,
+	"max_score" numeric(9, 2) NOT NULL,
+	"candidate_count" integer NOT NULL,
+	"disqualified_count" integer NOT NULL,
+	"under_review_count" integer NOT NULL,
+	"score_counts" jsonb NOT NULL,
+	"correct_count_variance" double precision NOT NULL,
+	"changed_count" integer DEFAULT 0 NOT NULL,
+	"score_raised_count" integer DEFAULT 0 NOT NULL,
+	"score_lowered_count" integer DEFAULT 0 NOT NULL,
+	"rank_changed_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "result_versions_session_version_unique" UNIQUE("session_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "staff_members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -356,6 +460,19 @@ ALTER TABLE "proctor_events" ADD CONSTRAINT "proctor_events_attempt_id_attempts_
 ALTER TABLE "review_verdicts" ADD CONSTRAINT "review_verdicts_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_verdicts" ADD CONSTRAINT "review_verdicts_reviewer_id_staff_members_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "snapshot_purges" ADD CONSTRAINT "snapshot_purges_session_id_exam_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."exam_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_version_id_result_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."result_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mock_cohorts" ADD CONSTRAINT "mock_cohorts_paper_id_papers_id_fk" FOREIGN KEY ("paper_id") REFERENCES "public"."papers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mock_results" ADD CONSTRAINT "mock_results_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_results" ADD CONSTRAINT "question_results_version_id_result_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."result_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_results" ADD CONSTRAINT "question_results_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resolved_mistakes" ADD CONSTRAINT "resolved_mistakes_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_requests" ADD CONSTRAINT "result_requests_session_id_exam_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."exam_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_requests" ADD CONSTRAINT "result_requests_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_versions" ADD CONSTRAINT "result_versions_session_id_exam_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."exam_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_versions" ADD CONSTRAINT "result_versions_publisher_id_staff_members_id_fk" FOREIGN KEY ("publisher_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_deletion_request_id_deletion_requests_id_fk" FOREIGN KEY ("deletion_request_id") REFERENCES "public"."deletion_requests"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -381,6 +498,12 @@ CREATE INDEX "questions_section_index" ON "questions" USING btree ("section_id")
 CREATE INDEX "deletion_requests_account_index" ON "deletion_requests" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "deletion_requests_status_index" ON "deletion_requests" USING btree ("status","due_at");--> statement-breakpoint
 CREATE INDEX "proctor_events_attempt_index" ON "proctor_events" USING btree ("attempt_id");--> statement-breakpoint
+CREATE INDEX "attempt_results_position_index" ON "attempt_results" USING btree ("version_id","position");--> statement-breakpoint
+CREATE INDEX "attempt_results_national_top_index" ON "attempt_results" USING btree ("version_id","rank_national","position") WHERE "attempt_results"."rank_national" <= 100;--> statement-breakpoint
+CREATE INDEX "attempt_results_state_top_index" ON "attempt_results" USING btree ("version_id","state","rank_state","position") WHERE "attempt_results"."rank_state" <= 100;--> statement-breakpoint
+CREATE INDEX "attempt_results_late_index" ON "attempt_results" USING btree ("version_id") WHERE "attempt_results"."late_answers" is not null;--> statement-breakpoint
+CREATE INDEX "certificates_student_index" ON "certificates" USING btree ("student_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "result_versions_current_index" ON "result_versions" USING btree ("session_id") WHERE "result_versions"."is_current";--> statement-breakpoint
 CREATE INDEX "students_account_index" ON "students" USING btree ("account_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "students_sequence_index" ON "students" USING btree ("sequence_number");--> statement-breakpoint
 CREATE INDEX "students_school_index" ON "students" USING btree ("state","school","city");--> statement-breakpoint
@@ -408,4 +531,11 @@ CREATE VIEW "public"."question_markings" AS (
       coalesce(paper_sections.marks_correct, papers.marks_correct) as marks_correct,
       coalesce(paper_sections.marks_wrong, papers.marks_wrong) as marks_wrong
   ) as marking
+);--> statement-breakpoint
+CREATE VIEW "public"."published_results" AS (
+  select attempt_results.*, result_versions.session_id, result_versions.version, result_versions.published_at,
+    result_versions.max_score, result_versions.candidate_count
+  from attempt_results
+  join result_versions on result_versions.id = attempt_results.version_id
+  where result_versions.is_current
 );

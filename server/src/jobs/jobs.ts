@@ -3,6 +3,7 @@ import { autoSubmitOverdueAttempts } from '../modules/attempts/autoSubmit.ts';
 import { markAbsentEnrolments } from '../modules/enrolments/absence.ts';
 import { deleteExpiredCredentials } from '../modules/auth/auth.jobs.ts';
 import { deleteExpiredSnapshots } from '../modules/proctoring/retention.ts';
+import { calculateDueResults } from '../modules/results/publication/publication.jobs.ts';
 
 type PeriodicJob = (dependencies: Dependencies, now: Date) => Promise<void>;
 type QueuedTask = (
@@ -19,9 +20,13 @@ export const periodicJobs: Record<string, PeriodicJob> = {
     autoSubmitOverdueAttempts(database, now),
   markAbsentEnrolments: ({ database }, now) =>
     markAbsentEnrolments(database, now),
+  calculateDueResults,
   deleteExpiredSnapshots,
   deleteExpiredCredentials,
 };
 
 /** Each runs once per `enqueueTask` call, and is retried with backoff when it throws. */
-export const queuedTasks: Record<string, QueuedTask> = {};
+export const queuedTasks: Record<string, QueuedTask> = {
+  calculateRequestedResults: dependencies =>
+    calculateDueResults(dependencies, dependencies.clock.getNow()),
+};

@@ -8,5 +8,6 @@ export * from './marking.ts';
 export * from './papers.ts';
 export * from './privacy.ts';
 export * from './proctoring.ts';
+export * from './results.ts';
 export * from './staff.ts';
 export * from './students.ts';

@@ -25,6 +25,7 @@ export const keyCorrections = pgTable('key_corrections', {
   rule: markingRule().notNull(),
   /** Set for the rule `acceptOptions` only. */
   acceptedIndexes: smallint().array(),
+  /** Students read it in the question review. */
   reason: text().notNull(),
   correctedAt: defineInstantColumn().notNull(),
 });

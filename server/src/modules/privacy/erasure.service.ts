@@ -16,6 +16,7 @@ import type { FileStorage } from '../../gateways/fileStorage.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { recordAudit, type Actor } from '../audit/recordAudit.ts';
 import { eraseProctoringData } from '../proctoring/retention.ts';
+import { removeFromMockCohorts } from '../results/analysis/mockCohort.ts';
 import { closeDeletionRequests } from './deletion.queries.ts';
 import { listCoveredStudentIds } from './deletion.service.ts';
 
@@ -85,6 +86,7 @@ async function eraseStudents(
       ),
     );
   await eraseProctoringData(transaction, fileStorage, attemptIds);
+  await removeFromMockCohorts(transaction, studentIds);
   await transaction
     .delete(replacedDevices)
     .where(inArray(replacedDevices.attemptId, attemptIds));

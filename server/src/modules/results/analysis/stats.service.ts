@@ -1,0 +1,156 @@
+import { definePreparedQuery, type Database } from '../../../db/database.ts';
+import {
+  ForbiddenError,
+  NotFoundError,
+  type HttpError,
+} from '../../../http/errors.ts';
+import { groupItems, sumBy, sumMarks } from '../aggregation.ts';
+import { selectReleasedResult } from '../releasedResults.queries.ts';
+import type {
+  AnswerCounts,
+  ResultStats,
+  ReviewQuestion,
+} from '../results.schemas.ts';
+import { loadAnswerKey } from './answerKey.ts';
+import {
+  compareAnswers,
+  compareScore,
+  type ComparedAnswer,
+} from './comparison.ts';
+import { buildFindings } from './findings.ts';
+import { countAnswers, loadMarkedAnswers } from './markedAnswers.ts';
+import { findMockPeers } from './mockCohort.ts';
+
+const selectUnreleasedAttempt = definePreparedQuery<
+  [studentId: string, attemptId: string],
+  { isMock: boolean; isDisqualified: boolean | null }
+>(
+  'select_unreleased_attempt',
+  `select enrolment_id is null as "isMock",
+    (select is_disqualified from published_results where attempt_id = attempts.id) as "isDisqualified"
+  from attempts
+  where student_id = $1 and id = $2`,
+);
+
+async function createUnreleasedError(
+  database: Database,
+  studentId: string,
+  attemptId: string,
+): Promise<HttpError> {
+  const [attempt] = await selectUnreleasedAttempt(
+    database,
+    studentId,
+    attemptId,
+  );
+  if (!attempt) {
+    return new NotFoundError('attempt', attemptId);
+  }
+  if (attempt.isMock) {
+    return new ForbiddenError(
+      'attempt_not_submitted',
+      `attempt ${attemptId} is not finalized`,
+    );
+  }
+  return attempt.isDisqualified
+    ? new ForbiddenError(
+        'attempt_disqualified',
+        `attempt ${attemptId} is disqualified`,
+      )
+    : new ForbiddenError(
+        'results_not_published',
+        `the result of attempt ${attemptId} is not published`,
+      );
+}
+
+function toReviewQuestion(answer: ComparedAnswer): ReviewQuestion {
+  const { question, marking, averages } = answer;
+  return {
+    correctIndex: Math.min(...marking.acceptedIndexes),
+    correctIndexes: marking.acceptedIndexes,
+    rule: marking.rule,
+    correctionReason: marking.correctionReason,
+    explanation: answer.explanation,
+    chosenIndex: answer.chosenIndex,
+    markedForReview: answer.markedForReview,
+    timeSpentSec: answer.timeSpentSec,
+    outcome: answer.outcome,
+    marks: answer.marks,
+    correctPercent: averages?.correctPercent ?? null,
+    averageTimeSec: averages?.timeSec ?? null,
+    ...question,
+  };
+}
+
+function scoreSections(
+  allAnswers: ComparedAnswer[],
+): ResultStats['sectionScores'] {
+  return groupItems(allAnswers, ({ question }) => question.section).map(
+    ([name, answers]) => ({
+      name,
+      score: sumMarks(answers, ({ marks }) => marks),
+      maxScore: sumMarks(answers, ({ marking }) => marking.maxMarks),
+      averageScore: answers[0].averages
+        ? sumBy(answers, ({ averages }) => averages?.marks ?? 0)
+        : null,
+      ...countAnswers(answers),
+    }),
+  );
+}
+
+function countAnswersBy<Name>(
+  allAnswers: ComparedAnswer[],
+  getName: (answer: ComparedAnswer) => Name | null,
+): (AnswerCounts & { name: Name })[] {
+  const countedAnswers = allAnswers.filter(
+    ({ outcome }) => outcome !== 'dropped',
+  );
+  return groupItems(countedAnswers, getName).map(([name, answers]) => ({
+    name,
+    ...countAnswers(answers),
+  }));
+}
+
+/** Reads the attempt's own rows and stored totals, so its cost does not depend on the size of the cohort. */
+export async function getResultStats(
+  database: Database,
+  studentId: string,
+  attemptId: string,
+): Promise<ResultStats> {
+  const [result] = await selectReleasedResult(database, studentId, attemptId);
+  if (!result) {
+    throw await createUnreleasedError(database, studentId, attemptId);
+  }
+  const answerKey = await loadAnswerKey(database, result);
+  const markedAnswers = await loadMarkedAnswers(
+    database,
+    answerKey,
+    attemptId,
+    result.lateAnswers,
+  );
+  const cohort =
+    answerKey.publishedCohort ??
+    (await findMockPeers(database, studentId, answerKey, {
+      attemptId,
+      paperId: result.paperId,
+      answers: markedAnswers,
+    }));
+  const answers = compareAnswers(markedAnswers, cohort);
+  const shownAnswers =
+    result.questionIndexes?.flatMap(index => answers[index] ?? []) ?? answers;
+  const findings = buildFindings(shownAnswers, answerKey.sections);
+  return {
+    ...result,
+    ...countAnswers(answers),
+    ...compareScore(result, cohort),
+    sectionScores: scoreSections(answers),
+    topicScores: countAnswersBy(answers, ({ question }) => question.topic),
+    skillScores: countAnswersBy(answers, ({ question }) => question.skill),
+    findings,
+    feedback: findings.weakSections
+      .map(({ advice }) => advice)
+      .filter(Boolean)
+      .join('\n\n'),
+    questions: shownAnswers.map(toReviewQuestion),
+    formulas: answerKey.formulas,
+  };
+}

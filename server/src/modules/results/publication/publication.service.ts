@@ -1,0 +1,110 @@
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../../../db/database.ts';
+import {
+  enrolments,
+  examSessions,
+  resultVersions,
+} from '../../../db/schema/index.ts';
+import { finalizePaperAttempts } from '../../attempts/autoSubmit.ts';
+import { recordAudit, type Actor } from '../../audit/recordAudit.ts';
+import { lockExamSession } from '../../exams/sessions.queries.ts';
+import type { StaffExamSession } from '../../exams/sessions.schemas.ts';
+import { calculatePreview } from './calculatePreview.ts';
+import { copyScoresToAttempts } from './calculation.queries.ts';
+import { countPendingChanges, hasChanges } from './pendingChanges.ts';
+
+export interface SessionPaper {
+  sessionId: string;
+  paperId: string;
+}
+
+/** A session that nobody started has no results. It stays unpublished, so that staff can still reschedule or cancel it. */
+export function isPublicationDue(
+  session: StaffExamSession,
+  now: Date,
+): boolean {
+  return (
+    session.hasAttempts &&
+    !session.resultsPublishedAt &&
+    !session.resultsHeld &&
+    session.resultsAt <= now
+  );
+}
+
+/** Calculates a version and makes it the one that students see. The caller has locked the session. */
+async function publishVersion(
+  transaction: Database,
+  actor: Actor,
+  { sessionId, paperId }: SessionPaper,
+  reason: string | null,
+): Promise<void> {
+  const { id, version, candidateCount, changedCount } = await calculatePreview(
+    transaction,
+    sessionId,
+    paperId,
+    actor.now,
+  );
+  await copyScoresToAttempts(transaction);
+  await transaction
+    .update(resultVersions)
+    .set({ isCurrent: false })
+    .where(eq(resultVersions.sessionId, sessionId));
+  await transaction
+    .update(resultVersions)
+    .set({
+      isCurrent: true,
+      publishedAt: actor.now,
+      publisherId: actor.staff?.id,
+      reason,
+    })
+    .where(eq(resultVersions.id, id));
+  await recordAudit(transaction, actor, {
+    action: version === 1 ? 'results.published' : 'results.republished',
+    targetId: sessionId,
+    details: { version, candidateCount, changedCount, reason },
+  });
+}
+
+/** The first publication. It does nothing when a hold or another publication committed before the lock was acquired. */
+export async function publishResults(
+  transaction: Database,
+  sessionPaper: SessionPaper,
+  now: Date,
+): Promise<void> {
+  const { sessionId, paperId } = sessionPaper;
+  if (
+    !isPublicationDue(await lockExamSession(transaction, sessionId, now), now)
+  ) {
+    return;
+  }
+  await finalizePaperAttempts(transaction, paperId, now);
+  await publishVersion(transaction, { staff: null, now }, sessionPaper, null);
+  await transaction
+    .update(enrolments)
+    .set({ status: 'resultPublished' })
+    .where(
+      and(
+        eq(enrolments.sessionId, sessionId),
+        eq(enrolments.status, 'submitted'),
+      ),
+    );
+  await transaction
+    .update(examSessions)
+    .set({ resultsPublishedAt: now })
+    .where(eq(examSessions.id, sessionId));
+}
+
+/** It does nothing when the changes were published or undone after the request. */
+export async function republishResults(
+  transaction: Database,
+  actor: Actor,
+  sessionPaper: SessionPaper,
+  reason: string | null,
+): Promise<void> {
+  await lockExamSession(transaction, sessionPaper.sessionId, actor.now);
+  if (
+    hasChanges(await countPendingChanges(transaction, sessionPaper.sessionId))
+  ) {
+    await publishVersion(transaction, actor, sessionPaper, reason);
+  }
+}
