@@ -9,7 +9,7 @@ import { FIXTURE_PASSWORD } from '../../server/dev/fixtures.ts';
 import type { StaffRole } from '../../server/src/db/schema/index.ts';
 import type { TestServer } from '../../server/test/support/testServer.ts';
 import { recordConsoleProblems } from './consoleProblems.ts';
-import { startServer } from './server.ts';
+import { startServer, type WorkerServer } from './server.ts';
 import { signInAccount } from './signIn.ts';
 
 export { expect, FIXTURE_PASSWORD };
@@ -35,96 +35,91 @@ interface TestFixtures {
   consoleProblems: string[];
 }
 
-export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
-  {
-    workerServer: [
-      async ({}, provide) => {
-        const server = await startServer();
-        await provide(server);
-        await server.close();
-      },
-      { scope: 'worker' },
-    ],
-
-    server: async ({ workerServer }, provide) => {
-      workerServer.clock.setTime(new Date());
-      workerServer.sentMessages.length = 0;
-      await workerServer.deleteAllRows();
-      await provide(workerServer);
+export const test = baseTest.extend<
+  TestFixtures,
+  { workerServer: WorkerServer }
+>({
+  workerServer: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.close();
     },
+    { scope: 'worker' },
+  ],
 
-    baseURL: ({ server }, provide) => provide(server.origin),
-
-    expectedConsoleProblem: [null, { option: true }],
-
-    consoleProblems: async ({ expectedConsoleProblem }, provide) => {
-      const problems: string[] = [];
-      await provide(problems);
-      expect(
-        problems.filter(problem => !expectedConsoleProblem?.test(problem)),
-        'console errors and warnings',
-      ).toEqual([]);
-    },
-
-    context: ({ context, consoleProblems }, provide) => {
-      recordConsoleProblems(context, consoleProblems);
-      return provide(context);
-    },
-
-    openDevice: async ({ browser, consoleProblems }, provide) => {
-      const contexts: BrowserContext[] = [];
-      await provide(async options => {
-        const context = await browser.newContext(options);
-        contexts.push(context);
-        recordConsoleProblems(context, consoleProblems);
-        return context.newPage();
-      });
-      await Promise.all(contexts.map(context => context.close()));
-    },
-
-    signInStudent: ({ page }, provide) =>
-      provide(({ id, identifier }, targetPage = page) =>
-        signInAccount(
-          targetPage,
-          { identifier, password: FIXTURE_PASSWORD },
-          id,
-        ),
-      ),
-
-    signInStaff: ({ page, server }, provide) =>
-      provide(async (role, targetPage = page) => {
-        const { headers } = await server.signInStaff(role);
-        const [name = '', value = ''] = headers.Cookie?.split('=') ?? [];
-        await targetPage
-          .context()
-          .addCookies([
-            { name, value, domain: '127.0.0.1', path: '/api/v1/admin' },
-          ]);
-      }),
-
-    advanceSeconds: async ({ page, server }, provide) => {
-      await page.clock.install();
-      await provide(seconds => {
-        server.clock.advanceSeconds(seconds);
-        return page.clock.fastForward(seconds * 1000);
-      });
-    },
-
-    waitForCode: ({ server }, provide) => {
-      const readCodes = new Set<string>();
-      return provide(async recipient => {
-        function findCode(): string {
-          const message = server.sentMessages.findLast(
-            ({ to, code }) => to === recipient && code && !readCodes.has(code),
-          );
-          return message?.code ?? '';
-        }
-
-        await expect.poll(findCode, `a new code for ${recipient}`).not.toBe('');
-        const code = findCode();
-        readCodes.add(code);
-        return code;
-      });
-    },
+  server: async ({ workerServer }, provide) => {
+    await workerServer.resetState();
+    await provide(workerServer);
   },
-);
+
+  baseURL: ({ server }, provide) => provide(server.origin),
+
+  expectedConsoleProblem: [null, { option: true }],
+
+  consoleProblems: async ({ expectedConsoleProblem }, provide) => {
+    const problems: string[] = [];
+    await provide(problems);
+    expect(
+      problems.filter(problem => !expectedConsoleProblem?.test(problem)),
+      'console errors and warnings',
+    ).toEqual([]);
+  },
+
+  context: ({ context, consoleProblems }, provide) => {
+    recordConsoleProblems(context, consoleProblems);
+    return provide(context);
+  },
+
+  openDevice: async ({ browser, consoleProblems }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async options => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      recordConsoleProblems(context, consoleProblems);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+
+  signInStudent: ({ page }, provide) =>
+    provide(({ id, identifier }, targetPage = page) =>
+      signInAccount(targetPage, { identifier, password: FIXTURE_PASSWORD }, id),
+    ),
+
+  signInStaff: ({ page, server }, provide) =>
+    provide(async (role, targetPage = page) => {
+      const { headers } = await server.signInStaff(role);
+      const [name = '', value = ''] = headers.Cookie?.split('=') ?? [];
+      await targetPage
+        .context()
+        .addCookies([
+          { name, value, domain: '127.0.0.1', path: '/api/v1/admin' },
+        ]);
+    }),
+
+  advanceSeconds: async ({ page, server }, provide) => {
+    await page.clock.install();
+    await provide(seconds => {
+      server.clock.advanceSeconds(seconds);
+      return page.clock.fastForward(seconds * 1000);
+    });
+  },
+
+  waitForCode: ({ server }, provide) => {
+    const readCodes = new Set<string>();
+    return provide(async recipient => {
+      function findCode(): string {
+        const message = server.sentMessages.findLast(
+          ({ to, code }) => to === recipient && code && !readCodes.has(code),
+        );
+        return message?.code ?? '';
+      }
+
+      await expect.poll(findCode, `a new code for ${recipient}`).not.toBe('');
+      const code = findCode();
+      readCodes.add(code);
+      return code;
+    });
+  },
+});
