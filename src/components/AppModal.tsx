@@ -1,10 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
 import { KeyboardAvoidingView } from './KeyboardContainers';
+import {
+  createModalQueue,
+  ModalQueueContext,
+  useModalQueue,
+} from './useModalQueue';
 
 const ANIMATION_DURATION_MS = 200;
 // react-native-animatable replaces a duration of 0 with its default of 1,000 ms.
@@ -14,7 +19,7 @@ export interface ModalControls {
   isVisible: boolean;
   /** Called for the backdrop, Android's back button and Escape. */
   onClose: () => void;
-  /** Called after the exit animation. iOS can present the next modal only then. */
+  /** Called after the exit animation. */
   onHidden?: () => void;
 }
 
@@ -34,6 +39,8 @@ export function AppModal({
   children,
 }: AppModalProps): ReactElement {
   const styles = useStyles();
+  const { isPresentable, markPresented, markHidden } = useModalQueue(isVisible);
+  const [nestedQueue] = useState(createModalQueue);
   const window = useWindowDimensions();
   // On Android the window's height can exclude the system bars.
   const height = Math.max(window.height, useSafeAreaFrame().height);
@@ -42,10 +49,14 @@ export function AppModal({
     : ANIMATION_DURATION_MS;
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isPresentable}
       aria-label={label}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalWillShow={markPresented}
+      onModalHide={() => {
+        markHidden();
+        onHidden?.();
+      }}
       animationIn={position === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationOut={position === 'bottom' ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
@@ -71,7 +82,7 @@ export function AppModal({
         behavior="padding"
         style={[styles.container, styles[position]]}
       >
-        {children}
+        <ModalQueueContext value={nestedQueue}>{children}</ModalQueueContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -34,23 +34,31 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** The loading or failed state of a query that has no data. */
+export function QueryFallback({
+  query,
+  skeleton,
+}: Omit<QueryViewProps<unknown>, 'children'>): ReactElement {
+  return query.error ? (
+    <ErrorState
+      error={query.error}
+      onRetry={query.refetch}
+      isRetrying={query.isFetching}
+    />
+  ) : (
+    <LoadingView>{skeleton}</LoadingView>
+  );
+}
+
 /** Shows cached data even when a refetch has failed. */
 export function QueryView<Data>({
   query,
   skeleton,
   children,
 }: QueryViewProps<Data>): ReactElement {
-  if (query.data !== undefined) {
-    return <>{children(query.data)}</>;
-  }
-  if (query.error) {
-    return (
-      <ErrorState
-        error={query.error}
-        onRetry={query.refetch}
-        isRetrying={query.isFetching}
-      />
-    );
-  }
-  return <LoadingView>{skeleton}</LoadingView>;
+  return query.data === undefined ? (
+    <QueryFallback query={query} skeleton={skeleton} />
+  ) : (
+    <>{children(query.data)}</>
+  );
 }

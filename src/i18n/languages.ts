@@ -1,4 +1,4 @@
-import { findBestLanguageTag } from 'react-native-localize';
+import { getLocales } from 'react-native-localize';
 
 export const LANGUAGES = ['en', 'hi'] as const;
 
@@ -10,6 +10,20 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   hi: 'हिन्दी',
 };
 
+function isLanguage(languageCode: string): languageCode is Language {
+  return languageCode in LANGUAGE_NAMES;
+}
+
+/** Returns the first supported language among the device's preferred ones. */
+export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
+
 export function getDeviceLanguage(): Language {
-  return findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
+  return (
+    getLocales()
+      .map(({ languageCode }) => languageCode)
+      .find(isLanguage) ?? 'en'
+  );
 }

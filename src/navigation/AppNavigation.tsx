@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SessionExpiredPrompt } from '../components/account/SessionExpiredPrompt';
+import { UpdateRequiredPrompt } from '../components/account/UpdateRequiredPrompt';
 import { useAccount } from '../hooks/useAccount';
 import { useTheme } from '../theme';
 import { selectEntryRouteName } from './entryRoute';
@@ -42,6 +44,8 @@ export function AppNavigation(): ReactElement {
       }}
     >
       <RootNavigator />
+      <SessionExpiredPrompt />
+      <UpdateRequiredPrompt />
     </NavigationContainer>
   );
 }

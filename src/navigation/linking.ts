@@ -59,7 +59,7 @@ export function createLinking(
   entryRouteName: EntryRouteName,
 ): LinkingOptions<RootStackParamList> {
   return {
-    prefixes: ['padak://'],
+    prefixes: ['padak://', 'https://*'],
     config: { initialRouteName: entryRouteName, screens: SCREEN_PATHS },
     getPathFromState: (state, config) =>
       PRIVATE_ROUTE_PATHS[findFocusedRoute(state)?.name ?? ''] ??

@@ -13,8 +13,11 @@ export const PREFERENCES_STORAGE_KEY = 'preferences';
 interface PreferencesState {
   language: Language;
   theme: ThemePreference;
+  /** The receipt code of the latest deletion request made on this device. */
+  deletionReceipt: string | null;
   setLanguage: (language: Language) => void;
   setTheme: (theme: ThemePreference) => void;
+  setDeletionReceipt: (deletionReceipt: string | null) => void;
 }
 
 export const usePreferencesStore = create<PreferencesState>()(
@@ -22,8 +25,10 @@ export const usePreferencesStore = create<PreferencesState>()(
     set => ({
       language: getDeviceLanguage(),
       theme: 'system',
+      deletionReceipt: null,
       setLanguage: language => set({ language }),
       setTheme: theme => set({ theme }),
+      setDeletionReceipt: deletionReceipt => set({ deletionReceipt }),
     }),
     {
       name: PREFERENCES_STORAGE_KEY,

@@ -33,6 +33,8 @@ const sharedColors = {
   /** Question images are authored for a white page in both themes. */
   imageBackground: '#FFFFFF',
   backdrop: '#000000',
+  cameraBackdrop: '#C9CEDD',
+  cameraSilhouette: '#7C86A2',
 };
 
 export const lightColors = {

@@ -17,3 +17,11 @@ export const shadows = {
   card: '0 1px 4px rgba(26, 26, 46, 0.06)',
   floating: '0 6px 20px rgba(26, 26, 46, 0.16)',
 };
+
+/** The style of text that only screen readers present. iOS skips a view of opacity 0. */
+export const visuallyHidden = {
+  position: 'absolute',
+  width: 1,
+  height: 1,
+  overflow: 'hidden',
+} as const;

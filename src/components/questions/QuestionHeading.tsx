@@ -22,7 +22,7 @@ export function QuestionHeading({
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText variant="button" headingLevel={2}>
+        <AppText variant="button" headingLevel={2} aria-live="polite">
           {t('questions.position', { number: index + 1, total: questionCount })}
         </AppText>
         <AppText variant="caption" color="secondaryText">

@@ -28,6 +28,7 @@ interface SwipeViewProps {
 export function SwipeView({ onSwipe, children }: SwipeViewProps): ReactElement {
   const translateX = useSharedValue(0);
   const gesture = usePanGesture({
+    testID: 'question-swipe',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: event => translateX.set(event.translationX * DRAG_RATIO),

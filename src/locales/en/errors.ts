@@ -14,5 +14,36 @@ export const errors = {
     not_found: 'We could not find this. It may have been removed.',
     session_expired: 'Please sign in again.',
     unexpected_response: 'Padak is having trouble. Try again in a moment.',
+    paper_not_ready:
+      'The question paper is not ready yet. Try again in a moment.',
+    window_closed: 'The time to start this exam is over.',
+    window_not_open: 'This exam has not opened yet.',
+    account_exists:
+      'You already have an account. Sign in, or reset your password.',
+    account_not_found: 'You have no account with this number or e-mail yet.',
+    age_out_of_range: 'Check the year. A student must be 3 to 20 years old.',
+    challenge_expired: 'This took too long. Go back and start again.',
+    class_locked:
+      'You have started an exam this school year. Write to us to change the class.',
+    consent_outdated:
+      'Our privacy notice has changed. Close Padak and open it again.',
+    code_expired: 'This code no longer works. Ask for a new one.',
+    deletion_pending: 'This profile is waiting to be deleted.',
+    delivery_failed:
+      'We could not send the code. Check what you typed and try again.',
+    exam_in_progress:
+      'An exam is running on this account. Try again when it is over.',
+    identifier_taken: 'Another account already uses this number or e-mail.',
+    identifier_unchanged: 'You already sign in with this one.',
+    invalid_credentials:
+      'These details do not match an account. Check them and try again.',
+    overloaded: 'Padak is very busy. Try again in a moment.',
+    rate_limited: 'Too many tries. Please wait a while and try again.',
+    resend_too_soon:
+      'We have just sent a code. Wait 30 seconds to get another.',
+    sms_unavailable: 'We cannot send an SMS. Please use an e-mail address.',
+    student_limit_reached: 'An account can have up to five children.',
+    wrong_code: 'This code is not right. Check it and try again.',
+    wrong_password: 'This password is not right.',
   },
 };

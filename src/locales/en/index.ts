@@ -2,8 +2,10 @@ import { attempt } from './attempt';
 import { auth } from './auth';
 import { common } from './common';
 import { dates } from './dates';
+import { deletion } from './deletion';
 import { errors } from './errors';
 import { exams } from './exams';
+import { help } from './help';
 import { home } from './home';
 import { legal } from './legal';
 import { navigation } from './navigation';
@@ -14,14 +16,17 @@ import { profile } from './profile';
 import { questions } from './questions';
 import { results } from './results';
 import { settings } from './settings';
+import { states } from './states';
 
 export const en = {
   attempt,
   auth,
   common,
   dates,
+  deletion,
   errors,
   exams,
+  help,
   home,
   legal,
   navigation,
@@ -32,4 +37,5 @@ export const en = {
   questions,
   results,
   settings,
+  states,
 };

@@ -3,8 +3,10 @@ import { attempt } from './attempt';
 import { auth } from './auth';
 import { common } from './common';
 import { dates } from './dates';
+import { deletion } from './deletion';
 import { errors } from './errors';
 import { exams } from './exams';
+import { help } from './help';
 import { home } from './home';
 import { legal } from './legal';
 import { navigation } from './navigation';
@@ -15,14 +17,17 @@ import { profile } from './profile';
 import { questions } from './questions';
 import { results } from './results';
 import { settings } from './settings';
+import { states } from './states';
 
 export const hi: typeof en = {
   attempt,
   auth,
   common,
   dates,
+  deletion,
   errors,
   exams,
+  help,
   home,
   legal,
   navigation,
@@ -33,4 +38,5 @@ export const hi: typeof en = {
   questions,
   results,
   settings,
+  states,
 };

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { AttemptGate } from '../../components/player/AttemptGate';
+import { Player } from '../../components/player/Player';
+import type { RootScreenProps } from '../../navigation/types';
 
-export function PlayerScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('navigation.titles.Player')}>{null}</Screen>;
+export function PlayerScreen({
+  route,
+}: RootScreenProps<'Player'>): ReactElement {
+  return (
+    <AttemptGate attemptId={route.params.attemptId} expectedPhase="playing">
+      {(attempt, paper) => <Player attempt={attempt} paper={paper} />}
+    </AttemptGate>
+  );
 }

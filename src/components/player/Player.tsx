@@ -1,0 +1,119 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useScreenProtection } from '../../hooks/useScreenProtection';
+import type { Schemas } from '../../services/api';
+import type { LocalAttempt } from '../../services/attempts/types';
+import { createThemedStyles, spacing, useBreakpoint } from '../../theme';
+import { ExamProctoring } from '../proctoring/ExamProctoring';
+import { AnswerProgress } from './AnswerProgress';
+import { CurrentQuestion } from './CurrentQuestion';
+import { ExamExitGuard, MockExitGuard } from './ExitGuards';
+import { PalettePanel, PaletteSheet } from './Palette';
+import { PlayerControls } from './PlayerControls';
+import { PlayerHeader } from './PlayerHeader';
+import { PlayerShortcuts } from './PlayerShortcuts';
+import { SaveAlerts } from './SaveAlerts';
+import { SubmitDialog } from './SubmitDialog';
+
+interface PlayerProps {
+  attempt: LocalAttempt;
+  paper: Schemas['Paper'];
+}
+
+/** Subscribes to neither the time nor the answers: each part reads what it shows. */
+export function Player({ attempt, paper }: PlayerProps): ReactElement {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { isWide } = useBreakpoint();
+  const submit = useAttempt(state => state.submit);
+  const [overlay, setOverlay] = useState<'palette' | 'submit' | null>(null);
+  const closeOverlay = useCallback(() => setOverlay(null), []);
+  const requestSubmit = (): void => setOverlay('submit');
+  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  useScreenProtection(attempt.kind === 'exam' && !attempt.proctored);
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingRight: right, paddingLeft: left },
+      ]}
+    >
+      <PlayerHeader
+        attempt={attempt}
+        classLevel={paper.classLevel}
+        onSubmit={requestSubmit}
+      />
+      <View style={styles.body}>
+        <View style={styles.fill}>
+          <View style={[columnStyle, styles.status]}>
+            <SaveAlerts />
+            {!isWide && <AnswerProgress />}
+          </View>
+          <CurrentQuestion paper={paper} contentStyle={columnStyle} />
+          <View
+            style={[
+              columnStyle,
+              isWide ? styles.wideFooter : styles.footer,
+              { paddingBottom: bottom + spacing.md },
+            ]}
+          >
+            <PlayerShortcuts onSubmit={requestSubmit} />
+            <PlayerControls
+              onOpenPalette={() => setOverlay('palette')}
+              onFinish={requestSubmit}
+            />
+          </View>
+        </View>
+        {isWide && <PalettePanel hasCamera={attempt.proctored} />}
+      </View>
+      <PaletteSheet
+        isVisible={overlay === 'palette' && !isWide}
+        onClose={closeOverlay}
+        kind={attempt.kind}
+        onSubmit={requestSubmit}
+      />
+      <SubmitDialog
+        isVisible={overlay === 'submit'}
+        onClose={closeOverlay}
+        kind={attempt.kind}
+      />
+      {attempt.kind === 'exam' ? (
+        <ExamExitGuard attemptId={attempt.id} />
+      ) : (
+        <MockExitGuard />
+      )}
+      {attempt.proctored && (
+        <ExamProctoring
+          attemptId={attempt.id}
+          backgroundCount={attempt.backgroundCount}
+          onBackgroundLimit={() => submit('backgroundLimit')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.plainPage },
+  body: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: 960,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  wideColumn: { paddingHorizontal: spacing.xxl },
+  status: { gap: spacing.sm, paddingTop: spacing.md },
+  footer: {
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  wideFooter: { gap: spacing.md, marginVertical: spacing.md },
+}));

@@ -1,0 +1,47 @@
+import { recordRenders } from './renderRecorder';
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { chooseOption, runTimers, startExam } from './playerSteps';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  // A wide window keeps the whole palette mounted.
+  Dimensions.set({
+    window: { width: 1280, height: 800, scale: 1, fontScale: 1 },
+  });
+});
+
+async function countRendersOfChoice(questionCount) {
+  await startExam({
+    exam: { paper: { sections: [{ questions: questionCount }] } },
+  });
+  await runTimers(2000);
+  const paths = await recordRenders(() => chooseOption('B'));
+  screen.unmount();
+  return {
+    componentCount: paths.length,
+    paletteCellCount: paths.filter(path => path.at(-1) === 'PaletteCell')
+      .length,
+  };
+}
+
+it('re-renders only the timer on a tick', async () => {
+  await startExam();
+  await runTimers(2000);
+
+  const paths = await recordRenders(() => runTimers(1000));
+
+  expect(paths.filter(path => path.at(-1) === 'Timer')).toHaveLength(1);
+  expect(paths.filter(path => !path.includes('Timer'))).toEqual([]);
+});
+
+it('renders as many components for a choice with 200 questions as with 10', async () => {
+  const shortPaperCounts = await countRendersOfChoice(10);
+
+  const longPaperCounts = await countRendersOfChoice(200);
+
+  expect(longPaperCounts).toEqual({
+    componentCount: shortPaperCounts.componentCount,
+    paletteCellCount: 1,
+  });
+});
