@@ -82,7 +82,7 @@ export const attemptSummarySchema = z
     finalizedAt: z.date().nullable().describe('Set once responses are closed.'),
     reopenedAt: z.date().nullable(),
     status: attemptStatusSchema,
-    submitReason: submitReasonSchema.nullable(),
+    submitReason: z.union([submitReasonSchema, z.null()]),
     score: z
       .number()
       .nullable()

@@ -41,8 +41,8 @@ const sessionShape = {
 export const examSessionSchema = z
   .object({
     ...sessionShape,
-    markingScheme: markingSchemeSchema
-      .nullable()
+    markingScheme: z
+      .union([markingSchemeSchema, z.null()])
       .describe('Null until the paper is published.'),
     overlaps: z
       .array(
