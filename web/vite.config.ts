@@ -2,7 +2,10 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, normalizePath, type Plugin } from 'vite';
-import { buildServiceWorker, copyFaceDetectionAssets } from './offlinePlugins';
+import {
+  buildServiceWorker,
+  copyFaceDetectionAssets,
+} from './offlinePlugins.ts';
 
 const WEB_PORT = Number(process.env.WEB_PORT ?? 5173);
 const SERVER_URL =
@@ -30,7 +33,12 @@ function compileWorklets(): Plugin {
     enforce: 'pre',
     transform: {
       filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /node_modules\/\.vite\// },
+        // In a browser, the internals of reanimated and worklets run without it.
+        id: {
+          include: /\.[jt]sx?$/,
+          exclude:
+            /node_modules\/(\.vite|react-native-(reanimated|worklets))\//,
+        },
         code: /['"]worklet['"]|from ['"]react-native-(reanimated|worklets|gesture-handler)['"]/,
       },
       async handler(code, filename) {
@@ -85,7 +93,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
-    entries: [normalizePath(DEV_ENTRY_PATH)],
+    // A dependency that is discovered late reloads the page.
+    entries: [normalizePath(DEV_ENTRY_PATH), '**/*.worker.ts'],
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
       plugins: [compileWorklets()],
