@@ -30,7 +30,83 @@ const publicPages = [
 ];
 
 // shell/sections.ts lists the roles that may open each of these.
-const staffPages: RouteObject[] = [];
+const staffPages = [
+  definePage(
+    'overview',
+    'OverviewPage',
+    () => import('./pages/overview/OverviewPage'),
+  ),
+  definePage(
+    'exams',
+    'ExamListPage',
+    () => import('./pages/exams/ExamListPage'),
+  ),
+  definePage(
+    'exams/:examId',
+    'ExamPage',
+    () => import('./pages/exams/ExamPage'),
+  ),
+  definePage(
+    'sessions',
+    'SessionListPage',
+    () => import('./pages/sessions/SessionListPage'),
+  ),
+  definePage(
+    'sessions/new',
+    'NewSessionsPage',
+    () => import('./pages/sessions/NewSessionsPage'),
+  ),
+  definePage(
+    'sessions/:sessionId',
+    'SessionPage',
+    () => import('./pages/sessions/SessionPage'),
+  ),
+  definePage(
+    'monitor',
+    'MonitorListPage',
+    () => import('./pages/monitor/MonitorListPage'),
+  ),
+  definePage(
+    'monitor/:sessionId',
+    'MonitorPage',
+    () => import('./pages/monitor/MonitorPage'),
+  ),
+  definePage(
+    'proctoring',
+    'ReviewSessionListPage',
+    () => import('./pages/proctoring/ReviewSessionListPage'),
+  ),
+  definePage(
+    'proctoring/:sessionId',
+    'ReviewPage',
+    () => import('./pages/proctoring/ReviewPage'),
+  ),
+  definePage(
+    'students',
+    'StudentListPage',
+    () => import('./pages/students/StudentListPage'),
+  ),
+  definePage(
+    'students/:studentId',
+    'StudentPage',
+    () => import('./pages/students/StudentPage'),
+  ),
+  definePage(
+    'deletion-requests',
+    'DeletionRequestListPage',
+    () => import('./pages/deletions/DeletionRequestListPage'),
+  ),
+  definePage(
+    'staff',
+    'StaffListPage',
+    () => import('./pages/staff/StaffListPage'),
+  ),
+  definePage(
+    'audit-log',
+    'AuditLogPage',
+    () => import('./pages/audit/AuditLogPage'),
+  ),
+];
 
 export const routes: RouteObject[] = [
   {

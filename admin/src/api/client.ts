@@ -4,6 +4,7 @@ import type { paths } from '../../../src/services/api/schema';
 import { ApiError } from './ApiError';
 
 export const API_PREFIX = '/api/v1';
+export const MAX_PAGE_SIZE = 200;
 
 async function readApiError(response: Response): Promise<ApiError> {
   const contentType = response.headers.get('Content-Type');

@@ -3,7 +3,8 @@ import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { api } from '../api/client';
-import { listClassOptions, type Option } from '../utils/classLevels';
+import { listClassOptions } from '../utils/classLevels';
+import type { Option } from '../utils/options';
 
 const SEARCH_DEBOUNCE_MS = 300;
 

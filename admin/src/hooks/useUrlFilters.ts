@@ -10,6 +10,10 @@ export type Filters<Shape extends FilterSchemas> = {
 
 export const classLevelFilterSchema = z.coerce.number().int().min(1).max(10);
 
+export function hasActiveFilter(filters: object): boolean {
+  return Object.values(filters).some(value => value !== undefined);
+}
+
 /** Keeps filters in the URL. An absent or invalid value is undefined, and a change returns to the first page. */
 export function useUrlFilters<Shape extends FilterSchemas>(
   schemas: Shape,

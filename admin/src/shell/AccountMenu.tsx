@@ -29,13 +29,7 @@ export function AccountMenu(): ReactElement {
   });
   return (
     <div>
-      <Menu
-        position="top-start"
-        width="target"
-        shadow="md"
-        withinPortal={false}
-        withInitialFocusPlaceholder={false}
-      >
+      <Menu position="top-start" width="target" withinPortal={false}>
         <Menu.Target>
           <UnstyledButton className={classes.entry} px="xs">
             <Avatar

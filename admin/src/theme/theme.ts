@@ -65,6 +65,9 @@ export const theme = createTheme({
         error: classes.inputNote,
       },
     },
+    Menu: {
+      defaultProps: { shadow: 'md', withInitialFocusPlaceholder: false },
+    },
     Modal: {
       defaultProps: { centered: true, radius: 'lg', padding: 'lg' },
       classNames: { title: classes.modalTitle },

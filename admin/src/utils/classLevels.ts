@@ -1,7 +1,4 @@
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
+import type { Option } from './options';
 
 export function listClassLevels(minClass = 1, maxClass = 10): number[] {
   return Array.from(
@@ -18,4 +15,16 @@ export function listClassOptions(
     value: classLevel,
     label: `Class ${classLevel}`,
   }));
+}
+
+export function formatClassRange({
+  minClass,
+  maxClass,
+}: {
+  minClass: number;
+  maxClass: number;
+}): string {
+  return minClass === maxClass
+    ? `Class ${minClass}`
+    : `Class ${minClass}–${maxClass}`;
 }

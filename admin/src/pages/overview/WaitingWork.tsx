@@ -1,0 +1,59 @@
+import {
+  Box,
+  SimpleGrid,
+  Skeleton,
+  ThemeIcon,
+  UnstyledButton,
+} from '@mantine/core';
+import { ChevronRight } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { api, MAX_PAGE_SIZE } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { Callout, ProblemAlert } from '../../components/Callout';
+import { CellText } from '../../components/DataTable';
+import { SectionCard } from '../../components/SectionCard';
+import classes from './Overview.module.css';
+import { listWaitingTasks } from './waitingTasks';
+
+export function WaitingWork({
+  overview,
+}: {
+  overview: Schemas['Overview'];
+}): ReactElement {
+  const reviewsQuery = api.useQuery('get', '/admin/proctoring/sessions', {
+    params: { query: { limit: MAX_PAGE_SIZE } },
+  });
+  const tasks = listWaitingTasks(overview, reviewsQuery.data?.items ?? []);
+  return (
+    <SectionCard title="Waiting for you">
+      {tasks.length === 0 && reviewsQuery.isSuccess ? (
+        <Callout tone="success">
+          Nothing is waiting. Reviews, held results and deletion requests appear
+          here.
+        </Callout>
+      ) : (
+        <SimpleGrid cols={{ base: 1, sm: 2, xl: 3 }} spacing="xs">
+          {tasks.map(({ icon: Icon, color, title, detail, path }) => (
+            <UnstyledButton
+              key={title}
+              component={Link}
+              to={path}
+              className={classes.task}
+            >
+              <ThemeIcon variant="light" color={color} size={36}>
+                <Icon size={18} />
+              </ThemeIcon>
+              <Box flex={1} miw={0}>
+                <CellText primary={title} secondary={detail} isBold />
+              </Box>
+              <ChevronRight size={18} />
+            </UnstyledButton>
+          ))}
+          {reviewsQuery.isPending && <Skeleton mih={64} />}
+          <ProblemAlert error={reviewsQuery.error} />
+        </SimpleGrid>
+      )}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,138 @@
+import type { MantineColor } from '@mantine/core';
+import {
+  Activity,
+  CirclePause,
+  FilePen,
+  FileX,
+  ScanFace,
+  Trash2,
+  type LucideIcon,
+} from 'lucide-react';
+import type { Schemas } from '../../api/types';
+import { formatDate } from '../../utils/formatDate';
+import { formatCount } from '../../utils/formatNumber';
+import { formatSession } from '../../utils/formatSession';
+
+export interface WaitingTask {
+  icon: LucideIcon;
+  color: MantineColor;
+  title: string;
+  detail: string;
+  path: string;
+}
+
+interface SessionCause extends Pick<WaitingTask, 'icon' | 'color'> {
+  phrase: string;
+  sectionPath: string;
+}
+
+const SESSION_CAUSES: Record<Schemas['WaitingSession']['cause'], SessionCause> =
+  {
+    paperMissing: {
+      icon: FileX,
+      color: 'red',
+      phrase: 'without a paper',
+      sectionPath: '/sessions',
+    },
+    paperUnpublished: {
+      icon: FileX,
+      color: 'red',
+      phrase: 'with an unpublished paper',
+      sectionPath: '/sessions',
+    },
+    resultsHeld: {
+      icon: CirclePause,
+      color: 'yellow',
+      phrase: 'with results on hold',
+      sectionPath: '/results',
+    },
+  };
+
+/** One task per cause. It leads to the earliest session. */
+function listSessionTasks(
+  waitingSessions: Schemas['WaitingSession'][],
+): WaitingTask[] {
+  return Object.entries(SESSION_CAUSES).flatMap(
+    ([cause, { icon, color, phrase, sectionPath }]) => {
+      const sessions = waitingSessions.filter(
+        session => session.cause === cause,
+      );
+      const [first] = sessions;
+      if (!first) {
+        return [];
+      }
+      return {
+        icon,
+        color,
+        title: `${formatCount(sessions.length, 'session')} ${phrase}`,
+        detail: `${sessions.length > 1 ? 'First: ' : ''}${formatSession(first.examTitle, first)}`,
+        path: `${sectionPath}/${first.id}`,
+      };
+    },
+  );
+}
+
+function findReviewTask(
+  reviewSessions: Schemas['ReviewSession'][],
+): WaitingTask | false {
+  const sessions = reviewSessions.filter(
+    ({ pendingCount }) => pendingCount > 0,
+  );
+  const [first] = sessions;
+  if (!first) {
+    return false;
+  }
+  const attemptCount = sessions.reduce(
+    (sum, { pendingCount }) => sum + pendingCount,
+    0,
+  );
+  const isSingleSession = sessions.length === 1;
+  return {
+    icon: ScanFace,
+    color: 'yellow',
+    title: `${formatCount(attemptCount, 'flagged attempt')} to review`,
+    detail: isSingleSession
+      ? formatSession(first.examTitle, first)
+      : `In ${sessions.length} sessions`,
+    path: isSingleSession ? `/proctoring/${first.id}` : '/proctoring',
+  };
+}
+
+/** Most urgent first. */
+export function listWaitingTasks(
+  overview: Schemas['Overview'],
+  reviewSessions: Schemas['ReviewSession'][],
+): WaitingTask[] {
+  const {
+    attemptsInProgressCount,
+    waitingSessions,
+    pendingDeletionCount,
+    oldestDeletionRequestedAt,
+    draftPaperCount,
+  } = overview;
+  return [
+    attemptsInProgressCount > 0 && {
+      icon: Activity,
+      color: 'green',
+      title: `${formatCount(attemptsInProgressCount, 'student')} in an exam now`,
+      detail: 'Watch for disconnections in the live monitor',
+      path: '/monitor',
+    },
+    ...listSessionTasks(waitingSessions),
+    findReviewTask(reviewSessions),
+    oldestDeletionRequestedAt !== null && {
+      icon: Trash2,
+      color: 'yellow',
+      title: `${formatCount(pendingDeletionCount, 'deletion request')} to complete`,
+      detail: `Waiting since ${formatDate(oldestDeletionRequestedAt)}`,
+      path: '/deletion-requests',
+    },
+    draftPaperCount > 0 && {
+      icon: FilePen,
+      color: 'gray',
+      title: formatCount(draftPaperCount, 'draft paper'),
+      detail: 'Students see a paper once it is published',
+      path: '/papers?status=draft',
+    },
+  ].filter(task => task !== false);
+}

@@ -1,0 +1,105 @@
+import { Button, Group, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useTransition, type ReactElement } from 'react';
+import { api } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
+import { notifyProblem, notifySuccess } from '../../utils/notify';
+import { useSetAttemptReview } from './useAttemptReview';
+import { useShortcuts } from './useShortcuts';
+
+const DEFAULT_CLEARING_REASON = 'Reviewed, and no malpractice was found.';
+
+type Verdict = NonNullable<Schemas['AttemptReview']['verdict']>['verdict'];
+
+interface VerdictActionsProps {
+  review: Schemas['AttemptReview'];
+  onSaved(): Promise<void>;
+}
+
+export function VerdictActions({
+  review: { attemptId, studentName, reviewStatus },
+  onSaved,
+}: VerdictActionsProps): ReactElement {
+  const [isDisqualifying, disqualifyDialog] = useDisclosure();
+  const [isReinstating, reinstateDialog] = useDisclosure();
+  const [isClearing, startClearing] = useTransition();
+  const setAttemptReview = useSetAttemptReview();
+  const verdictMutation = api.useMutation(
+    'put',
+    '/admin/proctoring/attempts/{id}/verdict',
+    { onSuccess: setAttemptReview },
+  );
+
+  async function saveVerdict(verdict: Verdict, reason: string): Promise<void> {
+    await verdictMutation.mutateAsync({
+      params: { path: { id: attemptId } },
+      body: { verdict, reason },
+    });
+    notifySuccess(`${studentName} has been ${verdict}.`);
+    await onSaved();
+  }
+
+  function clearAttempt(): void {
+    if (reviewStatus === 'disqualified') {
+      reinstateDialog.open();
+    } else {
+      startClearing(() =>
+        saveVerdict('cleared', DEFAULT_CLEARING_REASON).catch(notifyProblem),
+      );
+    }
+  }
+
+  useShortcuts({
+    // A held key must not clear the attempts that follow.
+    c: event => !event.repeat && !isClearing && clearAttempt(),
+    d: () => !isClearing && disqualifyDialog.open(),
+  });
+
+  return (
+    <Group gap="sm" justify="flex-end">
+      <Text size="xs" c="dimmed" flex="1 1 10rem">
+        Flags never change a score by themselves.
+      </Text>
+      <Button
+        variant="default"
+        c="red"
+        aria-keyshortcuts="D"
+        disabled={isClearing}
+        onClick={disqualifyDialog.open}
+      >
+        Disqualify…
+      </Button>
+      <Button aria-keyshortcuts="C" loading={isClearing} onClick={clearAttempt}>
+        Clear and next
+      </Button>
+      {isDisqualifying && (
+        <ReasonDialog
+          title={`Disqualify ${studentName}?`}
+          submitLabel="Disqualify"
+          isDestructive
+          onSubmit={reason => saveVerdict('disqualified', reason)}
+          onClose={disqualifyDialog.close}
+        >
+          <Text>
+            The attempt gets no rank or certificate. You can change this verdict
+            later.
+          </Text>
+        </ReasonDialog>
+      )}
+      {isReinstating && (
+        <ReasonDialog
+          title={`Clear ${studentName}?`}
+          submitLabel="Clear"
+          onSubmit={reason => saveVerdict('cleared', reason)}
+          onClose={reinstateDialog.close}
+        >
+          <Text>
+            This overturns the disqualification, and the attempt is ranked
+            again.
+          </Text>
+        </ReasonDialog>
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,74 @@
+import { Grid, Stack, Text, Timeline as MantineTimeline } from '@mantine/core';
+import type { ReactElement, ReactNode } from 'react';
+import { Callout } from '../../components/Callout';
+import { CellText } from '../../components/DataTable';
+import { SectionCard } from '../../components/SectionCard';
+import { formatDateTime } from '../../utils/formatDate';
+import { mayMissOfflineAnswers, type Timeline } from './schedule';
+
+function TimelineSummary({ timeline }: { timeline: Timeline }): ReactElement {
+  const milestones = [
+    { label: 'Enrolment closes', instant: timeline.enrolmentClosesAt },
+    { label: 'Students can start', instant: timeline.startsAt },
+    { label: 'The start window closes', instant: timeline.windowEndsAt },
+    { label: 'The last student’s time is up', instant: timeline.lastDeadline },
+    ...(timeline.resultsAt === null
+      ? []
+      : [{ label: 'Results publish', instant: timeline.resultsAt }]),
+  ].sort((first, second) => first.instant - second.instant);
+  return (
+    <>
+      <MantineTimeline active={milestones.length} bulletSize={12} lineWidth={2}>
+        {milestones.map(({ label, instant }, index) => (
+          <MantineTimeline.Item key={label} mt={index === 0 ? 4 : 'md'}>
+            <Stack mt={-4} pos="relative" top={-4}>
+              <CellText
+                primary={label}
+                secondary={formatDateTime(instant)}
+                isBold
+              />
+            </Stack>
+          </MantineTimeline.Item>
+        ))}
+      </MantineTimeline>
+      {mayMissOfflineAnswers(timeline) && (
+        <Callout tone="warning" title="Offline answers may be missed">
+          Results publish less than 48 hours after the exam. Answers that reach
+          the server after publication don’t count.
+        </Callout>
+      )}
+    </>
+  );
+}
+
+interface SessionFormLayoutProps {
+  timeline: Timeline | null;
+  /** The submit button and its failure. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The fields, beside a timeline of the schedule that they describe. */
+export function SessionFormLayout({
+  timeline,
+  footer,
+  children,
+}: SessionFormLayoutProps): ReactElement {
+  return (
+    <Grid align="flex-start">
+      <Grid.Col span={{ base: 12, lg: 8 }}>
+        <Stack>{children}</Stack>
+      </Grid.Col>
+      <Grid.Col span={{ base: 12, lg: 4 }} pos="sticky" top={16}>
+        <SectionCard title="Timeline">
+          {timeline ? (
+            <TimelineSummary timeline={timeline} />
+          ) : (
+            <Text c="dimmed">Enter the start to see how the day unfolds.</Text>
+          )}
+          {footer}
+        </SectionCard>
+      </Grid.Col>
+    </Grid>
+  );
+}
