@@ -1,6 +1,7 @@
 import { timeoutManager } from '@tanstack/react-query';
 import type { Services } from '../src/platform/Services';
 import { createDeviceServices } from './deviceServices';
+import { createFakeFileSharer, type FakeFileSharer } from './fakeFileSharer';
 import { createFakeProctor, type FakeProctor } from './fakeProctor';
 import type { TestDevice } from './testDevice';
 
@@ -18,6 +19,7 @@ timeoutManager.setTimeoutProvider<ReturnType<typeof setTimeout>>({
 
 export interface TestServices extends Services {
   proctor: FakeProctor;
+  fileSharer: FakeFileSharer;
 }
 
 export function createTestServices(device: TestDevice): TestServices {
@@ -26,5 +28,7 @@ export function createTestServices(device: TestDevice): TestServices {
     device: { model: 'Test phone', appVersion: '1.0.0' },
     hideSplashScreen: () => {},
     proctor: createFakeProctor(),
+    fileSharer: createFakeFileSharer(),
+    startAppUpdate: async () => {},
   };
 }

@@ -3,6 +3,7 @@ import { createHttpClient } from '../src/platform/httpClient';
 import type { Connectivity, Services } from '../src/platform/Services';
 import { systemAppState } from '../src/platform/systemAppState';
 import { systemClock } from '../src/platform/systemClock';
+import { browserFileSharer } from './browserFileSharer';
 import { browserPlayerLock } from './browserPlayerLock';
 import { cookieTokenStorage } from './cookieTokenStorage';
 import { describeBrowser } from './describeBrowser';
@@ -10,6 +11,7 @@ import {
   createIndexedDbFileStorage,
   createIndexedDbKeyValueStorage,
 } from './indexedDbStorage';
+import { loadLatestVersion } from './loadLatestVersion';
 import { createBrowserProctor } from './proctor/createBrowserProctor';
 
 const browserConnectivity: Connectivity = {
@@ -42,5 +44,7 @@ export function createBrowserServices(): Services {
     // The page's style sheet shows the splash screen only while the root is empty.
     hideSplashScreen: () => {},
     proctor: createBrowserProctor(),
+    fileSharer: browserFileSharer,
+    startAppUpdate: loadLatestVersion,
   };
 }

@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import type { FileSharer } from './FileSharer';
 import type { FileStorage } from './FileStorage';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { Proctor } from './Proctor';
@@ -26,6 +27,11 @@ export interface PlayerLock {
   acquireLock(attemptId: string): Promise<(() => void) | null>;
 }
 
+export interface StoreUrls {
+  androidStoreUrl: string | null;
+  iosStoreUrl: string | null;
+}
+
 /** Everything that differs between platforms. Each entry point passes one to App. */
 export interface Services {
   httpClient: AxiosInstance;
@@ -39,4 +45,7 @@ export interface Services {
   playerLock: PlayerLock;
   hideSplashScreen(): void;
   proctor: Proctor;
+  fileSharer: FileSharer;
+  /** Opens the app's store page on a phone, and loads the latest version in a browser. */
+  startAppUpdate(storeUrls: StoreUrls): Promise<void>;
 }

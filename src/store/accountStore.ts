@@ -56,7 +56,7 @@ interface AccountDependencies {
 }
 
 export function createAccountStore({
-  services: { tokenStorage, fileStorage, connectivity },
+  services: { tokenStorage, fileStorage, fileSharer, connectivity },
   authSession,
   records,
   deviceId,
@@ -79,6 +79,7 @@ export function createAccountStore({
     async function clearAccount(): Promise<void> {
       set({ account: null, activeStudent: null, isSessionExpired: false });
       await eraseAccountData(records, fileStorage);
+      await fileSharer.removeSharedFiles();
     }
 
     return {

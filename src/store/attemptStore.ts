@@ -31,6 +31,7 @@ import type {
   ResponseMap,
   SubmitReason,
 } from '../services/attempts/types';
+import { createStopwatch } from '../services/attempts/stopwatch';
 import type { PaperImages } from '../services/papers/paperImages';
 import type { ServerClock } from '../services/serverClock';
 import { saveSnapshotFile } from '../services/sync/snapshotFiles';
@@ -100,9 +101,8 @@ export function createAttemptStore({
 }: AttemptDependencies): AttemptStore {
   return createStore<AttemptState>((set, get) => {
     const opener = createAttemptOpener(loader, playerLock, activateAttempt);
+    const stopwatch = createStopwatch(deviceClock);
     let activeStudentId: string | undefined;
-    /** The monotonic time up to which `timeSpentSec` has been counted. */
-    let countedUntil = 0;
 
     function getStudentId(): string {
       if (!activeStudentId) {
@@ -131,7 +131,7 @@ export function createAttemptStore({
       const { phase, submission } = getProgress(attempt, uploads, deviceId);
       const state = get();
       if (phase !== state.phase) {
-        countedUntil = deviceClock.getMonotonicTime();
+        stopwatch.restart();
       }
       if (
         attempt !== state.attempt ||
@@ -196,10 +196,9 @@ export function createAttemptStore({
       if (!attempt || !question || (change && isOverdue(attempt))) {
         return;
       }
-      const elapsedSec = Math.floor(
-        (deviceClock.getMonotonicTime() - countedUntil) / 1000,
+      const elapsedSec = stopwatch.takeSeconds(
+        clock.getTime() - Date.parse(attempt.deadline),
       );
-      countedUntil += elapsedSec * 1000;
 
       const previous =
         responses[question.id] ??
@@ -232,7 +231,11 @@ export function createAttemptStore({
         activeStudentId = studentId;
         set({ resumableAttemptId: null });
         if (studentId) {
-          await loader.removeOldAttempts(studentId);
+          loader
+            .removeOldAttempts(studentId)
+            .catch(error =>
+              console.warn('Could not remove old attempts', error),
+            );
           const [attempt] = await loader.listUnfinishedAttempts(studentId);
           if (attempt && studentId === activeStudentId) {
             set({ resumableAttemptId: attempt.id });

@@ -157,6 +157,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
       onlineManager.setOnline(isOnline);
       if (isOnline) {
         clock.resynchronize();
+        authSession.revokeEndedSession();
         synchronizeAccount(parts);
       }
     }),

@@ -10,6 +10,7 @@ import {
   FAKE_START_TIME,
   type FakeServer,
 } from '../fakeServer';
+import { FAKE_CODE } from '../fakeServer/accountRoutes';
 import { FIXTURE_PASSWORD, type Fixtures } from '../fakeServer/fixtures';
 import { startRealServer, type RealServer } from './realServer';
 
@@ -31,6 +32,7 @@ export interface Backend {
   adapter: AxiosAdapter;
   setTime(instant: string): Promise<void>;
   runJobs(): Promise<void>;
+  getLatestCode(): Promise<string | undefined>;
   createStudent(values?: {
     identifier?: string;
     classLevel?: number;
@@ -57,6 +59,7 @@ function createFakeBackend({ adapter, clock, fixtures }: FakeServer): Backend {
     setTime: async instant => clock.setTime(instant),
     // The fake applies whatever is due before each request.
     runJobs: async () => {},
+    getLatestCode: async () => FAKE_CODE,
     async createStudent({ classLevel = 6, ...values } = {}) {
       const account = fixtures.createAccount({
         ...values,
@@ -82,6 +85,11 @@ export function createRealBackend({
     adapter,
     setTime: instant => callProcedure('setTime', instant),
     runJobs: () => callProcedure('runJobs'),
+    async getLatestCode() {
+      const messages =
+        await callProcedure<{ code?: string }[]>('listSentMessages');
+      return messages.at(-1)?.code;
+    },
     createStudent: (values = {}) => callProcedure('createStudent', values),
     createExam: (values = {}) => callProcedure('createExam', values),
     createPaper: (values = {}) => callProcedure('createPaper', values),

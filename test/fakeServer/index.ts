@@ -72,7 +72,7 @@ function createResponse(
 
 function createProblemError(
   config: InternalAxiosRequestConfig,
-  { status, code, retryAfterSeconds }: FakeProblem,
+  { status, code, errors, retryAfterSeconds }: FakeProblem,
 ): AxiosError {
   const problem = {
     type: 'about:blank',
@@ -80,6 +80,7 @@ function createProblemError(
     detail: code,
     status,
     code,
+    errors,
   };
   return new AxiosError(code, AxiosError.ERR_BAD_RESPONSE, config, null, {
     ...createResponse(config, problem),

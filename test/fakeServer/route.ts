@@ -29,12 +29,21 @@ export class FakeProblem extends Error {
   readonly status: number;
   readonly code: string;
   readonly retryAfterSeconds?: number;
+  errors?: Schemas['Problem']['errors'];
 
   constructor(status: number, code: string, retryAfterSeconds?: number) {
     super(code);
     this.status = status;
     this.code = code;
     this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+/** A 400 problem that names one field of the request. */
+export class FakeFieldProblem extends FakeProblem {
+  constructor(field: string, code: string) {
+    super(400, code);
+    this.errors = [{ field, message: code }];
   }
 }
 

@@ -1,17 +1,21 @@
+import { accountRoutes } from './accountRoutes';
 import { attemptRoutes } from './attemptRoutes';
 import { authRoutes } from './authRoutes';
 import { examRoutes } from './examRoutes';
 import { paperRoutes } from './paperRoutes';
+import { privacyRoutes } from './privacyRoutes';
 import { proctoringRoutes } from './proctoringRoutes';
 import { defineFakeRoute, type FakeRoute } from './route';
 import { studentRoutes } from './studentRoutes';
 
 export const routes: FakeRoute[] = [
   defineFakeRoute('get', '/time', 'public', ({ now }) => ({ serverTime: now })),
+  ...accountRoutes,
   ...attemptRoutes,
   ...authRoutes,
   ...examRoutes,
   ...paperRoutes,
+  ...privacyRoutes,
   ...proctoringRoutes,
   ...studentRoutes,
 ];

@@ -9,12 +9,20 @@ export type FakePaper = Schemas['Paper'] & {
 
 export type FakeAttempt = Omit<Schemas['Attempt'], 'serverTime'>;
 
+export interface FakeChallenge {
+  identifier: string;
+  password: string;
+}
+
 /** The fake's database. Tests read and change it directly. */
 export interface FakeState {
   accounts: FakeAccount[];
   /** Token to account id. Clear one of these maps to expire its tokens. */
   accessTokens: Map<string, string>;
   refreshTokens: Map<string, string>;
+  appConfig: Schemas['AppConfig'];
+  challenges: Map<string, FakeChallenge>;
+  deletionRequests: Schemas['DeletionRequest'][];
   exams: Schemas['Exam'][];
   syllabi: Schemas['Syllabus'][];
   sessions: Schemas['ExamSession'][];
@@ -37,6 +45,17 @@ export function createFakeState(): FakeState {
     accounts: [],
     accessTokens: new Map(),
     refreshTokens: new Map(),
+    appConfig: {
+      smsAvailable: true,
+      consentNoticeVersion: '1',
+      minimumAppVersion: '1.0.0',
+      snapshotRetentionDays: 90,
+      supportEmail: 'support@example.com',
+      androidStoreUrl: null,
+      iosStoreUrl: null,
+    },
+    challenges: new Map(),
+    deletionRequests: [],
     exams: [],
     syllabi: [],
     sessions: [],

@@ -16,7 +16,7 @@ import {
   type Step,
 } from './scenario';
 
-const TIME_STEP_MS = 250;
+const TIME_STEP_MS = 500;
 /** Longer than the slowest fault plus the longest backoff. */
 const RECOVERY_MS = 75_000;
 /** A clock set from a slow reply is behind by up to the request timeout. */

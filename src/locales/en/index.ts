@@ -17,6 +17,7 @@ import { questions } from './questions';
 import { results } from './results';
 import { settings } from './settings';
 import { states } from './states';
+import { uploads } from './uploads';
 
 export const en = {
   attempt,
@@ -38,4 +39,5 @@ export const en = {
   results,
   settings,
   states,
+  uploads,
 };

@@ -18,6 +18,7 @@ import { questions } from './questions';
 import { results } from './results';
 import { settings } from './settings';
 import { states } from './states';
+import { uploads } from './uploads';
 
 export const hi: typeof en = {
   attempt,
@@ -39,4 +40,5 @@ export const hi: typeof en = {
   results,
   settings,
   states,
+  uploads,
 };

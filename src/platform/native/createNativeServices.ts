@@ -7,7 +7,9 @@ import { systemAppState } from '../systemAppState';
 import { systemClock } from '../systemClock';
 import { createNativeConnectivity } from './createNativeConnectivity';
 import { keychainTokenStorage } from './keychainTokenStorage';
+import { nativeFileSharer } from './nativeFileSharer';
 import { nativeFileStorage } from './nativeFileStorage';
+import { openAppStore } from './openAppStore';
 import { createNativeProctor } from './proctor/createNativeProctor';
 
 export function createNativeServices(serverOrigin: string): Services {
@@ -24,5 +26,7 @@ export function createNativeServices(serverOrigin: string): Services {
     playerLock: { acquireLock: async () => () => {} },
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     proctor: createNativeProctor(),
+    fileSharer: nativeFileSharer,
+    startAppUpdate: openAppStore,
   };
 }

@@ -20,6 +20,8 @@ export interface AuthSession {
   resumeSession(): void;
   /** Forgets the tokens and asks the server, without waiting, to revoke them. */
   endSession(): Promise<void>;
+  /** Repeats the revocation of a session that ended offline. */
+  revokeEndedSession(): Promise<void>;
   subscribeToExpiry(listener: () => void): void;
 }
 
@@ -44,6 +46,20 @@ export function createAuthSession(
   const expiryListeners = new Set<() => void>();
   // Replaced at each sign-in and sign-out, so that a late refresh can detect both.
   let currentCredentials: Credentials | null = null;
+  let unrevokedSession: { refreshToken?: string } | null = null;
+
+  async function revokeEndedSession(): Promise<void> {
+    // After a new sign-in, a browser's request would carry the new session's cookie.
+    if (!unrevokedSession || currentCredentials) {
+      return;
+    }
+    try {
+      await publicApi.post('/auth/logout', { body: unrevokedSession });
+      unrevokedSession = null;
+    } catch {
+      // Sign-out works offline. A token that is never revoked expires on the server.
+    }
+  }
 
   async function rotateTokens(credentials: Credentials): Promise<void> {
     try {
@@ -146,11 +162,11 @@ export function createAuthSession(
       const refreshToken =
         credentials?.refreshToken ?? (await tokenStorage.getRefreshToken());
       await tokenStorage.clearSession();
-      // Sign-out works offline: a token that was not revoked expires on the server.
-      publicApi
-        .post('/auth/logout', { body: { refreshToken } })
-        .catch(() => {});
+      unrevokedSession = { refreshToken };
+      revokeEndedSession();
     },
+
+    revokeEndedSession,
 
     subscribeToExpiry(listener) {
       expiryListeners.add(listener);

@@ -8,7 +8,7 @@ import { definePaperQuery } from '../papers/paperQueries';
 import { invalidateAttemptQueries } from '../query/queryClient';
 import type { ServerClock } from '../serverClock';
 import type { UploadQueue } from '../sync/uploadQueue';
-import { filterByAttempt, listResponses } from '../sync/uploads';
+import { filterByAttempt, filterByKind, listResponses } from '../sync/uploads';
 import { createOfflineMock, getProgress, toLocalAttempt } from './attemptState';
 import type { AttemptStorage } from './attemptStorage';
 import { isNewer, mapByQuestion, selectNewest } from './responses';
@@ -69,10 +69,11 @@ export function createAttemptLoader({
     const earlierUploads = uploadQueue.store.getState().uploads;
     const reply = await clock.trackRequest(sendRequest);
     const key = { studentId, attemptId: reply.id };
+    const queued = filterByAttempt(earlierUploads, reply.id);
     const serverResponses = mapByQuestion(reply.responses);
     const responses = selectNewest([
       ...reply.responses,
-      ...listResponses(filterByAttempt(earlierUploads, reply.id)),
+      ...listResponses(queued),
       ...(await attemptStorage.readResponses(key)),
     ]);
 
@@ -85,6 +86,10 @@ export function createAttemptLoader({
         .forEach(response =>
           uploadQueue.enqueue(key, { kind: 'answer', response }),
         );
+      // Likewise, the reply may predate a submit that was acknowledged meanwhile.
+      filterByKind(queued, 'submit').forEach(({ submittedAt, reason }) =>
+        uploadQueue.enqueue(key, { kind: 'submit', submittedAt, reason }),
+      );
       uploadQueue.retryRefusedUploads(key);
     }
     const attempt = toLocalAttempt(reply);

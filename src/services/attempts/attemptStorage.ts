@@ -88,8 +88,12 @@ export function createAttemptStorage(
     saveCurrentIndex: (key, index) =>
       records.writeRecord(getRecordKey('currentIndex', key), index),
 
-    readPaper: async key =>
-      JSON.parse((await fileStorage.readText(getPaperFileName(key))) ?? 'null'),
+    // A power cut can truncate the file, which then counts as missing.
+    readPaper: key =>
+      fileStorage
+        .readText(getPaperFileName(key))
+        .then(json => JSON.parse(json ?? 'null'))
+        .catch(() => null),
     // A full disk must not stop the attempt: without the file, the paper is downloaded again.
     savePaper: (key, paper) =>
       fileStorage

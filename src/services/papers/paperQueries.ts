@@ -1,6 +1,8 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { ApiClient, Schemas } from '../api';
 
+export const PAPER_CONTENT_KEY = 'paperContent';
+
 export interface QueryDefinition<Data> {
   queryKey: QueryKey;
   queryFn: () => Promise<Data>;
@@ -11,7 +13,7 @@ export function definePaperQuery(
   id: string,
 ): QueryDefinition<Schemas['Paper']> {
   return {
-    queryKey: ['paper', id],
+    queryKey: [PAPER_CONTENT_KEY, id, 'questions'],
     queryFn: () => api.get('/papers/{id}', { params: { id } }),
   };
 }
@@ -21,7 +23,7 @@ export function defineSolutionsQuery(
   id: string,
 ): QueryDefinition<Schemas['PaperSolutions']> {
   return {
-    queryKey: ['paperSolutions', id],
+    queryKey: [PAPER_CONTENT_KEY, id, 'solutions'],
     queryFn: () => api.get('/papers/{id}/solutions', { params: { id } }),
   };
 }

@@ -2,6 +2,7 @@ import { hashKey, QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
 import type { Services } from '../../platform/Services';
 import { calculateRetryDelayMs, shouldRetry } from '../api/retry';
+import { PAPER_CONTENT_KEY } from '../papers/paperQueries';
 import { CACHE_KEY_PREFIX, createCacheStorage } from './cacheStorage';
 
 const STALE_TIME_MS = 30_000;
@@ -16,22 +17,24 @@ export function createQueryClient(
     .pruneEntries()
     .catch(error => console.warn('Could not prune the query cache', error));
 
-  const { persisterFn } = createQueryPersister({
+  const persisterOptions = {
     storage,
     prefix: CACHE_KEY_PREFIX,
     buster: device.appVersion,
     // Expiry would use the device's clock, and a wrong date would empty the cache.
     maxAge: Infinity,
-    refetchOnRestore: 'always',
-  });
+  };
 
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         // The hash is the key in memory and in storage, so no hook can omit the Student.
         queryKeyHashFn: queryKey =>
           hashKey([getActiveStudentId(), ...queryKey]),
-        persister: persisterFn,
+        persister: createQueryPersister({
+          ...persisterOptions,
+          refetchOnRestore: 'always',
+        }).persisterFn,
         staleTime: STALE_TIME_MS,
         // A paused query would never reach the persister.
         networkMode: 'always',
@@ -44,6 +47,15 @@ export function createQueryClient(
       mutations: { networkMode: 'always', retryDelay: calculateRetryDelayMs },
     },
   });
+
+  // Papers are large and carry a version, so a restored one is not downloaded again.
+  queryClient.setQueryDefaults([PAPER_CONTENT_KEY], {
+    persister: createQueryPersister({
+      ...persisterOptions,
+      refetchOnRestore: false,
+    }).persisterFn,
+  });
+  return queryClient;
 }
 
 /** Refreshes the lists that the start or the end of an attempt changes. */

@@ -7,8 +7,8 @@ import type { RecordStorage } from '../storage/recordStorage';
 import {
   filterByAttempt,
   getUploadKey,
-  MAX_BATCH_SIZE,
-  selectBatch,
+  isExpired,
+  selectNextUploads,
   type Upload,
   type UploadChannel,
   type UploadPayload,
@@ -18,7 +18,7 @@ import { createUploadWorker, type UploadWorker } from './uploadWorker';
 
 /** Changes made within this time share a request. */
 const BATCH_DELAY_MS = 1000;
-const REFUSED_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_BATCH_SIZE = 200;
 /** Statuses that one invalid item can cause for its whole batch. */
 const INVALID_BATCH_STATUSES = [400, 413, 422];
 
@@ -78,19 +78,38 @@ export function createUploadQueue(
     store.setState({ uploads: [...uploadsByKey.values()] });
   }
 
-  async function refuseUploads(uploads: Upload[], code: string): Promise<void> {
-    const refusal = { code, isAcknowledged: false };
-    putUploads(uploads.map(upload => ({ ...upload, refusal })));
-    await removeExpiredUploads();
-  }
-
   async function removeExpiredUploads(): Promise<void> {
-    const cutoffTime = clock.getTime() - REFUSED_RETENTION_MS;
+    const time = clock.getTime();
     const expired = store
       .getState()
-      .uploads.filter(upload => upload.refusal && upload.queuedAt < cutoffTime);
-    await sender.removeFiles(expired);
-    removeUploads(expired);
+      .uploads.filter(upload => isExpired(upload, time));
+    if (expired.length > 0) {
+      await sender.removeFiles(expired);
+      removeUploads(expired);
+    }
+  }
+
+  /** Rejects when the request is worth repeating. */
+  async function sendBatch(
+    attemptKey: AttemptKey,
+    batch: Upload[],
+  ): Promise<'accepted' | 'refused' | 'needsSplit'> {
+    try {
+      const followUps = await sender.sendBatch(attemptKey, batch);
+      followUps.forEach(payload => enqueue(attemptKey, payload));
+      removeUploads(batch);
+      return 'accepted';
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      if (batch.length > 1 && INVALID_BATCH_STATUSES.includes(error.status)) {
+        return 'needsSplit';
+      }
+      const refusal = { code: error.code, isAcknowledged: false };
+      putUploads(batch.map(upload => ({ ...upload, refusal })));
+      return 'refused';
+    }
   }
 
   async function drainChannel(
@@ -102,36 +121,28 @@ export function createUploadQueue(
 
     while (authorizedStudentIds.includes(studentId)) {
       const uploads = filterByAttempt(store.getState().uploads, attemptId);
-      const batch = selectBatch(uploads, channel, batchSize);
-      const isHeartbeat =
-        channel === 'answers' && isHeartbeatDue.get(attemptId);
-      const isDue = selectBatch(uploads, channel, Infinity).some(
-        ({ kind }) => kind !== 'timeSpent',
-      );
-      if (!isDue && !isHeartbeat) {
+      const nextUploads = selectNextUploads(uploads, channel);
+      const isDue =
+        nextUploads.some(({ kind }) => kind !== 'timeSpent') ||
+        (channel === 'answers' && isHeartbeatDue.get(attemptId));
+      if (!isDue) {
         return;
       }
 
-      let needsHeartbeat = false;
-      try {
-        const followUps = await sender.sendBatch(attemptKey, batch);
-        followUps.forEach(payload => enqueue(attemptKey, payload));
-        removeUploads(batch);
-      } catch (error) {
-        if (!isRefusal(error)) {
-          throw error;
-        }
-        if (batch.length > 1 && INVALID_BATCH_STATUSES.includes(error.status)) {
-          batchSize = 1;
-        } else {
-          await refuseUploads(batch, error.code);
-        }
-        // A heartbeat follows refused answers, to learn what became of the attempt.
-        needsHeartbeat = batch.length > 0;
+      const batch = nextUploads.slice(0, batchSize);
+      const outcome = await sendBatch(attemptKey, batch);
+      if (outcome === 'needsSplit') {
+        batchSize = 1;
       }
       if (channel === 'answers') {
-        isHeartbeatDue.set(attemptId, needsHeartbeat);
+        // A heartbeat follows refused answers, to learn what became of the attempt.
+        isHeartbeatDue.set(
+          attemptId,
+          outcome !== 'accepted' && batch.length > 0,
+        );
       }
+      // Only after a reply: an offline estimate of the time could be years off.
+      await removeExpiredUploads();
     }
   }
 
@@ -203,7 +214,6 @@ export function createUploadQueue(
           .filter(upload => !uploadsByKey.has(getUploadKey(upload)))
           .sort((first, second) => first.queuedAt - second.queuedAt),
       );
-      await removeExpiredUploads();
     },
 
     requestHeartbeat(attemptKey) {

@@ -19,7 +19,7 @@ import {
 
 export interface UploadSender {
   /**
-   * Sends a batch from `selectBatch` and stores what the reply says of the attempt.
+   * Sends a batch from `selectNextUploads` and stores what the reply says of the attempt.
    * An empty batch is a heartbeat. Resolves to the uploads that can follow it.
    */
   sendBatch(key: AttemptKey, batch: Upload[]): Promise<UploadPayload[]>;

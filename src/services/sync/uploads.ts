@@ -32,7 +32,7 @@ export type UploadKind = Upload['kind'];
 /** Each attempt has both channels, so that a slow snapshot never delays an answer. */
 export type UploadChannel = 'answers' | 'proctoring';
 
-export const MAX_BATCH_SIZE = 200;
+const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function filterByKind<Kind extends UploadKind>(
   uploads: Upload[],
@@ -88,14 +88,18 @@ export function hasUnsentAnswers(uploads: Upload[]): boolean {
   );
 }
 
+/** Unsent answers never expire. Refused ones and photos do not stay on the device forever. */
+export function isExpired(upload: Upload, time: number): boolean {
+  return time - upload.queuedAt > RETENTION_MS && !hasUnsentAnswers([upload]);
+}
+
 /**
- * Selects the uploads of one attempt that go in its next request.
+ * Selects the uploads of one attempt that can share its next request.
  * The order is start, responses, submit, proctor events, snapshots.
  */
-export function selectBatch(
+export function selectNextUploads(
   uploads: Upload[],
   channel: UploadChannel,
-  batchSize: number,
 ): Upload[] {
   const pending = uploads.filter(upload => !upload.refusal);
 
@@ -106,7 +110,7 @@ export function selectBatch(
       : [
           ...filterByKind(pending, 'answer', 'timeSpent'),
           ...filterByKind(pending, 'submit').slice(0, 1),
-        ].slice(0, batchSize);
+        ];
   }
 
   if (hasUnsentAnswers(pending)) {
@@ -114,6 +118,6 @@ export function selectBatch(
   }
   const events = filterByKind(pending, 'proctorEvent');
   return events.length > 0
-    ? events.slice(0, batchSize)
+    ? events
     : filterByKind(pending, 'snapshot').slice(0, 1);
 }
