@@ -32,6 +32,21 @@ const publicPages = [
 // shell/sections.ts lists the roles that may open each of these.
 const staffPages = [
   definePage(
+    'papers',
+    'PaperListPage',
+    () => import('./pages/papers/PaperListPage'),
+  ),
+  definePage(
+    'papers/import',
+    'QuestionImportPage',
+    () => import('./pages/papers/QuestionImportPage'),
+  ),
+  definePage(
+    'papers/:paperId',
+    'PaperEditorPage',
+    () => import('./pages/papers/PaperEditorPage'),
+  ),
+  definePage(
     'overview',
     'OverviewPage',
     () => import('./pages/overview/OverviewPage'),
@@ -80,6 +95,16 @@ const staffPages = [
     'proctoring/:sessionId',
     'ReviewPage',
     () => import('./pages/proctoring/ReviewPage'),
+  ),
+  definePage(
+    'results',
+    'ResultListPage',
+    () => import('./pages/results/ResultListPage'),
+  ),
+  definePage(
+    'results/:sessionId',
+    'ResultsPage',
+    () => import('./pages/results/ResultsPage'),
   ),
   definePage(
     'students',

@@ -34,6 +34,19 @@ const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
   exam_classes_in_use:
     'This exam has papers or sessions for a class outside that range.',
 
+  paper_frozen:
+    'A student has attempted this paper, so its questions and marks can’t change. Duplicate it to make a new version.',
+  paper_scheduled:
+    'This paper belongs to a session. Take it off the session first.',
+  paper_published: 'This paper is published. Unpublish it first.',
+  edit_conflict:
+    'Someone else changed this first, so your change wasn’t saved.',
+  section_not_empty:
+    'A section that you removed has questions. Move or delete them first.',
+  too_many_questions: 'A paper holds at most 2,000 questions.',
+  too_many_sections:
+    'A paper has at most 20 sections. Check the Section column.',
+
   window_in_past: 'This start window has already ended. Choose a later time.',
   enrolment_closes_too_late:
     'Enrolment must close by the end of the start window.',
@@ -48,6 +61,9 @@ const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
   attempt_ended: 'This attempt has ended. Reopen it instead.',
   attempt_in_progress:
     'This attempt is still running. Give extra time instead.',
+  no_attempts: 'Nobody has sat this session.',
+  results_not_published: 'These results haven’t been published yet.',
+  no_pending_changes: 'Nothing has changed since the last publication.',
   no_late_upload: 'The earlier answers have already been restored.',
   deletion_not_pending: 'This request has already been completed or withdrawn.',
   exam_in_progress: 'This student is sitting an exam. Try again when it ends.',

@@ -43,6 +43,8 @@ function buildVariables(
     '--padak-selected-surface': colors.selectedSurface,
     '--padak-selected-border': colors.selectedBorder,
     '--padak-focus-ring': colors.text,
+    '--padak-hero-gradient': `linear-gradient(120deg, ${colors.heroGradient.join()})`,
+    '--padak-hero-figure': colors.heroFigure,
     '--padak-rail': colors.rail,
     '--padak-rail-hover': colors.heroSurface,
     '--padak-rail-text': colors.onHeroSecondary,

@@ -19,3 +19,11 @@ export function formatCount(
 export function formatPercent(fraction: number): string {
   return `${formatNumber(fraction * 100, 0)}%`;
 }
+
+/** Truncated, so that only the top score shows 100. */
+export function formatPercentile(percentile: number): string {
+  return percentile.toLocaleString('en-IN', {
+    maximumFractionDigits: 1,
+    roundingMode: 'trunc',
+  });
+}

@@ -24,10 +24,20 @@ export function WaitingWork({
   const reviewsQuery = api.useQuery('get', '/admin/proctoring/sessions', {
     params: { query: { limit: MAX_PAGE_SIZE } },
   });
-  const tasks = listWaitingTasks(overview, reviewsQuery.data?.items ?? []);
+  const republicationsQuery = api.useQuery(
+    'get',
+    '/admin/pending-republications',
+  );
+  const tasks = listWaitingTasks(
+    overview,
+    reviewsQuery.data?.items ?? [],
+    republicationsQuery.data?.items ?? [],
+  );
   return (
     <SectionCard title="Waiting for you">
-      {tasks.length === 0 && reviewsQuery.isSuccess ? (
+      {tasks.length === 0 &&
+      reviewsQuery.isSuccess &&
+      republicationsQuery.isSuccess ? (
         <Callout tone="success">
           Nothing is waiting. Reviews, held results and deletion requests appear
           here.
@@ -36,7 +46,7 @@ export function WaitingWork({
         <SimpleGrid cols={{ base: 1, sm: 2, xl: 3 }} spacing="xs">
           {tasks.map(({ icon: Icon, color, title, detail, path }) => (
             <UnstyledButton
-              key={title}
+              key={path}
               component={Link}
               to={path}
               className={classes.task}
@@ -50,8 +60,12 @@ export function WaitingWork({
               <ChevronRight size={18} />
             </UnstyledButton>
           ))}
-          {reviewsQuery.isPending && <Skeleton mih={64} />}
-          <ProblemAlert error={reviewsQuery.error} />
+          {(reviewsQuery.isPending || republicationsQuery.isPending) && (
+            <Skeleton mih={64} />
+          )}
+          <ProblemAlert
+            error={reviewsQuery.error ?? republicationsQuery.error}
+          />
         </SimpleGrid>
       )}
     </SectionCard>

@@ -4,6 +4,7 @@ import {
   CirclePause,
   FilePen,
   FileX,
+  RefreshCw,
   ScanFace,
   Trash2,
   type LucideIcon,
@@ -12,6 +13,7 @@ import type { Schemas } from '../../api/types';
 import { formatDate } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 import { formatSession } from '../../utils/formatSession';
+import { describePendingChanges } from '../results/resultVersions';
 
 export interface WaitingTask {
   icon: LucideIcon;
@@ -98,10 +100,23 @@ function findReviewTask(
   };
 }
 
+function buildRepublicationTask(
+  republication: Schemas['PendingRepublication'],
+): WaitingTask {
+  return {
+    icon: RefreshCw,
+    color: 'yellow',
+    title: `Republish ${republication.examTitle}, Class ${republication.classLevel}`,
+    detail: `Students don’t see ${describePendingChanges(republication)} yet`,
+    path: `/results/${republication.sessionId}`,
+  };
+}
+
 /** Most urgent first. */
 export function listWaitingTasks(
   overview: Schemas['Overview'],
   reviewSessions: Schemas['ReviewSession'][],
+  republications: Schemas['PendingRepublication'][],
 ): WaitingTask[] {
   const {
     attemptsInProgressCount,
@@ -120,6 +135,7 @@ export function listWaitingTasks(
     },
     ...listSessionTasks(waitingSessions),
     findReviewTask(reviewSessions),
+    ...republications.map(buildRepublicationTask),
     oldestDeletionRequestedAt !== null && {
       icon: Trash2,
       color: 'yellow',

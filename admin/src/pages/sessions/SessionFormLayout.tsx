@@ -1,10 +1,10 @@
 import { Grid, Stack, Text, Timeline as MantineTimeline } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Callout } from '../../components/Callout';
 import { CellText } from '../../components/DataTable';
 import { SectionCard } from '../../components/SectionCard';
 import { formatDateTime } from '../../utils/formatDate';
-import { mayMissOfflineAnswers, type Timeline } from './schedule';
+import { OfflineAnswersWarning } from './OfflineAnswersWarning';
+import type { Timeline } from './schedule';
 
 function TimelineSummary({ timeline }: { timeline: Timeline }): ReactElement {
   const milestones = [
@@ -31,12 +31,7 @@ function TimelineSummary({ timeline }: { timeline: Timeline }): ReactElement {
           </MantineTimeline.Item>
         ))}
       </MantineTimeline>
-      {mayMissOfflineAnswers(timeline) && (
-        <Callout tone="warning" title="Offline answers may be missed">
-          Results publish less than 48 hours after the exam. Answers that reach
-          the server after publication don’t count.
-        </Callout>
-      )}
+      <OfflineAnswersWarning {...timeline} />
     </>
   );
 }

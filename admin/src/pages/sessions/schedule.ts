@@ -72,7 +72,7 @@ export function calculateGrantedMs(session: {
 export function mayMissOfflineAnswers({
   resultsAt,
   lastDeadline,
-}: Timeline): boolean {
+}: Pick<Timeline, 'resultsAt' | 'lastDeadline'>): boolean {
   return (
     resultsAt !== null &&
     resultsAt < lastDeadline + GRACE_MS + OFFLINE_UPLOAD_MARGIN_MS

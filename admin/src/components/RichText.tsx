@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { splitSegments } from '../../../src/utils/richText';
+import type { Schemas } from '../api/types';
+
+/** A mask takes the text's colour, and keeps the SVG markup out of the document. */
+function FormulaImage({
+  tex,
+  formula,
+}: {
+  tex: string;
+  formula: Schemas['Formula'];
+}): ReactElement {
+  return (
+    <span
+      role="img"
+      aria-label={tex}
+      style={{
+        display: 'inline-block',
+        width: `${formula.widthEm}em`,
+        maxWidth: '100%',
+        height: `${formula.heightEm}em`,
+        verticalAlign: `${-formula.depthEm}em`,
+        backgroundColor: 'currentColor',
+        mask: `url("data:image/svg+xml,${encodeURIComponent(formula.svg)}") center / contain no-repeat`,
+      }}
+    />
+  );
+}
+
+/** Text whose TeX is drawn from the server's SVG. */
+export function RichText({
+  text,
+  formulas,
+}: {
+  text: string;
+  formulas: Schemas['Formulas'];
+}): ReactElement {
+  return (
+    <>
+      {splitSegments(text).map((segment, index) => {
+        if (segment.kind === 'text') {
+          return segment.text;
+        }
+        const formula = formulas[segment.tex];
+        return formula ? (
+          <FormulaImage key={index} tex={segment.tex} formula={formula} />
+        ) : (
+          `$${segment.tex}$`
+        );
+      })}
+    </>
+  );
+}

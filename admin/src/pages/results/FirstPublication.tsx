@@ -1,0 +1,99 @@
+import { Anchor, Button, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { CalendarClock, CirclePause } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { api } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatDateTime, formatRelativeTime } from '../../utils/formatDate';
+import { notifyProblem } from '../../utils/notify';
+import { PublicationBanner } from './PublicationBanner';
+import { PublishNowDialog } from './PublishNowDialog';
+import { useSetSessionResults } from './useSessionResults';
+
+/** The state and actions of results that students have not seen yet. */
+export function FirstPublication({
+  session,
+}: {
+  session: Schemas['StaffExamSession'];
+}): ReactElement {
+  const { id, resultsAt, resultsHeld, phase } = session;
+  const now = useServerTime();
+  const [isHolding, holdDialog] = useDisclosure();
+  const [isPublishing, publishDialog] = useDisclosure();
+  const setSessionResults = useSetSessionResults();
+  const holdResults = api.useMutation(
+    'post',
+    '/admin/sessions/{id}/results/hold',
+    { onSuccess: setSessionResults },
+  );
+  const releaseResults = api.useMutation(
+    'post',
+    '/admin/sessions/{id}/results/release',
+    { onSuccess: setSessionResults, onError: notifyProblem },
+  );
+  const params = { path: { id } };
+
+  const actions = (
+    <>
+      {!resultsHeld && (
+        <Button variant="default" onClick={holdDialog.open}>
+          Hold results…
+        </Button>
+      )}
+      {resultsHeld && now < Date.parse(resultsAt) && (
+        <Button
+          variant="default"
+          loading={releaseResults.isPending}
+          onClick={() => releaseResults.mutate({ params })}
+        >
+          End the hold
+        </Button>
+      )}
+      {phase === 'ended' && (
+        <Button onClick={publishDialog.open}>Publish now…</Button>
+      )}
+    </>
+  );
+
+  return (
+    <PublicationBanner
+      icon={resultsHeld ? CirclePause : CalendarClock}
+      title={
+        resultsHeld
+          ? 'Results are on hold'
+          : `Results publish ${formatRelativeTime(resultsAt, now)}`
+      }
+      message={
+        <>
+          Scheduled for {formatDateTime(resultsAt)}.{' '}
+          <Anchor component={Link} to={`/sessions/${id}`} c="inherit">
+            Change the time
+          </Anchor>
+        </>
+      }
+      actions={actions}
+    >
+      {isHolding && (
+        <ReasonDialog
+          title="Hold these results?"
+          submitLabel="Hold results"
+          onSubmit={reason =>
+            holdResults.mutateAsync({ params, body: { reason } })
+          }
+          onClose={holdDialog.close}
+        >
+          <Text>
+            They stay unpublished until you end the hold, even after their
+            scheduled time.
+          </Text>
+        </ReasonDialog>
+      )}
+      {isPublishing && (
+        <PublishNowDialog session={session} onClose={publishDialog.close} />
+      )}
+    </PublicationBanner>
+  );
+}

@@ -1,0 +1,42 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { getOptionLetter } from '../../utils/optionLetters';
+
+/** A version never changes. Each new preview has a new id, and its predecessor is shown while it loads. */
+export function useItemAnalysis(
+  versionId: string,
+): UseQueryResult<Schemas['ItemAnalysis'], unknown> {
+  return api.useQuery(
+    'get',
+    '/admin/result-versions/{id}/item-analysis',
+    { params: { path: { id: versionId } } },
+    { staleTime: 'static', placeholderData: keepPreviousData },
+  );
+}
+
+export function formatCoefficient(coefficient: number | null): string {
+  return (
+    coefficient?.toLocaleString('en-IN', {
+      minimumFractionDigits: 2,
+      maximumFractionDigits: 2,
+      signDisplay: 'negative',
+    }) ?? '–'
+  );
+}
+
+/** Null when the version applied the author's key. */
+export function describeCorrection({
+  rule,
+  acceptedIndexes,
+  originalIndex,
+}: Schemas['ItemStatistics']): string | null {
+  if (rule !== 'acceptOptions') {
+    return rule === 'dropped' ? 'Dropped' : 'Marks to all';
+  }
+  const acceptedLetters = acceptedIndexes.map(getOptionLetter).join(' or ');
+  const originalLetter = getOptionLetter(originalIndex);
+  return acceptedLetters === originalLetter
+    ? null
+    : `Key changed from ${originalLetter} to ${acceptedLetters}`;
+}

@@ -1,0 +1,3 @@
+export function getOptionLetter(optionIndex: number): string {
+  return 'ABCDE'.charAt(optionIndex);
+}
