@@ -20,6 +20,7 @@ import { proctoringAdminRoutes } from './modules/proctoring/proctoring.admin.rou
 import { proctoringRoutes } from './modules/proctoring/proctoring.routes.ts';
 import { monitorAdminRoutes } from './modules/monitor/monitor.admin.routes.ts';
 import { overviewAdminRoutes } from './modules/overview/overview.admin.routes.ts';
+import { certificateRoutes } from './modules/certificates/certificates.routes.ts';
 import { resultAdminRoutes } from './modules/results/results.admin.routes.ts';
 import { resultRoutes } from './modules/results/results.routes.ts';
 import { timeRoutes } from './modules/time/time.routes.ts';
@@ -50,4 +51,5 @@ export const routes: Route[] = [
   ...paperAdminRoutes,
   ...proctoringAdminRoutes,
   ...resultAdminRoutes,
+  ...certificateRoutes,
 ];

@@ -15,11 +15,13 @@ import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { ExamDetailScreen } from '../screens/exams/ExamDetailScreen';
 import { NoticeDetailScreen } from '../screens/notices/NoticeDetailScreen';
 import { NoticeListScreen } from '../screens/notices/NoticeListScreen';
+import { MistakePracticeScreen } from '../screens/practice/MistakePracticeScreen';
 import { MistakesScreen } from '../screens/practice/MistakesScreen';
 import { SampleQuestionsScreen } from '../screens/practice/SampleQuestionsScreen';
 import { AnalysisScreen } from '../screens/results/AnalysisScreen';
-import { CertificateScreen } from '../screens/results/CertificateScreen';
+import { CertificateVerificationScreen } from '../screens/results/CertificateVerificationScreen';
 import { LeaderboardScreen } from '../screens/results/LeaderboardScreen';
+import { QuestionPracticeScreen } from '../screens/results/QuestionPracticeScreen';
 import { QuestionReviewScreen } from '../screens/results/QuestionReviewScreen';
 import { AddStudentScreen } from '../screens/settings/AddStudentScreen';
 import { ChangeIdentifierScreen } from '../screens/settings/ChangeIdentifierScreen';
@@ -82,7 +84,14 @@ export function RootNavigator(): ReactElement {
               component={QuestionReviewScreen}
             />
             <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
-            <Stack.Screen name="Certificate" component={CertificateScreen} />
+            <Stack.Screen
+              name="QuestionPractice"
+              component={QuestionPracticeScreen}
+            />
+            <Stack.Screen
+              name="MistakePractice"
+              component={MistakePracticeScreen}
+            />
             <Stack.Screen name="Mistakes" component={MistakesScreen} />
             <Stack.Screen name="NoticeList" component={NoticeListScreen} />
             <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
@@ -114,6 +123,10 @@ export function RootNavigator(): ReactElement {
         navigationKey={navigationKey}
         screenLayout={entryRouteName === 'Tabs' ? renderRailLayout : undefined}
       >
+        <Stack.Screen
+          name="CertificateVerification"
+          component={CertificateVerificationScreen}
+        />
         <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
         <Stack.Screen name="DeletionStatus" component={DeletionStatusScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />

@@ -41,8 +41,10 @@ export type RootStackParamList = {
   Analysis: { attemptId: string };
   QuestionReview: { attemptId: string; questionId?: string };
   Leaderboard: { sessionId: string };
-  Certificate: { attemptId: string };
+  /** `questionNumbers` are 1-based and joined by hyphens: `4-9-12`. */
+  QuestionPractice: { attemptId: string; questionNumbers: string };
   Mistakes: { examId?: string } | undefined;
+  MistakePractice: { examId?: string; attemptId?: string } | undefined;
 
   NoticeList: undefined;
   NoticeDetail: { noticeId: string };
@@ -53,6 +55,7 @@ export type RootStackParamList = {
   ChangeIdentifier: undefined;
   RequestDeletion: undefined;
 
+  CertificateVerification: { code: string };
   DeleteData: undefined;
   DeletionStatus: undefined;
   Help: undefined;

@@ -29,6 +29,7 @@ const sharedColors = {
   onSolid: '#FFFFFF',
   answeredDot: '#2FBF71',
   medal: { gold: '#FFD700', silver: '#C4C7D0', bronze: '#E0A370' },
+  medalTint: { gold: '#FFF3B0', silver: '#EDEEF2', bronze: '#F8E3D0' },
   medalRim: { gold: '#F6B432', silver: '#9EA2B0', bronze: '#BF7D45' },
   /** Question images are authored for a white page in both themes. */
   imageBackground: '#FFFFFF',
@@ -60,6 +61,7 @@ export const lightColors = {
   warning: '#7A4F00',
   marked: '#6D3FC7',
   illustrationHalo: '#FFE7A0',
+  chartBar: '#DCDCE4',
   tones: {
     neutral: { foreground: '#1A1A2E', background: '#F5F4EF' },
     accent: { foreground: '#1A1A2E', background: '#FFF6DA' },
@@ -106,6 +108,7 @@ export const darkColors: Colors = {
   warning: '#FFD27A',
   marked: '#C3A6FF',
   illustrationHalo: '#3A3115',
+  chartBar: '#4A4A54',
   tones: {
     neutral: { foreground: '#F5F5F7', background: '#2A2A2D' },
     accent: { foreground: '#F5F5F7', background: '#3A3115' },

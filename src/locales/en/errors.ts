@@ -7,6 +7,12 @@ export const errors = {
   unknown: 'Something went wrong. Please try again.',
   codes: {
     already_attempted: 'You have already attempted this exam.',
+    attempt_disqualified:
+      'The exam team disqualified it after a review. If you think this is a mistake, ask a parent to write to us.',
+    attempt_not_submitted:
+      'Your analysis will be ready as soon as the test reaches us.',
+    results_not_published:
+      'You will see your score, ranks and answers here on results day.',
     internal_error: 'Padak is having trouble. Try again in a moment.',
     invalid_request: 'Something you entered is not right. Please check it.',
     network_error:

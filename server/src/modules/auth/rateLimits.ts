@@ -14,9 +14,11 @@ const RATE_LIMITS = {
   wrongPasswords: { points: 10, duration: 15 * MINUTE_SECONDS },
   wrongPasswordsPerAddress: { points: 1000, duration: 15 * MINUTE_SECONDS },
   wrongPasswordsPerStaffMember: { points: 50, duration: 15 * MINUTE_SECONDS },
+  certificatesPerHour: { points: 60, duration: HOUR_SECONDS },
   codesPerHour: { points: 6, duration: HOUR_SECONDS },
   codesPerDay: { points: 15, duration: 24 * HOUR_SECONDS },
   codesPerAddress: { points: 600, duration: HOUR_SECONDS },
+  dataExports: { points: 10, duration: HOUR_SECONDS },
 };
 
 /** A limit's name, followed by the values that identify whose use it counts. */

@@ -11,7 +11,7 @@ import type {
 } from './results.schemas.ts';
 import { abbreviateName } from './studentNames.ts';
 
-const TOPPER_COUNT = 6;
+const TOPPER_COUNT = 3;
 
 interface PublishedSession extends Pick<
   Leaderboard,

@@ -23,7 +23,7 @@ export interface ReleasedResult
       | 'correct'
       | 'wrong'
       | 'resultVersion'
-      | 'isRevised'
+      | 'revision'
       | 'previousScore'
       | 'previousRankNational'
       | 'award'
@@ -49,7 +49,7 @@ export const RELEASED_RESULTS_SQL = `
     published.version_id as "versionId", published.version as "resultVersion", percentile, state, award,
     rank_national as "rankNational", rank_state as "rankState", rank_class as "rankClass",
     candidate_count as "cohortSizeNational", cohort_size_state as "cohortSizeState", cohort_size_class as "cohortSizeClass",
-    coalesce(revision > 0, false) as "isRevised", coalesce(is_under_review, false) as "isUnderReview",
+    coalesce(revision, 0) as revision, coalesce(is_under_review, false) as "isUnderReview",
     previous_score as "previousScore", previous_rank_national as "previousRankNational", late_answers as "lateAnswers"
   from attempts
   join papers on papers.id = attempts.paper_id

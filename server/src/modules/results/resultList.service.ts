@@ -32,7 +32,7 @@ const selectResultPage = definePreparedQuery<
   'select_result_page',
   `with released as materialized (${RELEASED_RESULTS_SQL}), tests as (
     select "attemptId" as id, "attemptId", "sessionId", "examId", "examCode", "examTitle", kind, title, "takenAt",
-      case when "isRevised" then 'revised' else 'published' end as status
+      case when revision > 0 then 'revised' else 'published' end as status
     from released
     union all
     select coalesce(attempts.id, enrolments.id), attempts.id, exam_sessions.id, exams.id, exams.code, exams.title,

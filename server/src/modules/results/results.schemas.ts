@@ -155,7 +155,9 @@ export const resultStatsSchema = z
     feedback: z.string().describe("The author's advice for the weak sections."),
     findings: findingsSchema,
     resultVersion: z.int().nullable(),
-    isRevised: z.boolean(),
+    revision: z
+      .int()
+      .describe('How many republications have changed this result.'),
     previousScore: z.number().nullable(),
     previousRankNational: z.int().nullable(),
     award: z.union([awardSchema, z.null()]),

@@ -1,0 +1,68 @@
+import { sumBy } from '../../results/aggregation.ts';
+import { COLORS } from './colors.ts';
+import { splitIntoRuns, type FontStyle } from './fonts.ts';
+
+type Features = PDFKit.Mixins.OpenTypeFeatures[];
+
+const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
+
+export interface TextStyle {
+  size: number;
+  font?: FontStyle;
+  color?: string;
+  /** Which point of the line is at `x`. */
+  align?: keyof typeof ALIGNMENT_RATIOS;
+  /** A wider line is set in a smaller size. */
+  maxWidth?: number;
+  letterSpacing?: number;
+}
+
+/** With `features` set, even to none, pdfkit shapes a run whole instead of word by word. */
+function getFeatures(text: string): Features {
+  // fontkit gives the vowel signs E and AI their word-initial form inside a word too, which breaks the headline.
+  // It takes an object of overrides, which pdfkit passes on although its types declare only the array.
+  return /\p{Script=Bengali}/u.test(text)
+    ? ({ init: false } as unknown as Features)
+    : [];
+}
+
+/** Draws one line in any mix of Latin and Indian scripts, with its baseline at `y`. */
+export function drawText(
+  document: PDFKit.PDFDocument,
+  text: string,
+  x: number,
+  y: number,
+  style: TextStyle,
+): void {
+  const {
+    size,
+    font = 'regular',
+    color = COLORS.navy,
+    align = 'left',
+    maxWidth = Infinity,
+    letterSpacing = 0,
+  } = style;
+  const runs = splitIntoRuns(text, font).map(run => {
+    const features = getFeatures(run.text);
+    const width = document
+      .font(run.fontPath, size)
+      .widthOfString(run.text, { features, characterSpacing: letterSpacing });
+    return { ...run, features, width };
+  });
+  const naturalWidth = sumBy(runs, ({ width }) => width);
+  const scale = Math.min(1, maxWidth / naturalWidth);
+
+  let runX = x - naturalWidth * scale * ALIGNMENT_RATIOS[align];
+  for (const run of runs) {
+    document
+      .font(run.fontPath, size * scale)
+      .fillColor(color)
+      .text(run.text, runX, y, {
+        features: run.features,
+        characterSpacing: letterSpacing * scale,
+        baseline: 'alphabetic',
+        lineBreak: false,
+      });
+    runX += run.width * scale;
+  }
+}

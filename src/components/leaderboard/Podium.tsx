@@ -1,0 +1,98 @@
+import Crown from 'lucide-react-native/icons/crown';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../services/api';
+import { radius, spacing, useTheme } from '../../theme';
+import { AppText } from '../AppText';
+import { Gradient } from '../Gradient';
+import { Icon } from '../Icon';
+import { EntryAvatar } from './EntryAvatar';
+import { describeEntry, getMetal, type EntryProps } from './entryPresentation';
+
+const STEP_HEIGHTS = { gold: 104, silver: 80, bronze: 66 };
+
+function PodiumStep({ entry, maxScore }: EntryProps): ReactElement {
+  const { colors } = useTheme();
+  const { name, state, rank, score, accessibilityLabel } = describeEntry({
+    entry,
+    maxScore,
+  });
+  const metal = getMetal(entry) ?? 'bronze';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={accessibilityLabel}
+      style={styles.column}
+    >
+      <View style={styles.avatar}>
+        {metal === 'gold' && (
+          <Icon icon={Crown} size={28} color={colors.selectedBorder} />
+        )}
+        <EntryAvatar entry={entry} size={60} />
+      </View>
+      <AppText variant={state ? 'label' : 'smallLabel'} align="center">
+        {name}
+      </AppText>
+      {state ? (
+        <AppText variant="caption" color="secondaryText" align="center">
+          {state}
+        </AppText>
+      ) : null}
+      <Gradient
+        colors={[colors.medal[metal], colors.medalTint[metal]]}
+        style={[styles.step, { minHeight: STEP_HEIGHTS[metal] }]}
+      >
+        <AppText variant="figure" color="onPrimary">
+          {rank}
+        </AppText>
+        <AppText variant="smallLabel" color="onPrimary">
+          {score}
+        </AppText>
+      </Gradient>
+    </View>
+  );
+}
+
+/** `entries` is in rank order. The first stands in the middle. */
+export function Podium({
+  entries,
+  maxScore,
+}: {
+  entries: Schemas['LeaderboardEntry'][];
+  maxScore: number;
+}): ReactElement {
+  const [first, second, third] = entries;
+  return (
+    <View style={styles.podium}>
+      {[second, first, third].map(
+        entry =>
+          entry && (
+            <PodiumStep
+              key={entry.position}
+              entry={entry}
+              maxScore={maxScore}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  podium: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  column: { flex: 1, maxWidth: 180 },
+  avatar: { alignItems: 'center', gap: spacing.xs, marginBottom: 6 },
+  step: {
+    alignItems: 'center',
+    marginTop: 6,
+    paddingVertical: 10,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+});

@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../services/api';
+import { spacing, type Tone } from '../../theme';
+import { formatDateTime, formatFullDate } from '../../utils/formatDate';
+import { formatPercent } from '../../utils/formatNumber';
+import { formatPercentile, formatScore } from '../../utils/formatResult';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ExamIcon } from '../ExamIcon';
+import { StatRow } from '../StatRow';
+import { RankTiles } from './RankTiles';
+
+type ResultSummary = Schemas['ResultSummary'];
+
+const STATUS_TONES: Record<ResultSummary['status'], Tone> = {
+  awaiting: 'warning',
+  published: 'success',
+  revised: 'info',
+  held: 'warning',
+  absent: 'neutral',
+  disqualified: 'error',
+};
+
+function ResultDetails({ result }: { result: ResultSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status } = result;
+
+  if (status !== 'published' && status !== 'revised') {
+    return (
+      <>
+        <AppText color="secondaryText">
+          {t(`results.list.notes.${status}`, {
+            date: result.resultsAt && formatDateTime(result.resultsAt),
+          })}
+        </AppText>
+        {status === 'disqualified' && (
+          <Button
+            label={t('results.list.getHelp')}
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('Help')}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <StatRow
+        stats={[
+          {
+            value: formatScore(result.score ?? 0, result.maxScore ?? 0),
+            label: t('results.list.score'),
+          },
+          {
+            value: formatPercentile(result.percentile ?? 0),
+            label: t('results.list.percentile'),
+          },
+          {
+            value: formatPercent(result.accuracy ?? 0),
+            label: t('results.counts.accuracy'),
+          },
+        ]}
+      />
+      <RankTiles standing={result} />
+      <Button
+        label={t('results.list.seeAnalysis')}
+        accessibilityLabel={t('results.list.seeAnalysisOf', {
+          title: result.title,
+        })}
+        size="small"
+        trailingIcon={ChevronRight}
+        onPress={() =>
+          navigation.navigate('Analysis', { attemptId: result.id })
+        }
+      />
+    </>
+  );
+}
+
+export function ExamResultCard({
+  result,
+}: {
+  result: ResultSummary;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <ExamIcon examCode={result.examCode} />
+        <View style={styles.text}>
+          <AppText variant="label" headingLevel={3}>
+            {result.title}
+          </AppText>
+          <View style={styles.statusRow}>
+            <AppText variant="caption" color="secondaryText">
+              {formatFullDate(result.takenAt)}
+            </AppText>
+            <Badge
+              label={t(`results.list.statuses.${result.status}`)}
+              tone={STATUS_TONES[result.status]}
+            />
+          </View>
+        </View>
+      </View>
+      <ResultDetails result={result} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+});

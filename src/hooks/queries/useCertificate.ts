@@ -1,0 +1,42 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getErrorMessage } from '../../i18n/errorMessage';
+import type { Schemas } from '../../services/api';
+import { showToast } from '../../store/toastStore';
+import { useApi, useServices } from '../useRuntime';
+
+export function useShareCertificate({
+  attemptId,
+  examCode,
+}: Schemas['ResultStats']): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const { fileSharer } = useServices();
+  return useMutation({
+    async mutationFn() {
+      const base64 = await api.download(`/attempts/${attemptId}/certificate`);
+      await fileSharer.shareFile({
+        fileName: `padak-certificate-${examCode.toLowerCase()}.pdf`,
+        mimeType: 'application/pdf',
+        base64,
+      });
+    },
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+}
+
+export function useCertificateVerification(
+  code: string,
+): UseQueryResult<Schemas['CertificateVerification']> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['certificateVerification', code],
+    queryFn: () => api.get('/certificates/{code}', { params: { code } }),
+    // A cached reply could call a superseded certificate valid.
+    persister: undefined,
+    gcTime: 0,
+  });
+}

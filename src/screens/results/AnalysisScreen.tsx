@@ -1,0 +1,115 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  SkillsCard,
+  TopicsCard,
+} from '../../components/analysis/AccuracyCards';
+import { AnswerCountsCard } from '../../components/analysis/AnswerCountsCard';
+import { CertificateCard } from '../../components/analysis/CertificateCard';
+import { ComparisonCard } from '../../components/analysis/ComparisonCard';
+import { Feedback } from '../../components/analysis/Feedback';
+import { ResultNotes } from '../../components/analysis/ResultNotes';
+import { ReviewCard } from '../../components/analysis/ReviewCard';
+import { ScoreHero } from '../../components/analysis/ScoreHero';
+import { SectionsCard } from '../../components/analysis/SectionsCard';
+import { TimeCard } from '../../components/analysis/TimeCard';
+import { Columns } from '../../components/Columns';
+import { IconButton } from '../../components/IconButton';
+import { ResultGate } from '../../components/results/ResultGate';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { useShareCertificate } from '../../hooks/queries/useCertificate';
+import { useResultStats } from '../../hooks/queries/useResults';
+import type { RootScreenProps } from '../../navigation/types';
+import type { Schemas } from '../../services/api';
+
+interface AnalysisProps {
+  stats: Schemas['ResultStats'];
+  onRefresh: () => Promise<unknown>;
+}
+
+function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
+  const { t } = useTranslation();
+  const sharing = useShareCertificate(stats);
+
+  function shareCertificate(): void {
+    if (!sharing.isPending) {
+      sharing.mutate();
+    }
+  }
+
+  return (
+    <Screen
+      title={stats.title}
+      headerRight={
+        stats.award && (
+          <IconButton
+            icon={Share2}
+            label={t('results.certificate.share')}
+            isDisabled={sharing.isPending}
+            onPress={shareCertificate}
+          />
+        )
+      }
+      onRefresh={onRefresh}
+    >
+      <ResultNotes stats={stats} />
+      <Columns>
+        <>
+          <ScoreHero stats={stats} />
+          <AnswerCountsCard stats={stats} />
+        </>
+        <>
+          <ComparisonCard stats={stats} />
+          {stats.award && (
+            <CertificateCard
+              award={stats.award}
+              isBusy={sharing.isPending}
+              onPress={shareCertificate}
+            />
+          )}
+        </>
+        <>
+          <SectionsCard stats={stats} />
+          <Feedback stats={stats} />
+          {stats.findings.summary !== 'blank' && <TopicsCard stats={stats} />}
+        </>
+        <>
+          <ReviewCard stats={stats} />
+          {stats.findings.summary !== 'blank' && (
+            <>
+              <TimeCard stats={stats} />
+              <SkillsCard stats={stats} />
+            </>
+          )}
+        </>
+      </Columns>
+    </Screen>
+  );
+}
+
+export function AnalysisScreen({
+  route,
+}: RootScreenProps<'Analysis'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useResultStats(route.params.attemptId);
+  const skeleton = (
+    <Columns>
+      <>
+        <Skeleton height={240} />
+        <Skeleton height={140} />
+      </>
+      <Skeleton height={392} />
+    </Columns>
+  );
+  return (
+    <ResultGate
+      title={t('navigation.titles.Analysis')}
+      query={query}
+      skeleton={skeleton}
+    >
+      {stats => <Analysis stats={stats} onRefresh={query.refetch} />}
+    </ResultGate>
+  );
+}
