@@ -3,7 +3,7 @@ import { CONSENT_NOTICE_VERSION } from '../students/students.schemas.ts';
 import { accountSchema, appConfigSchema } from './account.schemas.ts';
 import { loadAccount } from './account.service.ts';
 import {
-  changeIdentifierBodySchema,
+  credentialsSchema,
   changePasswordBodySchema,
   codeAnswerSchema,
   codeChallengeSchema,
@@ -58,7 +58,7 @@ export const accountRoutes = [
     path: '/account/identifier',
     summary: 'Send a one-time code to a new mobile number or e-mail address',
     access: 'account',
-    body: changeIdentifierBodySchema,
+    body: credentialsSchema,
     response: codeChallengeSchema,
     handle: context =>
       startIdentifierChange(context, context.accountId, context.body),

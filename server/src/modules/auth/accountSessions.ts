@@ -57,14 +57,12 @@ async function issueRefreshToken(
   now: Date,
 ): Promise<string> {
   const refreshToken = generateOpaqueToken();
-  await transaction
-    .insert(refreshTokens)
-    .values({
-      tokenHash: hashOpaqueToken(refreshToken),
-      sessionId,
-      generation,
-      issuedAt: now,
-    });
+  await transaction.insert(refreshTokens).values({
+    tokenHash: hashOpaqueToken(refreshToken),
+    sessionId,
+    generation,
+    issuedAt: now,
+  });
   return refreshToken;
 }
 

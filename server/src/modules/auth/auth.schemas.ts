@@ -65,7 +65,7 @@ export const changePasswordBodySchema = z.object({
     .describe('The device that stays signed in.'),
 });
 
-export const changeIdentifierBodySchema = z.object({
+export const credentialsSchema = z.object({
   identifier: identifierSchema,
   password: passwordSchema,
 });

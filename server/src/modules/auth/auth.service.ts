@@ -98,10 +98,11 @@ export async function completeSignUp(
   return startSession(context, account.id, body);
 }
 
-export async function signIn(
+/** Returns the id of the account that the credentials match. */
+export async function authenticateAccount(
   context: AuthContext,
   body: Credentials & SessionOptions,
-): Promise<AccountSession> {
+): Promise<string> {
   const { dependencies, request } = context;
   const { identifier, password, deviceId } = body;
   const account = await findAccountByIdentifier(
@@ -129,7 +130,14 @@ export async function signIn(
       'identifier and password match no account',
     );
   }
-  return startSession(context, account.id, body);
+  return account.id;
+}
+
+export async function signIn(
+  context: AuthContext,
+  body: Credentials & SessionOptions,
+): Promise<AccountSession> {
+  return startSession(context, await authenticateAccount(context, body), body);
 }
 
 export async function resetPassword(

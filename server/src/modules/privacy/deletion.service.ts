@@ -12,17 +12,18 @@ import {
   students,
   type DeletionRequestRow,
 } from '../../db/schema/index.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import {
+  ConflictError,
+  NotFoundError,
+  ValidationError,
+} from '../../http/errors.ts';
 import { lockAccount } from '../auth/account.queries.ts';
 import { endAllAccountSessions } from '../auth/accountSessions.ts';
-import { confirmAccountPassword } from '../auth/passwordCheck.ts';
 import {
   closeDeletionRequests,
   linkPendingDeletions,
   listPendingDeletions,
 } from './deletion.queries.ts';
-import type { NewDeletionRequest } from './privacy.schemas.ts';
 import { generateReceiptCode } from './receiptCode.ts';
 
 const DELETION_DUE_DAYS = 30;
@@ -73,16 +74,14 @@ async function assertNoRunningExam(
   }
 }
 
-/** A repeated request returns the pending one. */
-export async function requestDeletion(
-  dependencies: Dependencies,
+/** A null `studentId` covers the whole account. A repeated request returns the pending one. */
+export function requestDeletion(
+  database: PooledDatabase,
   accountId: string,
-  body: NewDeletionRequest,
+  studentId: string | null,
   now: Date,
 ): Promise<DeletionRequestRow> {
-  await confirmAccountPassword(dependencies, accountId, body.password);
-  const studentId = body.studentId ?? null;
-  return runTransaction(dependencies.database, async transaction => {
+  return runTransaction(database, async transaction => {
     await lockAccount(transaction, accountId);
     const pendingRequests = await listPendingDeletions(transaction, accountId);
     const existingRequest = pendingRequests.find(
@@ -147,7 +146,10 @@ export async function loadDeletionByReceipt(
     .from(deletionRequests)
     .where(eq(deletionRequests.receiptCode, receiptCode));
   if (!request) {
-    throw new NotFoundError('receiptCode', receiptCode);
+    throw new ValidationError(
+      [{ field: 'receiptCode', message: 'matches no deletion request' }],
+      'unknown_receipt',
+    );
   }
   return request;
 }

@@ -1,5 +1,10 @@
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { credentialsSchema } from '../auth/auth.schemas.ts';
+import { authenticateAccount } from '../auth/auth.service.ts';
+import { confirmAccountPassword } from '../auth/passwordCheck.ts';
+import { dataExportSchema } from './dataExport.schemas.ts';
+import { exportAccountData } from './dataExport.service.ts';
 import {
   loadDeletionByReceipt,
   requestDeletion,
@@ -14,6 +19,23 @@ import {
 
 export const privacyRoutes = [
   defineRoute({
+    operationId: 'exportAccountData',
+    method: 'get',
+    path: '/account/export',
+    summary: "The account's personal data, as an indented JSON file",
+    access: 'account',
+    produces: 'application/octet-stream',
+    async handle({ dependencies, accountId, now, response }) {
+      const dataExport = dataExportSchema.parse(
+        await exportAccountData(dependencies, accountId, now),
+      );
+      response
+        .attachment('padak-data.json')
+        .type('application/octet-stream')
+        .send(JSON.stringify(dataExport, null, 2));
+    },
+  }),
+  defineRoute({
     operationId: 'requestDeletion',
     method: 'post',
     path: '/deletion-requests',
@@ -22,8 +44,35 @@ export const privacyRoutes = [
     body: newDeletionRequestSchema,
     status: 201,
     response: deletionRequestSchema,
-    handle: ({ dependencies, accountId, body, now }) =>
-      requestDeletion(dependencies, accountId, body, now),
+    async handle({ dependencies, accountId, body, now }) {
+      await confirmAccountPassword(dependencies, accountId, body.password);
+      return requestDeletion(
+        dependencies.database,
+        accountId,
+        body.studentId ?? null,
+        now,
+      );
+    },
+  }),
+  defineRoute({
+    operationId: 'requestAccountDeletion',
+    method: 'post',
+    path: '/auth/deletion-requests',
+    summary:
+      "Request an account's deletion with its credentials, without a session",
+    access: 'public',
+    body: credentialsSchema,
+    status: 201,
+    response: deletionReceiptSchema,
+    async handle(context) {
+      const accountId = await authenticateAccount(context, context.body);
+      return requestDeletion(
+        context.dependencies.database,
+        accountId,
+        null,
+        context.now,
+      );
+    },
   }),
   defineRoute({
     operationId: 'getDeletionStatus',

@@ -60,6 +60,5 @@ export const adminDeletionRequestSchema = z
   })
   .meta({ id: 'AdminDeletionRequest' });
 
-export type NewDeletionRequest = z.output<typeof newDeletionRequestSchema>;
 export type AdminDeletionQuery = z.output<typeof adminDeletionQuerySchema>;
 export type AdminDeletionRequest = z.input<typeof adminDeletionRequestSchema>;

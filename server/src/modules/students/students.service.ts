@@ -30,12 +30,15 @@ const MAX_AGE_YEARS = 20;
 function assertSchoolAge(dob: string, now: Date): void {
   const ageYears = differenceInYears(now, new Date(dob));
   if (ageYears < MIN_AGE_YEARS || ageYears > MAX_AGE_YEARS) {
-    throw new ValidationError([
-      {
-        field: 'dob',
-        message: `age ${ageYears} is outside ${MIN_AGE_YEARS}..${MAX_AGE_YEARS}`,
-      },
-    ]);
+    throw new ValidationError(
+      [
+        {
+          field: 'dob',
+          message: `age ${ageYears} is outside ${MIN_AGE_YEARS}..${MAX_AGE_YEARS}`,
+        },
+      ],
+      'age_out_of_range',
+    );
   }
 }
 
