@@ -49,6 +49,7 @@ export const errors = {
       'We have just sent a code. Wait 30 seconds to get another.',
     sms_unavailable: 'We cannot send an SMS. Please use an e-mail address.',
     student_limit_reached: 'An account can have up to five children.',
+    unknown_receipt: 'No request has this code. Check it and try again.',
     wrong_code: 'This code is not right. Check it and try again.',
     wrong_password: 'This password is not right.',
   },

@@ -41,6 +41,7 @@ export const errors: typeof en = {
     resend_too_soon: 'हमने अभी कोड भेजा है। नए कोड के लिए 30 सेकंड रुकें।',
     sms_unavailable: 'हम SMS नहीं भेज सकते। कृपया ईमेल पता डालें।',
     student_limit_reached: 'एक खाते में पाँच बच्चे तक हो सकते हैं।',
+    unknown_receipt: 'इस कोड का कोई अनुरोध नहीं मिला। जाँचकर फिर डालें।',
     wrong_code: 'यह कोड सही नहीं है। जाँचकर फिर डालें।',
     wrong_password: 'यह पासवर्ड सही नहीं है।',
   },

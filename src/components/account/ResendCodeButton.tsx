@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi, useServices } from '../../hooks/useRuntime';
+import { getErrorMessage } from '../../i18n/errorMessage';
+import type { Schemas } from '../../services/api';
+import { showToast } from '../../store/toastStore';
+import { formatCountdown } from '../../utils/formatDuration';
+import { Button } from '../Button';
+
+export type SentChallenge = Schemas['CodeChallenge'] & { identifier: string };
+
+interface ResendCodeButtonProps {
+  challenge: SentChallenge;
+  onResent: () => void;
+}
+
+export function ResendCodeButton({
+  challenge: { challengeId, resendAfterSeconds },
+  onResent,
+}: ResendCodeButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  // The wall clock keeps running while the user reads the code in another app.
+  const { getWallTime } = useServices().deviceClock;
+  const [now, setNow] = useState(getWallTime);
+  const [sentAt, setSentAt] = useState(now);
+  const remainingSec = resendAfterSeconds - (now - sentAt) / 1000;
+  const resendMutation = useMutation({
+    mutationFn: () => api.post('/auth/otp/send', { body: { challengeId } }),
+    onSuccess() {
+      setSentAt(getWallTime());
+      setNow(getWallTime());
+      showToast(t('auth.code.resent'));
+      onResent();
+    },
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+
+  useEffect(() => {
+    const interval = setInterval(() => setNow(getWallTime()), 1000);
+    return () => clearInterval(interval);
+  }, [getWallTime]);
+
+  return (
+    <Button
+      variant="text"
+      size="small"
+      label={
+        remainingSec > 0
+          ? t('auth.code.resendIn', { time: formatCountdown(remainingSec) })
+          : t('auth.code.resend')
+      }
+      isDisabled={remainingSec > 0}
+      isBusy={resendMutation.isPending}
+      onPress={resendMutation.mutate}
+    />
+  );
+}

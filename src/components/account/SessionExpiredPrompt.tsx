@@ -1,0 +1,34 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsTestOpen } from '../../hooks/useIsTestOpen';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { SignInForm } from './SignInForm';
+import { UnsentAnswersWarning } from './UnsentAnswersWarning';
+
+/** Outside a test, an expired session must end in a sign-in or a sign-out, so the dialog cannot be dismissed. */
+export function SessionExpiredPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const isSessionExpired = useAccount(state => state.isSessionExpired);
+  const signOut = useAccount(state => state.signOut);
+  const isTestOpen = useIsTestOpen();
+  return (
+    <Dialog
+      isVisible={isSessionExpired && !isTestOpen}
+      onClose={() => {}}
+      icon={LogIn}
+      title={t('auth.expired.title')}
+      message={t('auth.expired.message')}
+    >
+      <UnsentAnswersWarning />
+      <SignInForm />
+      <Button
+        variant="secondary"
+        label={t('settings.signOut.device.action')}
+        onPress={signOut}
+      />
+    </Dialog>
+  );
+}

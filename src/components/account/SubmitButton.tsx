@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { FormSubmission } from '../../hooks/useFormSubmission';
+import { getErrorMessage } from '../../i18n/errorMessage';
+import { Button, type ButtonProps } from '../Button';
+import { Callout } from '../Callout';
+
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+  submission: FormSubmission;
+}
+
+/** A form's main button, with the failure of its latest submission above it. */
+export function SubmitButton({
+  submission,
+  ...buttonProps
+}: SubmitButtonProps): ReactElement {
+  return (
+    <>
+      {submission.error ? (
+        <Callout tone="error" message={getErrorMessage(submission.error)} />
+      ) : null}
+      <Button
+        {...buttonProps}
+        isBusy={submission.isSubmitting}
+        onPress={submission.submitForm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useRuntime';
+import { AppText } from '../AppText';
+import { ListCard } from '../ListCard';
+import { SectionHeader } from '../SectionHeader';
+import { ScreenLinkRow } from './ScreenLinkRow';
+
+export function AboutSection(): ReactElement {
+  const { t } = useTranslation();
+  const { appVersion } = useServices().device;
+  return (
+    <>
+      <SectionHeader title={t('settings.about')} />
+      <ListCard>
+        <ScreenLinkRow
+          screen="DeviceCheck"
+          icon={Smartphone}
+          title={t('proctoring.deviceCheck.title')}
+        />
+        <ScreenLinkRow screen="Help" icon={CircleQuestionMark} />
+        <ScreenLinkRow screen="Privacy" icon={ShieldCheck} />
+        <ScreenLinkRow screen="Terms" icon={FileText} />
+      </ListCard>
+      <AppText variant="caption" color="secondaryText" align="center">
+        {t('settings.version', { appVersion })}
+      </AppText>
+    </>
+  );
+}
