@@ -62,6 +62,16 @@ it('erases local data at start-up when the browser session has ended', async () 
   ]);
 });
 
+it('signs out on returning to a tab after another tab signed out', async () => {
+  const app = await startSignedIn();
+  app.runtime.services.tokenStorage.usesCookie = true;
+  app.device.refreshToken = undefined;
+
+  await app.suspendApp(1000);
+
+  expect(app.accountState.account).toBeNull();
+});
+
 it('ignores an account reply that arrives after sign-out', async () => {
   const app = await startSignedIn();
   app.server.setDelay(1000);

@@ -134,6 +134,10 @@ export function createAccountStore({
       },
 
       async reloadAccount() {
+        if (tokenStorage.usesCookie && !(await tokenStorage.hasSession())) {
+          // Another tab has signed out.
+          return clearAccount();
+        }
         get().setAccount(await api.get('/account'));
       },
 

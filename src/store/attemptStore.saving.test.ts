@@ -125,6 +125,16 @@ it('writes as much for an answer with 200 questions as with 10', async () => {
   expect(await measureWrittenLengths(200)).toEqual([length]);
 });
 
+it('confirms the submit after the storage was erased during the exam', async () => {
+  const { app } = await startInExam();
+  app.device.storedItems.clear();
+
+  app.attemptState.submit('manual');
+  await advanceTime(0);
+
+  expect(app.attemptState.submission).toMatchObject({ isConfirmed: true });
+});
+
 describe('after a kill', () => {
   it('uploads an answer that was chosen just before it', async () => {
     const { app, attempt } = await startInExam();

@@ -134,7 +134,7 @@ export function createAttemptStore({
         stopwatch.restart();
       }
       if (
-        attempt !== state.attempt ||
+        !shallow(attempt, state.attempt) ||
         phase !== state.phase ||
         !shallow(submission, state.submission)
       ) {
@@ -216,9 +216,10 @@ export function createAttemptStore({
     }
 
     uploadQueue.store.subscribe(() => updateProgress());
-    attemptStorage.subscribeToAttempts(attempt => {
-      if (attempt.id === get().attempt?.id) {
-        updateProgress(attempt);
+    attemptStorage.subscribeToAttempts((attemptId, changes) => {
+      const { attempt } = get();
+      if (attempt?.id === attemptId) {
+        updateProgress({ ...attempt, ...changes });
       }
     });
 

@@ -3,14 +3,17 @@ import type { Schemas } from '../api';
 import type { RecordStorage } from '../storage/recordStorage';
 import type { AttemptKey, LocalAttempt, QuestionResponse } from './types';
 
-type AttemptListener = (attempt: LocalAttempt) => void;
+type AttemptListener = (
+  attemptId: string,
+  changes: Partial<LocalAttempt>,
+) => void;
 
 /** The device's copy of each attempt. A change writes one small record, whatever the paper's size. */
 export interface AttemptStorage {
   listAttempts(studentId: string): Promise<LocalAttempt[]>;
   readAttempt(key: AttemptKey): Promise<LocalAttempt | undefined>;
   saveAttempt(studentId: string, attempt: LocalAttempt): void;
-  /** Does nothing for an attempt that sign-out erased. */
+  /** An erased attempt is not stored again, but a player that has it open still gets the changes. */
   updateAttempt(key: AttemptKey, changes: Partial<LocalAttempt>): Promise<void>;
   removeAttempt(key: AttemptKey): Promise<void>;
   subscribeToAttempts(listener: AttemptListener): void;
@@ -46,7 +49,7 @@ export function createAttemptStorage(
   function saveAttempt(studentId: string, attempt: LocalAttempt): void {
     const key = { studentId, attemptId: attempt.id };
     records.writeRecord(getRecordKey('attempt', key), attempt);
-    listeners.forEach(listener => listener(attempt));
+    listeners.forEach(listener => listener(attempt.id, attempt));
   }
 
   return {
@@ -56,10 +59,13 @@ export function createAttemptStorage(
 
     async updateAttempt(key, changes) {
       const attempt = await readAttempt(key);
-      const updated = attempt && { ...attempt, ...changes };
-      if (updated && JSON.stringify(updated) !== JSON.stringify(attempt)) {
-        saveAttempt(key.studentId, updated);
+      if (attempt) {
+        records.writeRecord(getRecordKey('attempt', key), {
+          ...attempt,
+          ...changes,
+        });
       }
+      listeners.forEach(listener => listener(key.attemptId, changes));
     },
 
     async removeAttempt(key) {
