@@ -6,6 +6,9 @@ export const errors = {
   offlineTitle: 'No internet',
   unknown: 'Something went wrong. Please try again.',
   codes: {
+    class_not_eligible: 'This exam is not for your class.',
+    enrolment_closed: 'Enrolment for this date has closed.',
+    enrolment_started: 'This exam has started, so you cannot withdraw.',
     already_attempted: 'You have already attempted this exam.',
     attempt_disqualified:
       'The exam team disqualified it after a review. If you think this is a mistake, ask a parent to write to us.',

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePracticePapers } from '../../hooks/queries/usePractice';
+import type { RootNavigation } from '../../navigation/types';
+import { Button } from '../Button';
+import { Columns } from '../Columns';
+
+export function PracticeLinks({ examId }: { examId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const [sampleSet, ...otherSampleSets] =
+    usePracticePapers().data?.filter(
+      paper => paper.examId === examId && paper.kind === 'sample',
+    ) ?? [];
+
+  function openPractice(): void {
+    navigation.popTo('Tabs', { screen: 'Practice', params: { examId } });
+  }
+
+  function openSampleQuestions(): void {
+    if (sampleSet && otherSampleSets.length === 0) {
+      navigation.navigate('SampleQuestions', { paperId: sampleSet.id });
+    } else {
+      openPractice();
+    }
+  }
+
+  return (
+    <Columns minColumnWidth={130} gap={10}>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('exams.detail.sampleQuestions')}
+        onPress={openSampleQuestions}
+      />
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('practice.mockTests')}
+        onPress={openPractice}
+      />
+    </Columns>
+  );
+}

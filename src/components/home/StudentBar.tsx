@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { StudentSwitcher } from '../account/StudentSwitcher';
+import { AppText } from '../AppText';
+
+export function StudentBar(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <AppText headingLevel={1} style={styles.screenReaderOnly}>
+        {t('navigation.titles.Home')}
+      </AppText>
+      <StudentSwitcher />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  screenReaderOnly: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+  },
+});

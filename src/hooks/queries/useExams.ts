@@ -1,0 +1,36 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Schemas } from '../../services/api';
+import { useActiveStudent } from '../useAccount';
+import { useApi } from '../useRuntime';
+
+export function useExams(): UseQueryResult<Schemas['Exam'][]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['exams'],
+    queryFn: async () => (await api.get('/exams')).items,
+  });
+}
+
+export function useSessions(): UseQueryResult<Schemas['ExamSession'][]> {
+  const api = useApi();
+  const { classLevel } = useActiveStudent();
+  return useQuery({
+    queryKey: ['sessions', classLevel],
+    queryFn: async () => (await api.get('/sessions')).items,
+  });
+}
+
+export function useSyllabus(
+  examId: string,
+  classLevel: number,
+): UseQueryResult<Schemas['Syllabus']> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['syllabus', examId, classLevel],
+    queryFn: () =>
+      api.get('/exams/{id}/syllabus', {
+        params: { id: examId },
+        query: { classLevel },
+      }),
+  });
+}

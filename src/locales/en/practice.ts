@@ -1,0 +1,18 @@
+export const practice = {
+  best: 'Best {{score}}',
+  empty: 'Practice for Class {{classLevel}} is coming soon',
+  examLabel: 'Exam to practise',
+  learn: 'Learn',
+  mistakes: 'My mistakes',
+  mistakesHint: 'Questions that you miss come back here',
+  mockTests: 'Mock tests',
+  mockSummary_one: '{{count}} question · {{minutes}} min',
+  mockSummary_other: '{{count}} questions · {{minutes}} min',
+  noMocks: 'No mock test yet',
+  noMocksHint: 'Choose another exam above, or come back soon.',
+  resume: 'Resume',
+  sampleSummary_one: '{{count}} question · Works offline',
+  sampleSummary_other: '{{count}} questions · Works offline',
+  start: 'Start',
+  tryAgain: 'Try again',
+};

@@ -1,0 +1,20 @@
+import type { practice as en } from '../en/practice';
+
+export const practice: typeof en = {
+  best: 'सबसे अच्छा {{score}}',
+  empty: 'कक्षा {{classLevel}} का अभ्यास जल्द आ रहा है',
+  examLabel: 'किस परीक्षा का अभ्यास करें',
+  learn: 'सीखें',
+  mistakes: 'मेरी गलतियाँ',
+  mistakesHint: 'जो प्रश्न गलत होंगे, वे यहाँ मिलेंगे',
+  mockTests: 'मॉक टेस्ट',
+  mockSummary_one: '{{count}} प्रश्न · {{minutes}} मिनट',
+  mockSummary_other: '{{count}} प्रश्न · {{minutes}} मिनट',
+  noMocks: 'अभी कोई मॉक टेस्ट नहीं है',
+  noMocksHint: 'ऊपर से दूसरी परीक्षा चुनें, या कुछ दिन बाद देखें।',
+  resume: 'जारी रखें',
+  sampleSummary_one: '{{count}} प्रश्न · बिना इंटरनेट के भी',
+  sampleSummary_other: '{{count}} प्रश्न · बिना इंटरनेट के भी',
+  start: 'शुरू करें',
+  tryAgain: 'फिर से दें',
+};

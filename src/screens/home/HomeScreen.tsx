@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Columns } from '../../components/Columns';
+import { EnrolledExams } from '../../components/home/EnrolledExams';
+import { StudentBar } from '../../components/home/StudentBar';
+import { NoEnrolments } from '../../components/home/NoEnrolments';
+import { ToppersSection } from '../../components/leaderboard/ToppersSection';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { UploadNotice } from '../../components/UploadNotice';
+import { useEnrolments } from '../../hooks/queries/useEnrolments';
+import { useRefetchAll } from '../../hooks/queries/useRefetchAll';
+
+export function HomeScreen(): ReactElement {
+  const enrolmentsQuery = useEnrolments();
+  const refetchAll = useRefetchAll();
+  const skeleton = (
+    <>
+      <Skeleton height={176} />
+      <Skeleton height={94} />
+      <ListSkeleton />
+    </>
+  );
+  return (
+    <Screen header={<StudentBar />} onRefresh={refetchAll}>
+      <UploadNotice />
+      <QueryView query={enrolmentsQuery} skeleton={skeleton}>
+        {enrolments =>
+          enrolments.length === 0 ? (
+            <NoEnrolments />
+          ) : (
+            <Columns>
+              <EnrolledExams enrolments={enrolments} />
+              <ToppersSection />
+            </Columns>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
