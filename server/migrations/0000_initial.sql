@@ -264,7 +264,8 @@ CREATE TABLE "proctor_counters" (
 	"loud_audio_count" integer DEFAULT 0 NOT NULL,
 	"app_backgrounded_count" integer DEFAULT 0 NOT NULL,
 	"camera_lost_count" integer DEFAULT 0 NOT NULL,
-	"device_changed_count" integer DEFAULT 0 NOT NULL
+	"device_changed_count" integer DEFAULT 0 NOT NULL,
+	"shares_account" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "proctor_events" (
@@ -283,6 +284,11 @@ CREATE TABLE "review_verdicts" (
 	"reason" text NOT NULL,
 	"reviewer_id" uuid NOT NULL,
 	"reviewed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shared_account_checks" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "snapshot_purges" (
@@ -459,6 +465,7 @@ ALTER TABLE "proctor_counters" ADD CONSTRAINT "proctor_counters_attempt_id_attem
 ALTER TABLE "proctor_events" ADD CONSTRAINT "proctor_events_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_verdicts" ADD CONSTRAINT "review_verdicts_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_verdicts" ADD CONSTRAINT "review_verdicts_reviewer_id_staff_members_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_account_checks" ADD CONSTRAINT "shared_account_checks_session_id_exam_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."exam_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "snapshot_purges" ADD CONSTRAINT "snapshot_purges_session_id_exam_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."exam_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_results" ADD CONSTRAINT "attempt_results_version_id_result_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."result_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -3,6 +3,7 @@ import { autoSubmitOverdueAttempts } from '../modules/attempts/autoSubmit.ts';
 import { markAbsentEnrolments } from '../modules/enrolments/absence.ts';
 import { deleteExpiredCredentials } from '../modules/auth/auth.jobs.ts';
 import { deleteExpiredSnapshots } from '../modules/proctoring/retention.ts';
+import { flagSharedAccounts } from '../modules/proctoring/sharedAccounts.ts';
 import { calculateDueResults } from '../modules/results/publication/publication.jobs.ts';
 
 type PeriodicJob = (dependencies: Dependencies, now: Date) => Promise<void>;
@@ -22,6 +23,7 @@ export const periodicJobs: Record<string, PeriodicJob> = {
     markAbsentEnrolments(database, now),
   calculateDueResults,
   deleteExpiredSnapshots,
+  flagSharedAccounts: ({ database }, now) => flagSharedAccounts(database, now),
   deleteExpiredCredentials,
 };
 

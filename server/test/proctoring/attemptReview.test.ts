@@ -62,6 +62,7 @@ it("links the account's other attempts in the session", async () => {
     name: 'Arjun Rao',
     accountId: candidate.student.accountId,
   });
+  await server.runJobs();
 
   const { body } = await reviewer.get(reviewPath);
 

@@ -89,13 +89,11 @@ export async function startCandidate(
           deviceId: 'phone',
           reason: 'manual',
           submittedAt,
-          responses: paper.questions
-            .slice(0, correctCount)
-            .map(({ id }) => ({
-              questionId: id,
-              chosenIndex: 0,
-              updatedAt: submittedAt,
-            })),
+          responses: paper.questions.slice(0, correctCount).map(({ id }) => ({
+            questionId: id,
+            chosenIndex: 0,
+            updatedAt: submittedAt,
+          })),
         })
         .expect(200),
   };

@@ -1,4 +1,5 @@
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -69,6 +70,8 @@ export const proctorCounters = pgTable('proctor_counters', {
   appBackgroundedCount: integer().notNull().default(0),
   cameraLostCount: integer().notNull().default(0),
   deviceChangedCount: integer().notNull().default(0),
+  /** Another attempt of the session belongs to the same account. */
+  sharesAccount: boolean().notNull().default(false),
 });
 
 /** Personal data: `reason`, which a completed deletion empties. Earlier verdicts are in the audit log. */
@@ -90,4 +93,12 @@ export const snapshotPurges = pgTable('snapshot_purges', {
     .primaryKey()
     .references(() => examSessions.id, { onDelete: 'cascade' }),
   completedAt: defineInstantColumn().notNull(),
+});
+
+/** Personal data: no. When each session was last searched for attempts that share an account. */
+export const sharedAccountChecks = pgTable('shared_account_checks', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => examSessions.id, { onDelete: 'cascade' }),
+  checkedAt: defineInstantColumn().notNull(),
 });

@@ -172,14 +172,13 @@ async function buildAttemptReview(
   attemptId: string,
 ): Promise<AttemptReview> {
   const examAttempt = await loadExamAttempt(database, attemptId);
-  const { attempt, enrolment, studentId, accountId, proctored } = examAttempt;
+  const { attempt, enrolment, studentId, proctored } = examAttempt;
   const { sessionId, school, city, state } = enrolment;
-  const review = await selectReview(database, {
+  const review = await selectReview(
+    database,
+    { paperId: attempt.paperId, proctored },
     attemptId,
-    accountId,
-    paperId: attempt.paperId,
-    proctored,
-  });
+  );
   return {
     ...attempt,
     ...review,

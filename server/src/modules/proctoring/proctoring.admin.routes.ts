@@ -45,8 +45,8 @@ export const proctoringAdminRoutes = [
     access: REVIEWER_ROLES,
     params: idParamsSchema,
     response: reviewSummarySchema,
-    handle: ({ dependencies, params }) =>
-      getReviewSummary(dependencies.database, params.id),
+    handle: ({ dependencies, params, now }) =>
+      getReviewSummary(dependencies.database, params.id, now),
   }),
   defineRoute({
     operationId: 'listReviewQueue',
@@ -57,8 +57,8 @@ export const proctoringAdminRoutes = [
     params: idParamsSchema,
     query: reviewQueueQuerySchema,
     response: createListSchema(reviewQueueItemSchema),
-    handle: ({ dependencies, params, query }) =>
-      listReviewQueue(dependencies.database, params.id, query),
+    handle: ({ dependencies, params, query, now }) =>
+      listReviewQueue(dependencies.database, params.id, query, now),
   }),
   defineRoute({
     operationId: 'getAttemptReview',

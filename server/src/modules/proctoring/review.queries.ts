@@ -20,7 +20,7 @@ export type ReviewRow = Omit<ReviewQueueItem, 'flags'> &
 
 export type ReviewCounts = Pick<
   ReviewSummary,
-  'attemptCount' | 'flaggedCount' | 'pendingCount' | 'flaggedTopCount'
+  'attemptCount' | 'flaggedCount' | 'pendingCount'
 >;
 
 /** The attempts of one session. */
@@ -28,6 +28,8 @@ export interface ReviewScope {
   paperId: string;
   proctored: boolean;
 }
+
+const studentNameSql = sql`(select name from students where students.id = student_id) as "studentName"`;
 
 function buildSeverityCondition(severity: Severity): string {
   const conditions = FLAG_TYPES.flatMap(type => {
@@ -46,37 +48,33 @@ const severityIndexSql = sql.raw(
  * Defines `reviews`: a row per attempt, with a column per flag type. Attempts of deleted students are
  * left out. A snapshot is expected for each full minute used, so an attempt in progress expects none yet.
  */
-function defineReviews(
-  { paperId, proctored }: ReviewScope,
-  accountCondition: SQL = sql`true`,
-): SQL {
+function defineReviews(scopes: ReviewScope[]): SQL {
+  const paperIds = scopes.map(({ paperId }) => paperId);
+  const unproctoredPaperIds = scopes
+    .filter(({ proctored }) => !proctored)
+    .map(({ paperId }) => paperId);
   return sql`
-    with candidates as not materialized (
-      select attempts.*, students.account_id, students.name
-      from attempts
-      join students on students.id = attempts.student_id
-      where attempts.paper_id = ${paperId} and ${accountCondition}
-    ), shared_accounts as (
-      select account_id from candidates group by account_id having count(*) > 1
-    ), flags as (
-      select candidates.id as "attemptId", candidates.name as "studentName", candidates.score, snapshots.*,
-        greatest(counters.last_flagged_at, candidates.late_upload_at) as last_flagged_at,
+    with flags as (
+      select attempts.id as "attemptId", attempts.paper_id, attempts.student_id, attempts.score, snapshots.*,
+        greatest(counters.last_flagged_at, attempts.late_upload_at) as last_flagged_at,
         coalesce(counters.multiple_faces_count, 0) as "multipleFaces",
         coalesce(counters.device_changed_count, 0) as "deviceChanged",
         coalesce(counters.app_backgrounded_count, 0) as "appBackgrounded",
         coalesce(counters.no_face_count, 0) as "noFace",
         coalesce(counters.camera_lost_count, 0) as "cameraLost",
         coalesce(counters.loud_audio_count, 0) as "loudAudio",
-        (candidates.late_upload_at is not null)::integer as "lateUpload",
-        (shared_accounts.account_id is not null)::integer as "sharedAccount",
+        (counters.shares_account is true)::integer as "sharedAccount",
+        (attempts.late_upload_at is not null)::integer as "lateUpload",
         ("snapshotCount" * 2 < "expectedSnapshotCount")::integer as "silentClient"
-      from candidates
-      left join proctor_counters as counters on counters.attempt_id = candidates.id
-      left join shared_accounts on shared_accounts.account_id = candidates.account_id
+      from attempts
+      left join proctor_counters as counters on counters.attempt_id = attempts.id
       cross join lateral (
         select coalesce(counters.snapshot_count, 0) as "snapshotCount",
-          case when ${proctored} then coalesce(candidates.time_used_sec, 0) / 60 else 0 end as "expectedSnapshotCount"
+          case when attempts.paper_id = any(${sql.param(unproctoredPaperIds)}) then 0
+            else coalesce(attempts.time_used_sec, 0) / 60
+          end as "expectedSnapshotCount"
       ) as snapshots
+      where attempts.paper_id = any(${sql.param(paperIds)}) and attempts.student_id is not null
     ), reviews as (
       select flags.*, severity_index,
         case
@@ -91,24 +89,41 @@ function defineReviews(
     )`;
 }
 
-export async function countReviews(
+/** Returns a row for each paper that has attempts. */
+export function countReviews(
   database: Database,
-  scope: ReviewScope,
-): Promise<ReviewCounts> {
-  const rows = await queryRows<ReviewCounts>(
+  scopes: ReviewScope[],
+): Promise<(ReviewCounts & { paperId: string })[]> {
+  return queryRows(
     database,
     sql`
-      ${defineReviews(scope)}, top_scores as (
+      ${defineReviews(scopes)}
+      select paper_id as "paperId", count(*) as "attemptCount", count(severity_index) as "flaggedCount",
+        count(*) filter (where "reviewStatus" = 'pending') as "pendingCount"
+      from reviews
+      group by paper_id`,
+  );
+}
+
+export async function countFlaggedTopScores(
+  database: Database,
+  scope: ReviewScope,
+): Promise<number> {
+  // A separate statement: only with the value known does the planner see that few attempts reach it.
+  const thresholds = await queryRows<{ minScore: number | null }>(
+    database,
+    sql`
+      select min(score) as "minScore" from (
         select score from attempts
         where paper_id = ${scope.paperId} and score is not null
         order by score desc limit ${TOP_SCORE_COUNT}
-      )
-      select count(*) as "attemptCount", count(severity_index) as "flaggedCount",
-        count(*) filter (where "reviewStatus" = 'pending') as "pendingCount",
-        count(severity_index) filter (where score >= (select min(score) from top_scores)) as "flaggedTopCount"
-      from reviews`,
+      ) as top_scores`,
   );
-  return getFirstRow(rows);
+  const counts = await queryRows<{ count: number }>(
+    database,
+    sql`${defineReviews([scope])} select count(severity_index) from reviews where score >= ${getFirstRow(thresholds).minScore}`,
+  );
+  return getFirstRow(counts).count;
 }
 
 export function selectReviewQueue(
@@ -121,28 +136,27 @@ export function selectReviewQueue(
     offset,
   }: Pick<ReviewQueueQuery, 'status' | 'flag' | 'limit'> & { offset: number },
 ): Promise<ReviewRow[]> {
+  const queueOrder = sql`order by severity_index, score desc nulls last, "attemptId"`;
   return queryRows<ReviewRow>(
     database,
     sql`
-      ${defineReviews(scope)}
-      select * from reviews
-      where "reviewStatus" = ${status} and ${flag ? sql`${sql.identifier(flag)} > 0` : sql`true`}
-      order by severity_index, score desc nulls last, "attemptId"
-      limit ${limit} offset ${offset}`,
+      ${defineReviews([scope])}, page as (
+        select * from reviews
+        where "reviewStatus" = ${status} and ${flag ? sql`${sql.identifier(flag)} > 0` : sql`true`}
+        ${queueOrder} limit ${limit} offset ${offset}
+      )
+      select *, ${studentNameSql} from page ${queueOrder}`,
   );
 }
 
 export async function selectReview(
   database: Database,
-  {
-    attemptId,
-    accountId,
-    ...scope
-  }: ReviewScope & { attemptId: string; accountId: string },
+  scope: ReviewScope,
+  attemptId: string,
 ): Promise<ReviewRow> {
   const rows = await queryRows<ReviewRow>(
     database,
-    sql`${defineReviews(scope, sql`students.account_id = ${accountId}`)} select * from reviews where "attemptId" = ${attemptId}`,
+    sql`${defineReviews([scope])} select *, ${studentNameSql} from reviews where "attemptId" = ${attemptId}`,
   );
   return getFirstRow(rows);
 }

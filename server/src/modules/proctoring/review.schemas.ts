@@ -39,12 +39,10 @@ export const reviewSessionSchema = z
 export const reviewSummarySchema = z
   .object({
     ...reviewSessionSchema.shape,
-    flaggedTopCount: z
-      .int()
-      .meta({
-        description:
-          'Flagged attempts among the 100 highest scores, ties included.',
-      }),
+    flaggedTopCount: z.int().meta({
+      description:
+        'Flagged attempts among the 100 highest scores, ties included.',
+    }),
   })
   .meta({ id: 'ReviewSummary' });
 

@@ -1,9 +1,10 @@
 import { desc, eq, lte, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/database.ts';
+import { getFirstRow, type Database } from '../../db/database.ts';
 import { exams, examSessions, papers } from '../../db/schema/index.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { loadPage, type Page, type PageQuery } from '../../http/pagination.ts';
 import {
+  countFlaggedTopScores,
   countReviews,
   selectReviewQueue,
   type ReviewCounts,
@@ -16,8 +17,9 @@ import type {
   ReviewSummary,
 } from './review.schemas.ts';
 import { listFlags } from './reviewFlags.ts';
+import { flagSharedAccounts } from './sharedAccounts.ts';
 
-type SessionDetails = Omit<ReviewSummary, keyof ReviewCounts> & ReviewScope;
+type SessionDetails = Omit<ReviewSession, keyof ReviewCounts> & ReviewScope;
 
 function selectSessions(
   database: Database,
@@ -52,9 +54,11 @@ function selectSessions(
     .offset(offset);
 }
 
+/** Also brings the session's shared-account flags up to date, ahead of the periodic job. */
 async function loadSession(
   database: Database,
   sessionId: string,
+  now: Date,
 ): Promise<SessionDetails> {
   const [session] = await selectSessions(
     database,
@@ -63,40 +67,61 @@ async function loadSession(
   if (!session) {
     throw new NotFoundError('session', sessionId);
   }
+  await flagSharedAccounts(database, now, sessionId);
   return session;
 }
 
+async function addReviewCounts(
+  database: Database,
+  sessions: SessionDetails[],
+): Promise<ReviewSession[]> {
+  const counts = await countReviews(database, sessions);
+  return sessions.map(session => ({
+    ...session,
+    attemptCount: 0,
+    flaggedCount: 0,
+    pendingCount: 0,
+    ...counts.find(({ paperId }) => paperId === session.paperId),
+  }));
+}
+
 /** The sessions that have started, newest first. */
-export async function listReviewSessions(
+export function listReviewSessions(
   database: Database,
   query: PageQuery,
   now: Date,
 ): Promise<Page<ReviewSession>> {
-  const page = await loadPage(query, (limit, offset) =>
-    selectSessions(database, lte(examSessions.startsAt, now), limit, offset),
-  );
-  const items: ReviewSession[] = [];
-  // One at a time, so that this page never takes the connections that answer saves need.
-  for (const session of page.items) {
-    items.push({ ...session, ...(await countReviews(database, session)) });
-  }
-  return { ...page, items };
+  return loadPage(query, async (limit, offset) => {
+    const sessions = await selectSessions(
+      database,
+      lte(examSessions.startsAt, now),
+      limit,
+      offset,
+    );
+    return addReviewCounts(database, sessions);
+  });
 }
 
 export async function getReviewSummary(
   database: Database,
   sessionId: string,
+  now: Date,
 ): Promise<ReviewSummary> {
-  const session = await loadSession(database, sessionId);
-  return { ...session, ...(await countReviews(database, session)) };
+  const session = await loadSession(database, sessionId, now);
+  const [sessions, flaggedTopCount] = await Promise.all([
+    addReviewCounts(database, [session]),
+    countFlaggedTopScores(database, session),
+  ]);
+  return { ...getFirstRow(sessions), flaggedTopCount };
 }
 
 export async function listReviewQueue(
   database: Database,
   sessionId: string,
   query: ReviewQueueQuery,
+  now: Date,
 ): Promise<Page<ReviewQueueItem>> {
-  const session = await loadSession(database, sessionId);
+  const session = await loadSession(database, sessionId, now);
   return loadPage(query, async (limit, offset) => {
     const rows = await selectReviewQueue(database, session, {
       ...query,
