@@ -1,8 +1,8 @@
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { viteStaticCopy } from 'vite-plugin-static-copy';
-import { dependencies } from '../package.json';
-import { getFaceDetectionDirectory } from './proctor/faceDetectionAssets';
+import packageManifest from '../package.json' with { type: 'json' };
+import { getFaceDetectionDirectory } from './proctor/faceDetectionAssets.ts';
 
 /** Serves the face detector's model and WebAssembly files from our own origin. */
 export function copyFaceDetectionAssets(): Plugin[] {
@@ -14,7 +14,9 @@ export function copyFaceDetectionAssets(): Plugin[] {
           '../node_modules/@vladmandic/human/models/blazeface.{json,bin}',
           '../node_modules/@tensorflow/tfjs-backend-wasm/dist/*.wasm',
         ],
-        dest: getFaceDetectionDirectory(dependencies['@vladmandic/human']),
+        dest: getFaceDetectionDirectory(
+          packageManifest.dependencies['@vladmandic/human'],
+        ),
       },
     ],
   });
@@ -30,7 +32,7 @@ export function buildServiceWorker(): Plugin[] {
     injectManifest: {
       rollupFormat: 'iife',
       globPatterns: ['index.html', 'assets/*', '*.{svg,webmanifest}'],
-      globIgnores: ['assets/faceDetection*'],
+      globIgnores: ['assets/faceDetection*', '**/*.map'],
     },
   });
 }

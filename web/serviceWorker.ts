@@ -10,8 +10,8 @@ import { isFaceDetectionAsset } from './proctor/faceDetectionAssets';
 
 declare const self: ServiceWorkerGlobalScope;
 
-/** Paths that the server renders itself. */
-const SERVER_PATHS = /^\/(api|admin|verify)([/?]|$)/;
+/** The API and the admin console share the origin, and are not part of this app. */
+const SERVER_PATHS = /^\/(api|admin)([/?]|$)/;
 const NAVIGATION_TIMEOUT_SECONDS = 3;
 
 /** A proxy answers 502 or 503 while the server is down, which is an outage too. */

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { BACKGROUND_LIMIT } from '../services/proctoring/absenceRules';
 import {
-  loadProctoringRecord,
   startExamProctoring,
   type ExamProctoring,
 } from '../services/proctoring/examProctoring';
@@ -41,35 +40,22 @@ export function useExamProctoring(
   });
 
   useEffect(() => {
-    const attempt = {
-      id: attemptId,
-      reopenedAt,
-      backgroundCount: getServerBackgroundCount(),
-    };
-    let started: ExamProctoring | undefined;
-    let isCurrent = true;
-    loadProctoringRecord(records, attempt).then(record => {
-      if (isCurrent) {
-        started = startExamProctoring(
-          {
-            proctor: services.proctor,
-            records,
-            attempt,
-            enqueueEvent,
-            getServerTimeMs: clock.getTime,
-            getMonotonicTimeMs: services.deviceClock.getMonotonicTime,
-            onBackgroundCount: count => applyBackgroundCount(count),
-            onCameraChange: setIsCameraLost,
-          },
-          record,
-        );
-        setProctoring(started);
-      }
+    const started = startExamProctoring({
+      proctor: services.proctor,
+      records,
+      attempt: {
+        id: attemptId,
+        reopenedAt,
+        backgroundCount: getServerBackgroundCount(),
+      },
+      enqueueEvent,
+      getServerTimeMs: clock.getTime,
+      getMonotonicTimeMs: services.deviceClock.getMonotonicTime,
+      onBackgroundCount: count => applyBackgroundCount(count),
+      onCameraChange: setIsCameraLost,
     });
-    return () => {
-      isCurrent = false;
-      started?.stop();
-    };
+    setProctoring(started);
+    return started.stop;
   }, [attemptId, reopenedAt, services, records, clock, enqueueEvent]);
 
   return { proctoring, backgroundCount, isCameraLost };

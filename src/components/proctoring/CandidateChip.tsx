@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useActiveStudent } from '../../hooks/useAccount';
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { getFirstName } from '../../utils/names';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 
@@ -11,7 +12,6 @@ export function CandidateChip(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name } = useActiveStudent();
-  const [firstName] = name.split(' ');
   return (
     <View
       accessible
@@ -21,7 +21,7 @@ export function CandidateChip(): ReactElement {
     >
       <Avatar name={name} size={28} />
       <AppText variant="smallLabel" numberOfLines={1} style={styles.name}>
-        {firstName}
+        {getFirstName(name)}
       </AppText>
     </View>
   );

@@ -4,22 +4,20 @@ import {
   type ExamProctoringInput,
 } from '../../hooks/useExamProctoring';
 import { useScreenProtection } from '../../hooks/useScreenProtection';
-import { ProctoringDialog } from './ProctoringDialog';
+import { BackgroundWarningDialog } from './BackgroundWarningDialog';
+import { CameraLostDialog } from './CameraLostDialog';
 
 /** Runs proctoring for as long as it is mounted, and shows its warnings. */
-export function ExamProctoring(
-  props: ExamProctoringInput,
-): ReactElement | null {
+export function ExamProctoring(props: ExamProctoringInput): ReactElement {
   const { proctoring, backgroundCount, isCameraLost } =
     useExamProctoring(props);
   useScreenProtection(true);
   return (
-    proctoring && (
-      <ProctoringDialog
-        proctoring={proctoring}
-        backgroundCount={backgroundCount}
-        isCameraLost={isCameraLost}
-      />
-    )
+    <>
+      <BackgroundWarningDialog backgroundCount={backgroundCount} />
+      {proctoring && (
+        <CameraLostDialog proctoring={proctoring} isCameraLost={isCameraLost} />
+      )}
+    </>
   );
 }

@@ -64,12 +64,12 @@ export function createCaptureRules({
 
   function evaluateRules(): void {
     const nowMs = getTimeMs();
-    noFace.update(faceCount === 0, nowMs);
-    multipleFaces.update(faceCount !== null && faceCount > 1, nowMs);
-    loudAudio.update(levelDbfs > LOUD_AUDIO_DBFS, nowMs);
+    noFace.recordSample(faceCount === 0, nowMs);
+    multipleFaces.recordSample(faceCount !== null && faceCount > 1, nowMs);
+    loudAudio.recordSample(levelDbfs > LOUD_AUDIO_DBFS, nowMs);
     if (!isBackgrounded) {
       const isOpening = nowMs - startedAtMs < CAMERA_OPEN_TIMEOUT_MS;
-      cameraLost.update(!(isCameraWorking ?? isOpening), nowMs);
+      cameraLost.recordSample(!(isCameraWorking ?? isOpening), nowMs);
     }
     if (isCameraWorking && nowMs >= nextSnapshotAtMs) {
       nextSnapshotAtMs = nowMs + SNAPSHOT_INTERVAL_MS;
@@ -97,6 +97,7 @@ export function createCaptureRules({
       // Samples can pause in the background, so the last ones no longer describe the present.
       faceCount = null;
       levelDbfs = -Infinity;
+      cameraLost.restartTimer(getTimeMs());
       evaluateRules();
     }
   }

@@ -16,19 +16,19 @@ const MAX_FLAG_PHOTO_COUNT = 10;
 
 type ProctorEvent = Schemas['ProctorEvent'];
 
-export interface ProctoredAttempt {
+interface ProctoredAttempt {
   id: string;
   /** The server's count, which includes other devices but not this device's unsent events. */
   backgroundCount: number;
   reopenedAt: string | null;
 }
 
-export interface ProctoringRecord extends Omit<ProctoredAttempt, 'id'> {
+interface ProctoringRecord extends Omit<ProctoredAttempt, 'id'> {
   /** Null after an orderly stop, when the time until the next start is not an absence. */
   checkpoint: AbsenceCheckpoint | null;
 }
 
-export interface ExamProctoringOptions {
+interface ExamProctoringOptions {
   proctor: Proctor;
   records: RecordStorage;
   attempt: ProctoredAttempt;
@@ -58,7 +58,10 @@ export async function loadProctoringRecord(
   records: RecordStorage,
   { id, backgroundCount, reopenedAt }: ProctoredAttempt,
 ): Promise<ProctoringRecord> {
-  const record = await records.readRecord<ProctoringRecord>(getRecordKey(id));
+  // With unreadable storage, proctoring continues from the server's count.
+  const record = await records
+    .readRecord<ProctoringRecord>(getRecordKey(id))
+    .catch(() => undefined);
   return record && record.reopenedAt === reopenedAt
     ? {
         ...record,
@@ -78,10 +81,10 @@ export function discardProctoringRecord(
 /** Connects a Proctor's signals to the flag rules, and the resulting events to the upload queue. */
 export function startExamProctoring(
   options: ExamProctoringOptions,
-  record: ProctoringRecord,
 ): ExamProctoring {
   const { proctor, records, attempt, getServerTimeMs, enqueueEvent } = options;
-  let { backgroundCount } = record;
+  let backgroundCount = 0;
+  let isRestored = false;
   let flagPhotoCount = 0;
   let isCameraLost = false;
   let isStopped = false;
@@ -109,12 +112,28 @@ export function startExamProctoring(
   }
 
   function saveRecord(): void {
-    const checkpoint = isStopped ? null : absenceRules.getCheckpoint();
-    records.writeRecord(getRecordKey(attempt.id), {
-      ...record,
-      backgroundCount,
-      checkpoint,
-    });
+    if (isRestored) {
+      const record: ProctoringRecord = {
+        backgroundCount,
+        reopenedAt: attempt.reopenedAt,
+        checkpoint: isStopped ? null : absenceRules.getCheckpoint(),
+      };
+      records.writeRecord(getRecordKey(attempt.id), record);
+    }
+  }
+
+  async function restoreRecord(): Promise<void> {
+    const record = await loadProctoringRecord(records, attempt);
+    if (isStopped) {
+      return;
+    }
+    isRestored = true;
+    backgroundCount = record.backgroundCount;
+    options.onBackgroundCount(backgroundCount);
+    if (record.checkpoint) {
+      absenceRules.restoreCheckpoint(record.checkpoint);
+    }
+    saveRecord();
   }
 
   function logAbsence(): void {
@@ -192,11 +211,11 @@ export function startExamProctoring(
     saveRecord();
   }
 
-  options.onBackgroundCount(backgroundCount);
-  if (record.checkpoint) {
-    absenceRules.restoreCheckpoint(record.checkpoint);
-  }
-  const unsubscribeFromPresence = proctor.subscribeToPresence(handlePresence);
+  // The questions are already visible, so a departure made while the record loads waits for it.
+  const restoration = restoreRecord();
+  const unsubscribeFromPresence = proctor.subscribeToPresence(presence =>
+    restoration.then(() => handlePresence(presence)),
+  );
   const evaluationInterval = setInterval(evaluateRules, EVALUATION_INTERVAL_MS);
   const retryInterval = setInterval(retryLostCamera, CAMERA_RETRY_INTERVAL_MS);
 

@@ -7,7 +7,9 @@ interface SustainedConditionOptions {
 }
 
 export interface SustainedCondition {
-  update(isMet: boolean, nowMs: number): void;
+  recordSample(isMet: boolean, nowMs: number): void;
+  /** Discards the time elapsed so far. A reported condition stays reported. */
+  restartTimer(nowMs: number): void;
 }
 
 /** Reports one continuous condition once, however many samples it spans. */
@@ -31,12 +33,15 @@ export function createSustainedCondition({
   }
 
   return {
-    update(isMet, nowMs) {
+    recordSample(isMet, nowMs) {
       if (isMet !== wasMet) {
         wasMet = isMet;
         changedAtMs = nowMs;
       }
       evaluateElapsedTime(nowMs);
+    },
+    restartTimer(nowMs) {
+      changedAtMs = nowMs;
     },
   };
 }

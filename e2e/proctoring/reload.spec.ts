@@ -1,0 +1,60 @@
+import { responses } from '../../server/src/db/schema/index.ts';
+import { expect, leaveTab, test } from './proctoredTest.ts';
+
+function waitForServiceWorker(page) {
+  return page.waitForFunction(() => navigator.serviceWorker.controller);
+}
+
+test('resumes the exam after a reload during an outage, and after it', async ({
+  context,
+  page,
+  server,
+  startExam,
+  listEvents,
+}) => {
+  const secondOption = page.getByRole('radio', { name: /^B\./ });
+  await startExam();
+  await waitForServiceWorker(page);
+  await expect.poll(() => listEvents('snapshot')).toHaveLength(1);
+
+  await context.setOffline(true);
+  await secondOption.click();
+  await expect(secondOption).toBeChecked();
+  await page.reload();
+  await expect(secondOption).toBeChecked();
+  await expect(page.getByText(/^Saving offline/)).toBeVisible();
+
+  await context.setOffline(false);
+  await page.reload();
+  await expect(secondOption).toBeChecked();
+  await expect
+    .poll(() => server.dependencies.database.select().from(responses))
+    .toMatchObject([{ chosenIndex: 1 }]);
+});
+
+test('keeps the background count through a reload, and does not count the reload', async ({
+  page,
+  startExam,
+  listEvents,
+}) => {
+  await startExam();
+  await leaveTab(page, 2);
+  await expect.poll(() => listEvents('appBackgrounded')).toHaveLength(2);
+
+  await page.reload();
+  await expect(page.getByText('Question 1 of 10')).toBeVisible();
+  await leaveTab(page, 1);
+
+  await expect(page.getByText('You have left the exam 3 times')).toBeVisible();
+});
+
+for (const path of ['/api/v1/time', '/admin/']) {
+  test(`leaves ${path} to the server`, async ({ page }) => {
+    await page.goto('/');
+    await waitForServiceWorker(page);
+
+    const response = await page.goto(path, { waitUntil: 'commit' });
+
+    expect(response.fromServiceWorker()).toBe(false);
+  });
+}

@@ -1,0 +1,178 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FAKE_SNAPSHOT_BASE64 } from '../fakeProctor';
+import {
+  expectUploadedEvents,
+  leaveApp,
+  pressButton,
+  startProctoredExam,
+  UPLOAD_WAIT,
+  waitForProctoring,
+} from '../proctoredExam';
+
+const findText = text => screen.findByText(text, {}, UPLOAD_WAIT);
+
+/** Each signal makes the rules run, so a test need not wait for their timer. */
+async function holdSignal(app, signal, durationMs) {
+  await act(async () => {
+    app.proctor.emitSignal(signal);
+    await app.advanceTime(durationMs);
+    app.proctor.emitSignal(signal);
+  });
+}
+
+async function loseCamera(app) {
+  await holdSignal(
+    app,
+    { type: 'deviceState', device: 'camera', isWorking: false },
+    3_000,
+  );
+  await findText('Your camera has stopped');
+}
+
+async function submitExam() {
+  await pressButton('Submit');
+  await pressButton('Submit exam');
+  await findText('Well done, Ananya!');
+}
+
+it('lets a student whose face is never detected finish, and flags it once with a photo', async () => {
+  const app = await startProctoredExam();
+
+  await holdSignal(app, { type: 'faceCount', faceCount: 0 }, 600_000);
+  await submitExam();
+
+  await expectUploadedEvents(app, { type: 'noFace', hasSnapshot: true });
+});
+
+it('uploads the level of loud audio and no file', async () => {
+  const app = await startProctoredExam();
+
+  await holdSignal(app, { type: 'audioLevel', levelDbfs: -12 }, 3_000);
+
+  await expectUploadedEvents(app, {
+    type: 'loudAudio',
+    level: -12,
+    hasSnapshot: false,
+  });
+});
+
+it('protects the screen during the exam, and releases it and the devices at submit', async () => {
+  const { proctor } = await startProctoredExam();
+  expect(proctor.isScreenProtected).toBe(true);
+
+  await submitExam();
+
+  expect(proctor.isScreenProtected).toBe(false);
+  expect(proctor.isCapturing()).toBe(false);
+});
+
+it('does not re-render the camera for a timer tick or an answer', async () => {
+  const app = await startProctoredExam();
+  app.proctor.previewRenderCount = 0;
+
+  fireEvent.press(screen.getByRole('radio', { name: /^A\./ }));
+  await app.advanceTime(10 * 60_000);
+  await screen.findByRole('timer', { name: /Time left 49:/ }, UPLOAD_WAIT);
+
+  expect(app.proctor.previewRenderCount).toBe(0);
+});
+
+describe('an hour offline', () => {
+  async function spendHourOffline() {
+    const app = await startProctoredExam({ session: { durationMinutes: 90 } });
+    await expectUploadedEvents(app, {
+      type: 'referencePhoto',
+      hasSnapshot: true,
+    });
+    await app.setOnline(false);
+    for (let minute = 0; minute < 60; minute += 1) {
+      await holdSignal(app, { type: 'faceCount', faceCount: 1 }, 60_000);
+    }
+    return app;
+  }
+
+  const countSnapshots = storage =>
+    [...storage.values()].filter(value => value.includes(FAKE_SNAPSHOT_BASE64))
+      .length;
+
+  it('queues snapshots as files, with no image bytes in key-value storage', async () => {
+    const { device } = await spendHourOffline();
+
+    expect(countSnapshots(device.storedFiles)).toBeGreaterThanOrEqual(60);
+    expect(countSnapshots(device.storedItems)).toBe(0);
+  });
+
+  it('deletes the files after uploading them on reconnect', async () => {
+    const app = await spendHourOffline();
+
+    await app.setOnline(true);
+
+    await waitFor(
+      () => expect(countSnapshots(app.device.storedFiles)).toBe(0),
+      UPLOAD_WAIT,
+    );
+    expect(
+      app.server.state.proctorEvents.filter(event => event.hasSnapshot).length,
+    ).toBeGreaterThan(60);
+  });
+});
+
+describe('the background count', () => {
+  it('survives an offline restart', async () => {
+    const app = await startProctoredExam();
+    await app.setOnline(false);
+    await leaveApp(app, 2);
+
+    await app.restart();
+    await waitForProctoring(app);
+    await leaveApp(app, 1);
+
+    expect(await findText('You have left the exam 3 times')).toBeOnTheScreen();
+  });
+
+  it('includes a kill that lasts over 10 seconds', async () => {
+    const app = await startProctoredExam();
+
+    await app.restart({ downtimeMs: 60_000 });
+
+    await expectUploadedEvents(app, { type: 'appBackgrounded' });
+  });
+});
+
+describe('a lost camera', () => {
+  it('is logged, and leaves the exam running', async () => {
+    const app = await startProctoredExam();
+    await loseCamera(app);
+
+    await pressButton('Keep answering');
+
+    await expectUploadedEvents(app, { type: 'cameraLost' });
+    expect(app.server.state.attempts).toMatchObject([{ status: 'inProgress' }]);
+  });
+
+  it('is restored through a permission dialog that does not count as leaving', async () => {
+    const app = await startProctoredExam();
+    await loseCamera(app);
+    jest
+      .spyOn(app.proctor, 'requestPermissions')
+      .mockImplementation(async () => {
+        app.proctor.emitPresence('background');
+        app.proctor.emitPresence('foreground');
+        return app.proctor.permissions;
+      });
+
+    await pressButton('Turn camera on');
+    await waitFor(
+      () =>
+        expect(
+          screen.queryByText('Your camera has stopped'),
+        ).not.toBeOnTheScreen(),
+      UPLOAD_WAIT,
+    );
+    await holdSignal(app, { type: 'faceCount', faceCount: 2 }, 0);
+
+    // Events upload in order, so an earlier departure would have arrived before this flag.
+    await expectUploadedEvents(app, { type: 'multipleFaces' });
+    expect(app.server.state.attempts).toMatchObject([{ backgroundCount: 0 }]);
+  });
+});
