@@ -43,13 +43,13 @@ export const questionSchema = z
     order: z.int().describe('Position within the section, before shuffling.'),
     text: z.string(),
     imageUrl: z.string().nullable(),
-    image: questionImageSchema.nullable(),
+    image: z.union([questionImageSchema, z.null()]),
     options: z.array(z.string()),
     optionImages: z
-      .array(questionImageSchema.nullable())
+      .array(z.union([questionImageSchema, z.null()]))
       .describe('One entry per option.'),
     topic: z.string().nullable(),
-    skill: skillSchema.nullable(),
+    skill: z.union([skillSchema, z.null()]),
   })
   .meta({ id: 'Question' });
 

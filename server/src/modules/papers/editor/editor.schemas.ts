@@ -27,7 +27,7 @@ export const PAPER_ROLES = ['administrator', 'author'] as const;
 
 const marksCorrectSchema = z.number().min(0.01).max(100).multipleOf(0.01);
 const marksWrongSchema = z.number().min(-100).max(0).multipleOf(0.01);
-export const versionSchema = z.int32().min(1);
+const versionSchema = z.int32().min(1);
 
 export const paperFilterSchema = pageQuerySchema.extend({
   examId: idSchema.optional(),
@@ -102,22 +102,28 @@ export const questionTextsSchema = z.object({
   explanation: z.string().trim().max(MAX_TEXT_LENGTH).default(''),
 });
 
-export const questionInputSchema = z
-  .object({
-    ...questionTextsSchema.shape,
-    correctIndex: z
-      .int()
-      .min(0)
-      .max(MAX_OPTION_COUNT - 1),
-    image: imageInputSchema.nullable().default(null),
-    optionImages: z
-      .array(imageInputSchema.nullable())
-      .max(MAX_OPTION_COUNT)
-      .default([]),
-    topic: createTextSchema(MAX_NAME_LENGTH).nullable().default(null),
-    skill: skillSchema.nullable().default(null),
-  })
-  .meta({ id: 'QuestionInput' });
+const questionInputSchema = z.object({
+  ...questionTextsSchema.shape,
+  correctIndex: z
+    .int()
+    .min(0)
+    .max(MAX_OPTION_COUNT - 1),
+  image: imageInputSchema.nullable().default(null),
+  optionImages: z
+    .array(imageInputSchema.nullable())
+    .max(MAX_OPTION_COUNT)
+    .default([]),
+  topic: createTextSchema(MAX_NAME_LENGTH).nullable().default(null),
+  skill: z.union([skillSchema, z.null()]).default(null),
+});
+
+export const newQuestionSchema = questionInputSchema
+  .extend({ sectionId: idSchema })
+  .meta({ id: 'NewQuestion' });
+
+export const questionUpdateSchema = questionInputSchema
+  .extend({ version: versionSchema })
+  .meta({ id: 'QuestionUpdate' });
 
 export const questionPreviewSchema = z
   .object({
@@ -141,13 +147,13 @@ const adminQuestionSchema = z
     sectionId: z.uuid(),
     version: z.int(),
     text: z.string(),
-    image: attachedImageSchema.nullable(),
+    image: z.union([attachedImageSchema, z.null()]),
     options: z.array(z.string()),
-    optionImages: z.array(attachedImageSchema.nullable()),
+    optionImages: z.array(z.union([attachedImageSchema, z.null()])),
     correctIndex: z.int(),
     explanation: z.string(),
     topic: z.string().nullable(),
-    skill: skillSchema.nullable(),
+    skill: z.union([skillSchema, z.null()]),
   })
   .meta({ id: 'AdminQuestion' });
 

@@ -6,10 +6,10 @@ import { renderQuestionFormulas } from '../questionRules.ts';
 import {
   adminPaperSchema,
   PAPER_ROLES,
-  questionInputSchema,
+  newQuestionSchema,
   questionPreviewSchema,
   questionTextsSchema,
-  versionSchema,
+  questionUpdateSchema,
 } from './editor.schemas.ts';
 import {
   addQuestion,
@@ -28,7 +28,7 @@ export const questionAdminRoutes = [
     summary: 'Append a question to a section',
     access: PAPER_ROLES,
     params: idParamsSchema,
-    body: questionInputSchema.extend({ sectionId: idSchema }),
+    body: newQuestionSchema,
     status: 201,
     response: adminPaperSchema,
     handle: ({ params, body, ...context }) =>
@@ -41,7 +41,7 @@ export const questionAdminRoutes = [
     summary: 'Replace a question, unless it changed since `version`',
     access: PAPER_ROLES,
     params: questionParamsSchema,
-    body: questionInputSchema.extend({ version: versionSchema }),
+    body: questionUpdateSchema,
     response: adminPaperSchema,
     handle: ({ params, body, ...context }) =>
       updateQuestion(context, params.id, params.questionId, body),

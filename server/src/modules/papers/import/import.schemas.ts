@@ -49,7 +49,7 @@ export const readOptionsSchema = z.object({
     .optional()
     .describe('One-based; 0 when the file has no header.'),
   columns: z
-    .array(columnFieldSchema.nullable())
+    .array(z.union([columnFieldSchema, z.null()]))
     .max(MAX_COLUMN_COUNT)
     .optional(),
   keyConvention: keyConventionSchema.optional(),
@@ -64,7 +64,7 @@ export const tableLayoutSchema = z
       z.object({
         header: z.string(),
         sample: z.string(),
-        field: columnFieldSchema.nullable(),
+        field: z.union([columnFieldSchema, z.null()]),
       }),
     ),
   })

@@ -54,11 +54,11 @@ const previewRowSchema = z
 
 export const importPreviewSchema = z
   .object({
-    format: fileFormatSchema.nullable(),
-    table: tableLayoutSchema.nullable(),
-    keyConvention: keyConventionSchema.nullable(),
-    keyAmbiguity: keyAmbiguitySchema.nullable(),
-    fileError: fileErrorSchema.nullable(),
+    format: z.union([fileFormatSchema, z.null()]),
+    table: z.union([tableLayoutSchema, z.null()]),
+    keyConvention: z.union([keyConventionSchema, z.null()]),
+    keyAmbiguity: z.union([keyAmbiguitySchema, z.null()]),
+    fileError: z.union([fileErrorSchema, z.null()]),
     rows: z.array(previewRowSchema),
     formulas: formulasSchema,
     missingImageNames: z.array(z.string()),

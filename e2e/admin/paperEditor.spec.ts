@@ -1,0 +1,293 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '../support/test.ts';
+
+const CIRCLE_FILE = {
+  name: 'circle.svg',
+  mimeType: 'image/svg+xml',
+  buffer: Buffer.from(
+    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 60 60"><circle cx="30" cy="30" r="20"/></svg>',
+  ),
+};
+
+test.beforeEach(({ signInStaff }) => signInStaff('author'));
+
+async function openPaper(page, server, values = {}) {
+  const paper = await server.fixtures.createPaper({
+    publishedAt: null,
+    sections: [
+      {
+        name: 'Numbers',
+        questions: [{ text: 'One', correctIndex: 2 }, { text: 'Two' }],
+      },
+      { name: 'Shapes', questions: [{ text: 'Three' }] },
+    ],
+    ...values,
+  });
+  await page.goto(`/admin/papers/${paper.id}`);
+  await expect(page.getByRole('article', { name: 'Question 1' })).toBeVisible();
+  return paper;
+}
+
+function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+function getTextbox(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+function getOutline(page) {
+  return page
+    .getByRole('navigation', { name: 'Questions in this paper' })
+    .getByRole('button', { name: /^\d/ });
+}
+
+async function saveQuestion(page) {
+  await getButton(page, 'Save question').click();
+  await expect(page.getByText('Question saved.')).toBeVisible();
+}
+
+async function readPaper(server, paper) {
+  const author = await server.signInStaff('author');
+  return (await author.get(`/admin/papers/${paper.id}`)).body;
+}
+
+test('an author writes and publishes a mock that a student receives', async ({
+  page,
+  server,
+}) => {
+  await server.fixtures.createExam();
+  await page.goto('/admin/papers');
+
+  await getButton(page, 'Write the first paper').click();
+  await getTextbox(page, 'Title').fill('Fractions');
+  await page
+    .getByLabel('Exam', { exact: true })
+    .selectOption('Mathematics Olympiad');
+  await page.getByLabel('Class', { exact: true }).selectOption('6');
+  await page.getByLabel('Type', { exact: true }).selectOption('Mock test');
+  await page.getByLabel('Marks lost for a wrong answer').fill('0.25');
+  await getButton(page, 'Create draft').click();
+  await getButton(page, 'Write a question').click();
+  await getTextbox(page, 'Question').fill('What is $\\frac{1}{2}$ of 8?');
+  for (const [letter, text] of Object.entries({
+    A: '2',
+    B: '4',
+    C: '6',
+    D: '16',
+  })) {
+    await getTextbox(page, `Option ${letter}`).fill(text);
+  }
+  await expect(page.getByRole('img', { name: '\\frac{1}{2}' })).toBeVisible();
+  await page.getByLabel('Option B is correct').check();
+  await saveQuestion(page);
+  await getButton(page, 'Publish…').click();
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('Published', { exact: true })).toBeVisible();
+
+  const student = await server.signInStudent(
+    await server.fixtures.createStudent(),
+  );
+  expect((await student.get('/papers')).body.items).toMatchObject([
+    { title: 'Fractions', kind: 'mock', marksWrong: -0.25, questionCount: 1 },
+  ]);
+});
+
+test('invalid TeX is explained beside its field while typing', async ({
+  page,
+  server,
+}) => {
+  await openPaper(page, server);
+
+  await getTextbox(page, 'Option A').fill('$\\frac{1}$');
+
+  await expect(getTextbox(page, 'Option A')).toHaveAccessibleDescription(
+    /Missing argument for \\frac/,
+  );
+});
+
+test('a new question has no key until the author selects one', async ({
+  page,
+  server,
+}) => {
+  await openPaper(page, server);
+
+  await getButton(page, 'Add question to Shapes').click();
+  await expect(
+    page.getByRole('heading', { name: 'New question' }),
+  ).toBeVisible();
+  await getButton(page, 'Save question').click();
+
+  await expect(page.getByText('Select the correct option.')).toBeVisible();
+});
+
+test('removing an earlier option keeps the key on its option', async ({
+  page,
+  server,
+}) => {
+  const paper = await openPaper(page, server);
+
+  await getButton(page, 'Remove option A').click();
+  await saveQuestion(page);
+
+  expect((await readPaper(server, paper)).questions[0]).toMatchObject({
+    options: ['12', '13', '14'],
+    correctIndex: 1,
+  });
+});
+
+test('an option image without a description prevents publishing', async ({
+  page,
+  server,
+}) => {
+  await openPaper(page, server);
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Add an image to option B').click();
+  await (await fileChooser).setFiles(CIRCLE_FILE);
+  await expect(
+    page.getByLabel('Description of the image of option B'),
+  ).toBeVisible();
+  await saveQuestion(page);
+  await getButton(page, 'Publish…').click();
+
+  await expect(
+    page.getByRole('dialog', { name: 'Not ready to publish' }),
+  ).toContainText('An image has no description');
+  await expect(getButton(page, 'Publish')).toBeDisabled();
+});
+
+test('a question moves by button and by dragging', async ({ page, server }) => {
+  await openPaper(page, server);
+  const outline = getOutline(page);
+
+  await getButton(page, 'Move question down').click();
+  await expect(outline).toHaveText(['1Two', '2One', '3Three']);
+  await outline.last().dragTo(outline.first());
+
+  await expect(outline).toHaveText(['1Three', '2Two', '3One']);
+});
+
+test('section marks change the total, and a new section is saved once', async ({
+  page,
+  server,
+}) => {
+  const paper = await openPaper(page, server);
+  await page.getByRole('tab', { name: 'Settings and sections' }).click();
+
+  await getButton(page, 'Add section').click();
+  await getTextbox(page.getByRole('group', { name: 'Section 3' }), 'Name').fill(
+    'Challenge',
+  );
+  await getButton(page, 'Save settings').click();
+  await expect(page.getByText('Settings saved.')).toBeVisible();
+  await page
+    .getByRole('group', { name: 'Section 2' })
+    .getByLabel('Marks if correct')
+    .fill('4');
+  await getButton(page, 'Save settings').click();
+
+  await expect(page.getByText('3 questions · 6 marks')).toBeVisible();
+  expect((await readPaper(server, paper)).sections).toMatchObject([
+    { name: 'Numbers' },
+    { name: 'Shapes' },
+    { name: 'Challenge' },
+  ]);
+});
+
+test('selecting another question asks before it discards edits', async ({
+  page,
+  server,
+}) => {
+  await openPaper(page, server);
+  await getTextbox(page, 'Question').fill('Edited');
+
+  await getOutline(page).nth(1).click();
+  await getButton(page, 'Keep editing').click();
+  await expect(getTextbox(page, 'Question')).toHaveValue('Edited');
+  await getOutline(page).nth(1).click();
+  await getButton(page, 'Discard changes').click();
+
+  await expect(getTextbox(page, 'Question')).toHaveValue('Two');
+});
+
+test("a conflicting save shows the other author's version and keeps the edits", async ({
+  page,
+  server,
+}) => {
+  const paper = await openPaper(page, server);
+  const [question] = paper.questions;
+  await getTextbox(page, 'Question').fill('My wording');
+  const otherAuthor = await server.signInStaff('author');
+  await otherAuthor.put(`/admin/papers/${paper.id}/questions/${question.id}`, {
+    ...question,
+    text: 'Other wording',
+  });
+
+  await getButton(page, 'Save question').click();
+  await expect(
+    page.getByRole('region', { name: 'Their version' }),
+  ).toContainText('Other wording');
+  await getButton(page, 'Keep mine').click();
+  await saveQuestion(page);
+
+  expect((await readPaper(server, paper)).questions[0].text).toBe('My wording');
+});
+
+test('an attempt that starts during an edit freezes the paper and keeps the text', async ({
+  page,
+  server,
+}) => {
+  const paper = await openPaper(page, server, { publishedAt: new Date() });
+  await getTextbox(page, 'Question').fill('Too late');
+  const student = await server.signInStudent(
+    await server.fixtures.createStudent(),
+  );
+  await student.post('/attempts', {
+    id: randomUUID(),
+    deviceId: randomUUID(),
+    paperId: paper.id,
+  });
+
+  await getButton(page, 'Save question').click();
+
+  await expect(page.getByText('The questions and marks froze')).toBeVisible();
+  await expect(getTextbox(page, 'Question')).toHaveValue('Too late');
+});
+
+test('the preview hides the answers until they are asked for', async ({
+  page,
+  server,
+}) => {
+  await openPaper(page, server);
+  const keyMarks = page.getByRole('img', { name: 'Correct answer' });
+
+  await page.getByRole('tab', { name: 'Preview' }).click();
+  await expect(page.getByRole('article')).toHaveCount(3);
+  await expect(keyMarks).toHaveCount(0);
+  await page.getByRole('switch', { name: 'Show answers' }).check();
+
+  await expect(keyMarks).toHaveCount(3);
+});
+
+test('a frozen paper is duplicated to an editable draft, which can be deleted', async ({
+  page,
+  server,
+}) => {
+  await openPaper(page, server, {
+    publishedAt: new Date(),
+    frozenAt: new Date(),
+  });
+  await expect(getTextbox(page, 'Question')).toHaveCount(0);
+
+  await getButton(page, 'More paper actions').click();
+  await page.getByRole('menuitem', { name: 'Duplicate' }).click();
+  await expect(getTextbox(page, 'Question')).toHaveValue('One');
+  await getButton(page, 'More paper actions').click();
+  await page.getByRole('menuitem', { name: 'Delete draft' }).click();
+  await getButton(page, 'Delete draft').click();
+
+  await expect(
+    page.getByRole('table', { name: 'Papers' }).getByRole('link'),
+  ).toHaveCount(1);
+});
