@@ -1,4 +1,10 @@
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -21,6 +27,7 @@ import { DoodlePattern } from './illustrations/DoodlePattern';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from './KeyboardContainers';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -49,6 +56,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function Screen({
@@ -61,6 +69,7 @@ export function Screen({
   contentKey,
   onRefresh,
   contentStyle,
+  scrollViewRef,
   ...headerProps
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -105,6 +114,7 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             key={contentKey}
+            ref={scrollViewRef}
             tabIndex={0}
             bottomOffset={Math.max(
               KEYBOARD_CLEARANCE,

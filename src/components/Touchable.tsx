@@ -47,6 +47,6 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  hovered: { filter: 'brightness(0.97)' },
+  hovered: { filter: 'brightness(0.98)' },
   pressed: { opacity: 0.7 },
 });

@@ -2,22 +2,26 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionExpiredPrompt } from '../components/account/SessionExpiredPrompt';
 import { UpdateRequiredPrompt } from '../components/account/UpdateRequiredPrompt';
 import { useAccount } from '../hooks/useAccount';
 import { useTheme } from '../theme';
+import { AttemptResumption } from './AttemptResumption';
 import { selectEntryRouteName } from './entryRoute';
 import { createLinking } from './linking';
 import { RootNavigator } from './RootNavigator';
-import type { ScreenName } from './types';
+import type { RootStackParamList, ScreenName } from './types';
 
 export function AppNavigation(): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const entryRouteName = useAccount(selectEntryRouteName);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
   const linking = useMemo(
     () => createLinking(entryRouteName),
     [entryRouteName],
@@ -36,14 +40,20 @@ export function AppNavigation(): ReactElement {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={navigationTheme}
+      onReady={() => setIsReady(true)}
       documentTitle={{
         formatter: (_options, route) =>
           formatDocumentTitle(route?.name as ScreenName | undefined),
       }}
     >
       <RootNavigator />
+      {/* An earlier navigation would add no history entry, and a browser's Back would leave the site. */}
+      {isReady && entryRouteName === 'Tabs' && (
+        <AttemptResumption navigationRef={navigationRef} />
+      )}
       <SessionExpiredPrompt />
       <UpdateRequiredPrompt />
     </NavigationContainer>

@@ -18,7 +18,6 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useBreakpoint } from '../theme';
 import { FloatingTabBar, TAB_BAR_CLEARANCE } from './FloatingTabBar';
 import type { TabParamList } from './types';
-import { useAttemptResumption } from './useAttemptResumption';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -38,7 +37,6 @@ export function TabNavigator(): ReactElement {
     ),
     [isPlayerOpen],
   );
-  useAttemptResumption();
 
   return (
     <TabBarHeightContext value={isWide ? 0 : TAB_BAR_CLEARANCE}>

@@ -9,12 +9,12 @@ import type { EntryRouteName } from './entryRoute';
 import type { RootStackParamList } from './types';
 
 const TAB_PATHS = {
-      Home: '',
-      Exams: 'exams',
-      Practice: 'practice',
-      Results: 'results',
-      Settings: 'settings',
-    };
+  Home: '',
+  Exams: 'exams',
+  Practice: 'practice',
+  Results: 'results',
+  Settings: 'settings',
+};
 
 const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
   SignIn: 'sign-in',
@@ -62,11 +62,19 @@ const getStateWithParentTab: typeof getStateFromPath = (path, config) => {
   const state = getStateFromPath(path, config);
   const [entryRoute, linkedRoute] = state?.routes ?? [];
   const [firstSegment] = path.split('/').filter(Boolean);
-  const [tabName] = Object.entries(TAB_PATHS).find(([, tabPath]) => tabPath === firstSegment) ?? [];
+  const [tabName] =
+    Object.entries(TAB_PATHS).find(([, tabPath]) => tabPath === firstSegment) ??
+    [];
   if (entryRoute?.name !== 'Tabs' || !linkedRoute || !tabName) {
     return state;
   }
-  return { ...state, routes: [{ ...entryRoute, state: { routes: [{ name: tabName }] } }, linkedRoute] };
+  return {
+    ...state,
+    routes: [
+      { ...entryRoute, state: { routes: [{ name: tabName }] } },
+      linkedRoute,
+    ],
+  };
 };
 
 /** A linked screen opens above `entryRouteName`, so that its back button works. */

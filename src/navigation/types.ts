@@ -66,6 +66,12 @@ export type RootStackParamList = {
 export type ScreenName =
   Exclude<keyof RootStackParamList, 'Tabs'> | keyof TabParamList;
 
+/** Every screen of the root stack except those that the app usually opens on. */
+export type StackScreenName = Exclude<
+  keyof RootStackParamList,
+  'SignIn' | 'Tabs'
+>;
+
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

@@ -61,7 +61,7 @@ it('leaves a mock only after confirmation', async () => {
   ).toBeOnTheScreen();
   await pressButton('Leave test');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await screen.findByRole('tab', { name: 'Practice' })).toBeSelected();
   expect(screen.queryByRole('timer')).toBeNull();
 });
 

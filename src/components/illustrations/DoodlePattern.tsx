@@ -9,10 +9,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Pi from 'lucide-react-native/icons/pi';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Telescope from 'lucide-react-native/icons/telescope';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../Icon';
+import { RailWidthContext } from '../screenLayout';
 
 const ICONS = [
   Atom,
@@ -33,7 +34,8 @@ const ROW_OPACITIES = [0.22, 0.16, 0.1, 0.04];
 /** School doodles that fade out below the top of the screen. */
 export function DoodlePattern(): ReactElement {
   const { top } = useSafeAreaInsets();
-  const columnCount = Math.round(useWindowDimensions().width / CELL_SIZE);
+  const width = useWindowDimensions().width - useContext(RailWidthContext);
+  const columnCount = Math.round(width / CELL_SIZE);
   return (
     <View aria-hidden style={[styles.pattern, { top }]}>
       {ROW_OPACITIES.map((opacity, rowIndex) => (

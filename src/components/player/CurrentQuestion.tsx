@@ -103,5 +103,5 @@ export function CurrentQuestion({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: spacing.md },
+  content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -22,7 +22,7 @@ interface PaletteEntry {
 }
 
 /** Subscribes to its own question, so that an answer re-renders one cell. */
-const PaletteCell = memo(function PaletteCell({
+function PaletteCell({
   questionId,
   index,
   onSelect,
@@ -52,7 +52,9 @@ const PaletteCell = memo(function PaletteCell({
       </StatusShape>
     </Touchable>
   );
-});
+}
+
+const MemoizedPaletteCell = memo(PaletteCell);
 
 function groupBySection(
   questions: Schemas['Question'][],
@@ -91,7 +93,7 @@ export function PaletteGrid({ onSelect }: PaletteGridProps): ReactElement {
           </AppText>
           <View style={[styles.cells, { columnGap }]}>
             {entries.map(entry => (
-              <PaletteCell
+              <MemoizedPaletteCell
                 key={entry.questionId}
                 {...entry}
                 onSelect={onSelect}

@@ -50,8 +50,7 @@ export function Player({ attempt, paper }: PlayerProps): ReactElement {
       <View style={styles.body}>
         <View style={styles.fill}>
           <View style={[columnStyle, styles.status]}>
-            <SaveAlerts />
-            {!isWide && <AnswerProgress />}
+            <SaveAlerts fallback={<AnswerProgress />} />
           </View>
           <CurrentQuestion paper={paper} contentStyle={columnStyle} />
           <View
@@ -108,7 +107,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
   },
   wideColumn: { paddingHorizontal: spacing.xxl },
-  status: { gap: spacing.sm, paddingTop: spacing.md },
+  // As tall as the offline banner, so that a lost connection moves no option under a finger.
+  status: {
+    minHeight: 36,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+  },
   footer: {
     paddingTop: spacing.xs,
     borderTopWidth: 1,

@@ -59,13 +59,13 @@ function NavigationButtons({
   onFinish,
 }: PlayerControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { isCompact, isWide } = useBreakpoint();
+  const { isCompact, isMedium, isWide } = useBreakpoint();
   const index = useAttempt(state => state.currentIndex);
   const isLast = useAttempt(
     state => state.currentIndex === state.questions.length - 1,
   );
   const goToQuestion = useAttempt(state => state.goToQuestion);
-  const buttonStyle = isWide ? styles.wideButton : styles.fill;
+  const buttonStyle = isMedium ? styles.wideButton : styles.fill;
   const previous = {
     label: t('common.previous'),
     icon: ChevronLeft,
@@ -103,9 +103,9 @@ function NavigationButtons({
 }
 
 export function PlayerControls(props: PlayerControlsProps): ReactElement {
-  const { isWide } = useBreakpoint();
+  const { isMedium } = useBreakpoint();
   return (
-    <View style={isWide ? [styles.row, styles.wrapped] : styles.column}>
+    <View style={isMedium ? [styles.row, styles.wrapped] : styles.column}>
       <ResponseButtons />
       <NavigationButtons {...props} />
     </View>

@@ -1,15 +1,23 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasStorageFailure, useSaveStatus } from '../../hooks/useAttempt';
 import { Banner } from '../Banner';
 import { Callout } from '../Callout';
 import { SignInPrompt } from './SignInPrompt';
 
-export function SaveAlerts(): ReactElement {
+/** Shows `fallback` while saving works normally. */
+export function SaveAlerts({
+  fallback,
+}: {
+  fallback: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const status = useSaveStatus();
   const hasStorageFailure = useHasStorageFailure();
+  if (!hasStorageFailure && (status === 'saved' || status === 'saving')) {
+    return <>{fallback}</>;
+  }
   return (
     <>
       {hasStorageFailure && (

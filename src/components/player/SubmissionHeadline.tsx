@@ -9,6 +9,7 @@ import { useActiveStudent } from '../../hooks/useAccount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SubmitReason } from '../../services/attempts/types';
 import { spacing, useBreakpoint } from '../../theme';
+import { getFirstName } from '../../utils/names';
 import { AppText } from '../AppText';
 import {
   Illustration,
@@ -46,7 +47,7 @@ export function SubmissionHeadline(
 ): ReactElement {
   const { t } = useTranslation();
   const { isCompact, isWide } = useBreakpoint();
-  const [firstName] = useActiveStudent().name.split(' ');
+  const firstName = getFirstName(useActiveStudent().name);
   const titles = {
     pending: t(
       `attempt.submitted.pending.titles.${isWide ? 'device' : 'phone'}`,

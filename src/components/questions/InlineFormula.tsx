@@ -7,6 +7,8 @@ import { describeFormula } from '../../utils/spokenText';
 
 /** TeX's font has a smaller x-height than Poppins. */
 const FORMULA_SCALE = 1.18;
+/** In thousandths of an em. It brings TeX's thin glyphs near the weight of the text. */
+const GLYPH_STROKE_WIDTH = 20;
 const LINE_CLEARANCE = 3;
 
 interface InlineFormulaProps {
@@ -45,6 +47,8 @@ export function InlineFormula({
         <SvgXml
           xml={formula.svg}
           color={colors.text}
+          stroke={colors.text}
+          strokeWidth={GLYPH_STROKE_WIDTH}
           width={width}
           height={height}
         />

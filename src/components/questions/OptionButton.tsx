@@ -73,86 +73,88 @@ interface OptionButtonProps {
   onChoose?: (index: number) => void;
 }
 
-export const OptionButton = memo(function OptionButton({
-  index,
-  text,
-  image,
-  formulas,
-  variant,
-  state,
-  isChosen,
-  onChoose,
-}: OptionButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const optionColors = getOptionColors(state, useTheme().colors);
-  const letter = OPTION_LETTERS[index];
-  const verdict =
-    state === 'correct' || state === 'wrong'
-      ? t(`questions.verdicts.${state}`)
-      : undefined;
-  const description = [getSpokenText(text), image?.description, verdict]
-    .filter(Boolean)
-    .join(', ');
-  return (
-    <View style={styles.container}>
-      <Touchable
-        role="radio"
-        aria-label={`${letter}. ${description}`}
-        aria-checked={isChosen}
-        disabled={!onChoose}
-        onPress={() => onChoose?.(index)}
-        style={[
-          styles.option,
-          state !== 'idle' && styles.emphasizedOption,
-          {
-            borderColor: optionColors.border,
-            backgroundColor: optionColors.background,
-          },
-        ]}
-      >
-        <View style={[styles.row, image && styles.rowBesideZoomButton]}>
-          <View style={[styles.disc, { backgroundColor: optionColors.disc }]}>
-            <AppText
-              variant="label"
-              color={optionColors.letter}
-              maxFontSizeMultiplier={1.3}
-            >
-              {letter}
-            </AppText>
+export const OptionButton = memo(
+  ({
+    index,
+    text,
+    image,
+    formulas,
+    variant,
+    state,
+    isChosen,
+    onChoose,
+  }: OptionButtonProps): ReactElement => {
+    const { t } = useTranslation();
+    const optionColors = getOptionColors(state, useTheme().colors);
+    const letter = OPTION_LETTERS[index];
+    const verdict =
+      state === 'correct' || state === 'wrong'
+        ? t(`questions.verdicts.${state}`)
+        : undefined;
+    const description = [getSpokenText(text), image?.description, verdict]
+      .filter(Boolean)
+      .join(', ');
+    return (
+      <View style={styles.container}>
+        <Touchable
+          role="radio"
+          aria-label={`${letter}. ${description}`}
+          aria-checked={isChosen}
+          disabled={!onChoose}
+          onPress={() => onChoose?.(index)}
+          style={[
+            styles.option,
+            state !== 'idle' && styles.emphasizedOption,
+            {
+              borderColor: optionColors.border,
+              backgroundColor: optionColors.background,
+            },
+          ]}
+        >
+          <View style={[styles.row, image && styles.rowBesideZoomButton]}>
+            <View style={[styles.disc, { backgroundColor: optionColors.disc }]}>
+              <AppText
+                variant="label"
+                color={optionColors.letter}
+                maxFontSizeMultiplier={1.3}
+              >
+                {letter}
+              </AppText>
+            </View>
+            <View aria-hidden style={styles.text}>
+              <RichText text={text} formulas={formulas} variant={variant} />
+            </View>
+            {!image && verdict && (
+              <AppText
+                variant="smallLabel"
+                color={state === 'correct' ? 'success' : 'error'}
+                align="right"
+                style={styles.verdict}
+              >
+                {verdict}
+              </AppText>
+            )}
           </View>
-          <View style={styles.text}>
-            <RichText text={text} formulas={formulas} variant={variant} />
-          </View>
-          {!image && verdict && (
+          {image && <PaperImage image={image} maxHeight={MAX_IMAGE_HEIGHT} />}
+          {image && verdict && (
             <AppText
               variant="smallLabel"
               color={state === 'correct' ? 'success' : 'error'}
-              align="right"
-              style={styles.verdict}
             >
               {verdict}
             </AppText>
           )}
-        </View>
-        {image && <PaperImage image={image} maxHeight={MAX_IMAGE_HEIGHT} />}
-        {image && verdict && (
-          <AppText
-            variant="smallLabel"
-            color={state === 'correct' ? 'success' : 'error'}
-          >
-            {verdict}
-          </AppText>
+        </Touchable>
+        {image && (
+          <ImageZoomButton
+            image={image}
+            label={t('questions.zoomOption', { letter })}
+          />
         )}
-      </Touchable>
-      {image && (
-        <ImageZoomButton
-          image={image}
-          label={t('questions.zoomOption', { letter })}
-        />
-      )}
-    </View>
-  );
-});
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },

@@ -4,9 +4,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Schemas } from '../../services/api';
 import { sizes, spacing } from '../../theme';
 import { Badge } from '../Badge';
@@ -14,6 +15,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
+import type { KeyboardAwareScrollViewRef } from '../KeyboardContainers';
 import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
 import { ExplanationCard } from './ExplanationCard';
@@ -66,10 +68,24 @@ export function PracticeView<Question extends PracticeQuestion>({
 }: PracticeViewProps<Question>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isMotionReduced = useReducedMotion();
   const [{ questions, formulas }] = useState(initialContent);
   const [index, setIndex] = useState(0);
   const [answers, setAnswers] = useState<Record<string, PracticeAnswer>>({});
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const question = questions[index];
+  const revealedCount = Object.values(answers).filter(
+    ({ isRevealed }) => isRevealed,
+  ).length;
+
+  // A newly revealed explanation is often below the fold. It is laid out by the next frame.
+  useEffect(() => {
+    if (revealedCount > 0) {
+      requestAnimationFrame(() =>
+        scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced }),
+      );
+    }
+  }, [revealedCount, isMotionReduced]);
 
   function restartRound(): void {
     setAnswers({});
@@ -158,6 +174,7 @@ export function PracticeView<Question extends PracticeQuestion>({
       background="plain"
       width="reading"
       contentKey={question.id}
+      scrollViewRef={scrollViewRef}
       footer={footer}
     >
       <ProgressBar

@@ -43,15 +43,13 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact, isMedium } = useBreakpoint();
+  const { isMedium } = useBreakpoint();
   const variants = getTextVariants(classLevel);
   const hasOnlyImageOptions = question.options.every(option => option === '');
   const hasShortOptions = question.options.every(
     option => option.length <= MAX_SHORT_OPTION_LENGTH,
   );
-  const hasTwoColumns = hasOnlyImageOptions
-    ? !isCompact
-    : isMedium && hasShortOptions;
+  const hasTwoColumns = hasOnlyImageOptions || (isMedium && hasShortOptions);
 
   function getOptionState(index: number): OptionState {
     if (correctIndexes?.includes(index)) {

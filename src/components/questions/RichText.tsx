@@ -76,9 +76,7 @@ function WordFlow({ text, formulas, variant }: RichTextProps): ReactElement {
 }
 
 /** Text with TeX between dollar signs, drawn from `formulas`. */
-export const RichText = memo(function RichText(
-  props: RichTextProps,
-): ReactElement {
+export const RichText = memo((props: RichTextProps): ReactElement => {
   const segments = splitSegments(props.text);
   if (segments.some(segment => segment.kind === 'formula')) {
     return <WordFlow {...props} />;

@@ -10,9 +10,9 @@ export const attempt = {
     marks: 'marks',
     sections: 'Sections',
     sectionSummary_one:
-      '{{count}} question · {{correct}} correct · {{wrong}} wrong',
+      '{{count}} question · {{correct}} if right, {{wrong}} if wrong',
     sectionSummary_other:
-      '{{count}} questions · {{correct}} correct · {{wrong}} wrong',
+      '{{count}} questions · {{correct}} if right, {{wrong}} if wrong',
     instructions: 'Before you start',
     timerTitle: 'The timer does not stop',
     timerMessage: 'When time is up, your test is submitted for you.',
@@ -28,6 +28,7 @@ export const attempt = {
     timeLeft: 'Time left {{countdown}}',
     timeWarning_one: 'Less than {{count}} minute left',
     timeWarning_other: 'Less than {{count}} minutes left',
+    answeredCount: '{{answeredCount}} answered',
     progress: 'Questions answered',
     marksCorrect_one: '{{marks}} mark',
     marksCorrect_other: '{{marks}} marks',
@@ -125,8 +126,7 @@ export const attempt = {
         'They reached us after the test had closed, so they could not be counted. The answers that came earlier still count.',
     },
     offlineTitle: 'Connect to the internet soon',
-    offlineMessage:
-      'Keep Padak open, and your answers will be sent by themselves.',
+    offlineMessage: 'Keep Padak open, and we will send your answers for you.',
     getHelp: 'Get help',
     submittedAt: 'Submitted',
     finishedAt: 'Finished',

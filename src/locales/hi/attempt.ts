@@ -29,6 +29,7 @@ export const attempt: typeof en = {
     timeLeft: 'बचा समय {{countdown}}',
     timeWarning_one: '{{count}} मिनट से कम समय बचा है',
     timeWarning_other: '{{count}} मिनट से कम समय बचा है',
+    answeredCount: '{{answeredCount}} हल किए',
     progress: 'हल किए गए प्रश्न',
     marksCorrect_one: '{{marks}} अंक',
     marksCorrect_other: '{{marks}} अंक',
@@ -46,7 +47,7 @@ export const attempt: typeof en = {
   save: {
     saved: 'सभी जवाब सेव हैं',
     saving: 'सेव हो रहा है…',
-    offline: 'ऑफ़लाइन सेव हो रहा है। हल करते रहें, जवाब सुरक्षित हैं।',
+    offline: 'जवाब ऑफ़लाइन सेव हैं। हल करते रहें।',
     signInRequired: 'आपके जवाब यहाँ सुरक्षित हैं। इन्हें भेजने के लिए फिर से साइन इन करें।',
     signIn: 'फिर से साइन इन करें',
     refused: 'कुछ जवाब स्वीकार नहीं हो पाए। कृपया परीक्षा टीम को बताएँ।',

@@ -1,0 +1,56 @@
+import {
+  createImageRow,
+  insertImage,
+} from '../../server/src/modules/papers/images/images.service.ts';
+import { expect, test } from '../support/test.ts';
+import { answerQuestions, pressButton } from './playerSteps.ts';
+
+const FIGURE_SVG =
+  '<svg xmlns="http://www.w3.org/2000/svg" width="120" height="80"><circle cx="60" cy="40" r="30"/></svg>';
+
+test('takes a cached mock with a figure offline, and scores it on reconnect', async ({
+  context,
+  page,
+  server,
+  signInStudent,
+}) => {
+  const imageRow = await createImageRow(Buffer.from(FIGURE_SVG));
+  await insertImage(server.dependencies.database, imageRow);
+  const image = {
+    id: imageRow.id,
+    width: 120,
+    height: 80,
+    description: 'A circle',
+  };
+  const paper = await server.fixtures.createPaper({
+    sections: [{ questions: [{ image }, {}, {}] }],
+  });
+  const student = await server.fixtures.createStudent();
+  const client = await server.signInStudent(student);
+  await signInStudent(student);
+  const imageDownload = page.waitForEvent('requestfinished', request =>
+    request.url().endsWith(image.id),
+  );
+  await page.goto(`/practice/mocks/${paper.id}`);
+  await imageDownload;
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await context.setOffline(true);
+  await page.reload();
+  await pressButton(page, 'Start test');
+  await expect(page.locator('img[src^="blob:"]')).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
+  await answerQuestions(page, ['A', 'A']);
+  await pressButton(page, 'Submit');
+  await pressButton(page, 'Submit test');
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByText('Some answers are not sent yet')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect
+    .poll(async () => (await client.get('/attempts')).body.items)
+    .toMatchObject([{ status: 'submitted', score: 2 }]);
+});
