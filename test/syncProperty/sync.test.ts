@@ -4,7 +4,7 @@ import { scenarioArbitrary } from './scenario';
 import { runScenario } from './simulation';
 
 // A longer run: SYNC_RUN_COUNT=2000 SYNC_SEED=7 npm run test:app -- test/syncProperty
-const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 30);
+const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 50);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_MS = 600_000 + RUN_COUNT * 5000;
 

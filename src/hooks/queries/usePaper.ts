@@ -5,9 +5,13 @@ import {
   defineSolutionsQuery,
 } from '../../services/papers/paperQueries';
 import { useApi } from '../useRuntime';
+import { usePrefetchPapers } from './usePrefetchPapers';
 
+/** Also stores the paper's images, so that a paper opened once works offline. */
 export function usePaper(paperId: string): UseQueryResult<Schemas['Paper']> {
-  return useQuery(definePaperQuery(useApi(), paperId));
+  const query = useQuery(definePaperQuery(useApi(), paperId));
+  usePrefetchPapers(query.data && [query.data]);
+  return query;
 }
 
 export function usePaperSolutions(

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { getBrand, getModel, getVersion } from 'react-native-device-info';
 import { createHttpClient } from '../httpClient';
@@ -9,6 +8,7 @@ import { createNativeConnectivity } from './createNativeConnectivity';
 import { keychainTokenStorage } from './keychainTokenStorage';
 import { nativeFileSharer } from './nativeFileSharer';
 import { nativeFileStorage } from './nativeFileStorage';
+import { createNativeKeyValueStorage } from './nativeKeyValueStorage';
 import { openAppStore } from './openAppStore';
 import { createNativeProctor } from './proctor/createNativeProctor';
 
@@ -16,7 +16,7 @@ export function createNativeServices(serverOrigin: string): Services {
   return {
     httpClient: createHttpClient(serverOrigin),
     tokenStorage: keychainTokenStorage,
-    keyValueStorage: createAsyncStorage('padak'),
+    keyValueStorage: createNativeKeyValueStorage(),
     fileStorage: nativeFileStorage,
     connectivity: createNativeConnectivity(),
     appState: systemAppState,

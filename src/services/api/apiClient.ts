@@ -52,11 +52,6 @@ export function createApiClient(sendRequest: Transport): ApiClient {
         ),
         params: query,
         data: body,
-        // Without this, axios labels a React Native form as URL-encoded.
-        headers:
-          body instanceof FormData
-            ? { 'Content-Type': 'multipart/form-data' }
-            : undefined,
       });
     return callApi as ApiMethod<Method>;
   }
