@@ -8,7 +8,9 @@ test('acceptance 4: shows the countdown and disables Start 30 minutes before the
   await openPreExam({ startsAt: new Date(Date.now() + 30 * 60_000) });
 
   await expect(
-    page.getByText(/^Mathematics Olympiad opens in 29:\d\d$/),
+    page.getByRole('timer', {
+      name: /^Mathematics Olympiad opens in 29:\d\d$/,
+    }),
   ).toBeVisible();
   await expect(
     page.getByRole('img', { name: 'Camera: Working' }),

@@ -3,20 +3,19 @@ import {
   expectUploadedEvents,
   leaveApp,
   openPreExam,
-  pressButton,
   startProctoredExam,
-  UPLOAD_WAIT,
-} from '../proctoredExam';
+} from '../proctoring/proctoringSteps';
+import { pressButton } from '../player/playerSteps';
+
+jest.useFakeTimers();
 
 it('acceptance 4: shows the countdown and disables Start 30 minutes before the session', async () => {
   await openPreExam({ session: { startsAt: '2027-01-17T05:00:00Z' } });
 
   expect(
-    await screen.findByRole(
-      'timer',
-      { name: /^Mathematics Olympiad opens in (30:00|29:\d\d)$/ },
-      UPLOAD_WAIT,
-    ),
+    await screen.findByRole('timer', {
+      name: /^Mathematics Olympiad opens in (30:00|29:\d\d)$/,
+    }),
   ).toBeOnTheScreen();
   await screen.findByRole('img', { name: 'Camera: Working' });
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
@@ -26,7 +25,7 @@ it('acceptance 5: disables Start and offers Open settings when the camera is den
   await openPreExam({ permissions: { camera: 'denied' } });
 
   expect(
-    await screen.findByRole('button', { name: 'Open settings' }, UPLOAD_WAIT),
+    await screen.findByRole('button', { name: 'Open settings' }),
   ).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
 });
@@ -44,9 +43,7 @@ it('acceptance 9: warns at the third departure and submits at the fifth', async 
   await pressButton('Back to my exam');
 
   await leaveApp(app, 2);
-  expect(
-    await screen.findByText('Your exam has ended', {}, UPLOAD_WAIT),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Your exam has ended')).toBeOnTheScreen();
   await expectUploadedEvents(app, { type: 'appBackgrounded' }, 5);
   expect(app.server.state.attempts).toMatchObject([
     { status: 'autoSubmitted', submitReason: 'backgroundLimit' },

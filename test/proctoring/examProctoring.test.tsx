@@ -3,13 +3,12 @@ import { FAKE_SNAPSHOT_BASE64 } from '../fakeProctor';
 import {
   expectUploadedEvents,
   leaveApp,
-  pressButton,
   startProctoredExam,
-  UPLOAD_WAIT,
   waitForProctoring,
-} from '../proctoredExam';
+} from './proctoringSteps';
+import { pressButton, runTimers } from '../player/playerSteps';
 
-const findText = text => screen.findByText(text, {}, UPLOAD_WAIT);
+jest.useFakeTimers();
 
 /** Each signal makes the rules run, so a test need not wait for their timer. */
 async function holdSignal(app, signal, durationMs) {
@@ -26,13 +25,13 @@ async function loseCamera(app) {
     { type: 'deviceState', device: 'camera', isWorking: false },
     3_000,
   );
-  await findText('Your camera has stopped');
+  await screen.findByText('Your camera has stopped');
 }
 
 async function submitExam() {
   await pressButton('Submit');
   await pressButton('Submit exam');
-  await findText('Well done, Ananya!');
+  await screen.findByText('Well done, Ananya!');
 }
 
 it('lets a student whose face is never detected finish, and flags it once with a photo', async () => {
@@ -72,7 +71,8 @@ it('does not re-render the camera for a timer tick or an answer', async () => {
 
   fireEvent.press(screen.getByRole('radio', { name: /^A\./ }));
   await app.advanceTime(10 * 60_000);
-  await screen.findByRole('timer', { name: /Time left 49:/ }, UPLOAD_WAIT);
+  await runTimers(2000);
+  await screen.findByRole('timer', { name: /Time left 49:/ });
 
   expect(app.proctor.previewRenderCount).toBe(0);
 });
@@ -107,10 +107,7 @@ describe('an hour offline', () => {
 
     await app.setOnline(true);
 
-    await waitFor(
-      () => expect(countSnapshots(app.device.storedFiles)).toBe(0),
-      UPLOAD_WAIT,
-    );
+    await waitFor(() => expect(countSnapshots(app.device.storedFiles)).toBe(0));
     expect(
       app.server.state.proctorEvents.filter(event => event.hasSnapshot).length,
     ).toBeGreaterThan(60);
@@ -127,7 +124,9 @@ describe('the background count', () => {
     await waitForProctoring(app);
     await leaveApp(app, 1);
 
-    expect(await findText('You have left the exam 3 times')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('You have left the exam 3 times'),
+    ).toBeOnTheScreen();
   });
 
   it('includes a kill that lasts over 10 seconds', async () => {
@@ -162,12 +161,10 @@ describe('a lost camera', () => {
       });
 
     await pressButton('Turn camera on');
-    await waitFor(
-      () =>
-        expect(
-          screen.queryByText('Your camera has stopped'),
-        ).not.toBeOnTheScreen(),
-      UPLOAD_WAIT,
+    await waitFor(() =>
+      expect(
+        screen.queryByText('Your camera has stopped'),
+      ).not.toBeOnTheScreen(),
     );
     await holdSignal(app, { type: 'faceCount', faceCount: 2 }, 0);
 

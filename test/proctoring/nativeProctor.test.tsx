@@ -11,7 +11,7 @@ import {
   requestMultiple,
 } from 'react-native-permissions';
 import { createNativeProctor } from '../../src/platform/native/proctor/createNativeProctor';
-import * as mocks from '../nativeCaptureMocks';
+import * as mocks from './nativeCaptureMocks';
 
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),
@@ -19,16 +19,16 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
 }));
 jest.mock('react-native-vision-camera', () => ({
   CommonResolutions: { VGA_4_3: { width: 480, height: 640 } },
-  VisionCamera: require('../nativeCaptureMocks').cameraFactory,
+  VisionCamera: require('./nativeCaptureMocks').cameraFactory,
   NativePreviewView: 'PreviewView',
 }));
 jest.mock(
   'react-native-vision-camera-face-detector',
-  () => require('../nativeCaptureMocks').faceDetectorFactory,
+  () => require('./nativeCaptureMocks').faceDetectorFactory,
 );
 jest.mock('react-native-audio-api', () => ({
-  AudioManager: require('../nativeCaptureMocks').audioManager,
-  AudioRecorder: jest.fn(() => require('../nativeCaptureMocks').audioRecorder),
+  AudioManager: require('./nativeCaptureMocks').audioManager,
+  AudioRecorder: jest.fn(() => require('./nativeCaptureMocks').audioRecorder),
 }));
 
 const { audioRecorder, cameraSession, faceDetectorFactory } = mocks;

@@ -1,23 +1,22 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import {
   expectUploadedEvents,
   leaveApp,
   openPreExam,
-  pressButton,
-  UPLOAD_WAIT,
+  THIS_DEVICE_ID,
   waitForProctoring,
-} from '../proctoredExam';
-import { renderApp } from '../renderApp';
+} from './proctoringSteps';
+import { openLink, pressButton, runTimers } from '../player/playerSteps';
 
-const findText = text => screen.findByText(text, {}, UPLOAD_WAIT);
+jest.useFakeTimers();
+
 const getStartButton = () => screen.getByRole('button', { name: 'Start' });
 
 describe('a proctored session', () => {
   it('needs the reference photo before Start', async () => {
     await openPreExam();
 
-    await findText('Take your photo to start.');
+    await screen.findByText('Take your photo to start.');
 
     expect(getStartButton()).toBeDisabled();
   });
@@ -26,9 +25,10 @@ describe('a proctored session', () => {
     const app = await openPreExam({
       session: { startsAt: '2027-01-17T04:50:00Z' },
     });
-    await findText('Take it from 15 minutes before the exam');
+    await screen.findByText('Take it from 15 minutes before the exam');
 
     await app.advanceTime(5 * 60_000);
+    await runTimers(2000);
     await pressButton('Take photo');
 
     expect(
@@ -58,7 +58,7 @@ describe('a proctored session', () => {
     );
     await pressButton('Take photo');
     await pressButton('Start');
-    await findText(
+    await screen.findByText(
       'The question paper is not ready yet. Try again in a moment.',
     );
 
@@ -95,7 +95,7 @@ describe('a proctored session', () => {
 
   it('releases the devices when the student goes back', async () => {
     const { proctor } = await openPreExam();
-    await findText('Take your photo to start.');
+    await screen.findByText('Take your photo to start.');
 
     await pressButton('Back');
 
@@ -115,14 +115,14 @@ describe('an unproctored session', () => {
     await pressButton('Start');
 
     expect(
-      await screen.findByRole('button', { name: 'Submit' }, UPLOAD_WAIT),
+      await screen.findByRole('button', { name: 'Submit' }),
     ).toBeOnTheScreen();
     expect(proctor.isCapturing()).toBe(false);
   });
 
   it('cannot start offline', async () => {
     const app = await openPreExam({ session });
-    await findText('You have one attempt');
+    await screen.findByText('You have one attempt');
 
     await app.setOnline(false);
 
@@ -134,11 +134,14 @@ describe('an unproctored session', () => {
 
   it('closes when the start window ends', async () => {
     const app = await openPreExam({ session });
-    await findText('You have one attempt');
+    await screen.findByText('You have one attempt');
 
     await app.advanceTime(15 * 60_000);
+    await runTimers(2000);
 
-    expect(await findText('The time to start is over')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('The time to start is over'),
+    ).toBeOnTheScreen();
   });
 
   it('confirms which sibling is sitting before it starts', async () => {
@@ -150,7 +153,7 @@ describe('an unproctored session', () => {
     await pressButton('Start');
 
     expect(
-      await findText('Is Ananya Rao sitting this exam?'),
+      await screen.findByText('Is Ananya Rao sitting this exam?'),
     ).toBeOnTheScreen();
     expect(app.server.state.attempts).toEqual([]);
   });
@@ -161,7 +164,7 @@ describe('an existing attempt', () => {
     await openPreExam({ attempt: { status: 'submitted' } });
 
     expect(
-      await findText('You have already attempted this exam'),
+      await screen.findByText('You have already attempted this exam'),
     ).toBeOnTheScreen();
   });
 
@@ -171,7 +174,7 @@ describe('an existing attempt', () => {
       attempt: {},
     });
 
-    await findText('Take your photo to start.');
+    await screen.findByText('Take your photo to start.');
 
     expect(
       screen.getByRole('button', { name: 'Continue here' }),
@@ -187,30 +190,42 @@ describe('an existing attempt', () => {
 
     await leaveApp(app, 1);
 
-    expect(await findText('You have left the exam 3 times')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('You have left the exam 3 times'),
+    ).toBeOnTheScreen();
+  });
+
+  it('resumes an attempt that this device holds without a device check', async () => {
+    await openPreExam({
+      attempt: { deviceId: THIS_DEVICE_ID },
+      permissions: { camera: 'blocked' },
+    });
+
+    await pressButton('Resume exam');
+
+    expect(
+      await screen.findByRole('button', { name: 'Submit' }),
+    ).toBeOnTheScreen();
   });
 
   it('offers a takeover when another device started first', async () => {
     const { server } = await openPreExam({ session: { proctored: false } });
-    await findText('You have one attempt');
+    await screen.findByText('You have one attempt');
     const [{ id: enrolmentId, studentId }] = server.state.enrolments;
     server.fixtures.createAttempt({ studentId, enrolmentId });
 
     await pressButton('Start');
 
     expect(
-      await findText('Your exam is open on another device'),
+      await screen.findByText('Your exam is open on another device'),
     ).toBeOnTheScreen();
   });
 });
 
 describe('Check my phone', () => {
   async function openDeviceCheck() {
-    jest
-      .mocked(Linking.getInitialURL)
-      .mockResolvedValueOnce('padak://device-check');
-    const app = await renderApp({ signedIn: true });
-    await findText('You are ready for exam day');
+    const app = await openLink('device-check', { signedIn: true });
+    await screen.findByText('You are ready for exam day');
     return app.services.proctor;
   }
 

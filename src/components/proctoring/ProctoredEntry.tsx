@@ -5,15 +5,18 @@ import { useDeviceCheck } from '../../hooks/useDeviceCheck';
 import type { ReferencePhoto } from '../../hooks/useStartExam';
 import { BACKGROUND_LIMIT } from '../../services/proctoring/absenceRules';
 import { getEntryTimes } from '../../services/proctoring/examEntry';
+import { useBreakpoint } from '../../theme';
 import { Callout } from '../Callout';
 import { DeviceCheckPanel } from './DeviceCheckPanel';
 import { ExamEntryLayout } from './ExamEntryLayout';
 import { ReferencePhotoRow } from './ReferencePhotoRow';
+import { SessionSummaryCard } from './SessionSummaryCard';
 import type { ExamEntryProps } from './StartFooter';
 
 /** Start needs both devices and a photo. It never needs a detected face. */
 export function ProctoredEntry(props: ExamEntryProps): ReactElement {
   const { t } = useTranslation();
+  const { isWide } = useBreakpoint();
   const { deviceCheck, areDevicesWorking } = useDeviceCheck();
   const [photo, setPhoto] = useState<ReferencePhoto | null>(null);
   const isPhotoOpen =
@@ -32,6 +35,7 @@ export function ProctoredEntry(props: ExamEntryProps): ReactElement {
       photo={photo}
       unmetRequirement={getUnmetRequirement()}
     >
+      {isWide && <SessionSummaryCard enrolment={props.enrolment} />}
       <DeviceCheckPanel
         deviceCheck={deviceCheck}
         extraRow={

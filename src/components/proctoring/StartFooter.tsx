@@ -20,6 +20,9 @@ import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { ConfirmDialog } from '../ConfirmDialog';
 
+/** The font's digits vary in width, which would shift the centred line every second. */
+const CHARACTER_WIDTH = 10;
+
 export interface ExamEntryProps {
   enrolment: Schemas['Enrolment'];
   nowMs: number;
@@ -41,18 +44,29 @@ function WindowCountdown({
   const { opensAtMs, closesAtMs } = getEntryTimes(enrolment.session);
   const isOpen = nowMs >= opensAtMs;
   const remainingSec = ((isOpen ? closesAtMs : opensAtMs) - nowMs) / 1000;
+  const label = t(
+    isOpen ? 'proctoring.preExam.closesIn' : 'proctoring.preExam.opensIn',
+    { exam: enrolment.exam.title },
+  );
+  const countdown =
+    remainingSec > secondsInDay
+      ? formatDuration(remainingSec)
+      : formatCountdown(remainingSec);
   return (
-    <AppText role="timer" align="center">
-      {t(
-        isOpen ? 'proctoring.preExam.closesIn' : 'proctoring.preExam.opensIn',
-        { exam: enrolment.exam.title },
-      )}{' '}
-      <AppText variant="label">
-        {remainingSec > secondsInDay
-          ? formatDuration(remainingSec)
-          : formatCountdown(remainingSec)}
+    <View
+      accessible
+      role="timer"
+      aria-label={`${label} ${countdown}`}
+      style={styles.countdown}
+    >
+      <AppText align="center">{label}</AppText>
+      <AppText
+        variant="label"
+        style={{ minWidth: countdown.length * CHARACTER_WIDTH }}
+      >
+        {countdown}
       </AppText>
-    </AppText>
+    </View>
   );
 }
 
@@ -139,6 +153,13 @@ export function StartFooter({
 }
 
 const styles = StyleSheet.create({
+  countdown: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
   footer: {
     width: '100%',
     maxWidth: contentWidths.form,

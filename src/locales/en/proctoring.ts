@@ -57,7 +57,8 @@ export const proctoring = {
     recording:
       'We take a photo every minute and check how loud the room is. No sound is saved.',
     unproctored: 'This exam does not use the camera or the microphone.',
-    duration: 'You get {{duration}}',
+    duration_one: 'You get {{count}} minute',
+    duration_other: 'You get {{count}} minutes',
     durationHint: 'The timer starts when you press Start',
     singleAttempt: 'You have one attempt',
     singleAttemptHint: 'You can change answers until you submit',

@@ -56,7 +56,8 @@ export const proctoring: typeof en = {
     recording:
       'हम हर मिनट एक फ़ोटो लेते हैं और कमरे का शोर मापते हैं। आवाज़ सेव नहीं होती।',
     unproctored: 'इस परीक्षा में कैमरा या माइक नहीं लगता।',
-    duration: 'कुल समय {{duration}}',
+    duration_one: 'आपको {{count}} मिनट मिलेगा',
+    duration_other: 'आपको {{count}} मिनट मिलेंगे',
     durationHint: '“शुरू करें” दबाते ही टाइमर चलने लगेगा',
     singleAttempt: 'सिर्फ़ एक मौका मिलेगा',
     singleAttemptHint: 'जमा करने तक जवाब बदल सकते हैं',

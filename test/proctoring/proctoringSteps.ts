@@ -1,15 +1,21 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import type { DevicePermissions } from '../src/platform/Proctor';
-import type { Schemas } from '../src/services/api';
-import { createFakeProctor, type FakeProctor } from './fakeProctor';
-import { createFakeServer } from './fakeServer';
-import type { FakeAttempt } from './fakeServer/state';
-import { renderApp } from './renderApp';
-import type { RenderedApp } from './renderWithRuntime';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import type { DevicePermissions } from '../../src/platform/Proctor';
+import type { Schemas } from '../../src/services/api';
+import { createFakeProctor, type FakeProctor } from '../fakeProctor';
+import { createFakeServer } from '../fakeServer';
+import type { FakeAttempt } from '../fakeServer/state';
+import {
+  openLink,
+  pressButton,
+  runTimers,
+  SYNC_INTERVAL_MS,
+} from '../player/playerSteps';
+import type { RenderedApp } from '../renderWithRuntime';
+import { createTestDevice } from '../testDevice';
 
-/** Longer than one evaluation of the rules plus the upload queue's batch delay. */
-export const UPLOAD_WAIT = { timeout: 10_000 };
+// These steps need `jest.useFakeTimers()`.
+
+export const THIS_DEVICE_ID = 'this-device';
 
 export type ProctoredApp = RenderedApp & { proctor: FakeProctor };
 
@@ -43,30 +49,24 @@ export async function openPreExam(
       ...options.attempt,
     });
   }
+  const device = createTestDevice(server);
+  device.storedItems.set('device/id', JSON.stringify(THIS_DEVICE_ID));
   const proctor = createFakeProctor();
   Object.assign(proctor.permissions, options.permissions);
 
-  jest
-    .mocked(Linking.getInitialURL)
-    .mockResolvedValueOnce(`padak://get-ready/${enrolment.id}`);
-  const app = await renderApp({
+  const app = await openLink(`get-ready/${enrolment.id}`, {
     server,
+    device,
     signedInAs: account,
     services: { proctor },
   });
   return Object.assign(app, { proctor });
 }
 
-export async function pressButton(name: string): Promise<void> {
-  fireEvent.press(
-    await screen.findByRole('button', { name, disabled: false }, UPLOAD_WAIT),
-  );
-}
-
 export async function waitForProctoring({
   proctor,
 }: ProctoredApp): Promise<void> {
-  await screen.findByRole('button', { name: 'Submit' }, UPLOAD_WAIT);
+  await screen.findByRole('button', { name: 'Submit' });
   await waitFor(() => expect(proctor.isCapturing()).toBe(true));
 }
 
@@ -97,18 +97,15 @@ export async function leaveApp(
 }
 
 /** Asserts that the server gets exactly `expectedCount` events of this type, each matching `expectedEvent`. */
-export function expectUploadedEvents(
+export async function expectUploadedEvents(
   { server }: ProctoredApp,
   expectedEvent: Partial<Schemas['ProctorEvent']> & { hasSnapshot?: boolean },
   expectedCount = 1,
 ): Promise<void> {
-  return waitFor(
-    () =>
-      expect(
-        server.state.proctorEvents.filter(
-          ({ type }) => type === expectedEvent.type,
-        ),
-      ).toMatchObject(Array(expectedCount).fill(expectedEvent)),
-    UPLOAD_WAIT,
-  );
+  await runTimers(SYNC_INTERVAL_MS);
+  expect(
+    server.state.proctorEvents.filter(
+      ({ type }) => type === expectedEvent.type,
+    ),
+  ).toMatchObject(Array(expectedCount).fill(expectedEvent));
 }
