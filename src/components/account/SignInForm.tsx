@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function SignInForm({
   const signIn = useAccount(state => state.signIn);
   const identifier = useAccount(state => state.account?.identifier ?? '');
   const form = useForm({
-    resolver: zodResolver(signInFormSchema),
+    resolver: valibotResolver(signInFormSchema),
     defaultValues: { identifier, password: '', rememberMe: false },
   });
   const submission = useFormSubmission(form, signIn);

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -22,7 +22,7 @@ export function ReceiptCodeForm({
   const { t } = useTranslation();
   const api = useApi();
   const form = useForm({
-    resolver: zodResolver(receiptFormSchema),
+    resolver: valibotResolver(receiptFormSchema),
     defaultValues: { receiptCode: '' },
   });
   const submission = useFormSubmission(form, async body => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Camera from 'lucide-react-native/icons/camera';
 import Clock from 'lucide-react-native/icons/clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -38,7 +38,7 @@ export function ConsentStep({
   const { t } = useTranslation();
   const configQuery = useAppConfig();
   const form = useForm({
-    resolver: zodResolver(consentFormSchema),
+    resolver: valibotResolver(consentFormSchema),
     defaultValues: { hasConsented: false },
   });
   return (

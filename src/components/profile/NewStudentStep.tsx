@@ -1,11 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateStudent } from '../../hooks/queries/useStudents';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { profileFormSchema } from '../../services/account/formSchemas';
+import {
+  profileFormSchema,
+  type ProfileValues,
+} from '../../services/account/formSchemas';
 import { createId } from '../../services/createId';
 import { findIndianState } from '../../utils/indianStates';
 import { SubmitButton } from '../account/SubmitButton';
@@ -29,10 +32,11 @@ export function NewStudentStep({
     school = '',
     city = '',
   } = sibling ?? {};
-  const form = useForm({
-    resolver: zodResolver(profileFormSchema),
+  const form = useForm<ProfileValues>({
+    resolver: valibotResolver(profileFormSchema),
     defaultValues: {
       name: '',
+      classLevel: undefined,
       dob: '',
       guardianName,
       state: findIndianState(state),
@@ -49,11 +53,9 @@ export function NewStudentStep({
       title={t('navigation.titles.ProfileSetup')}
       headerRight={<StepBadge step={2} />}
       width="form"
-      footer={
-        <SubmitButton label={t('profile.save')} submission={submission} />
-      }
     >
       <ProfileFields form={form} />
+      <SubmitButton label={t('profile.save')} submission={submission} />
       <DiscardChangesGuard
         hasChanges={form.formState.isDirty && !submission.isSubmitting}
       />

@@ -26,6 +26,7 @@ export function SchoolField({
   const [acceptedText, setAcceptedText] = useState(text);
   const isSuggesting = text !== acceptedText;
   const suggestions = useSchoolSuggestions(state, isSuggesting ? text : '');
+  const hasSuggestions = isSuggesting && suggestions.length > 0;
 
   function acceptSuggestion({ school, city }: Schemas['School']): void {
     setAcceptedText(school);
@@ -42,14 +43,14 @@ export function SchoolField({
         control={form.control}
         name="school"
         label={t('profile.school')}
-        hint={t('profile.schoolHint')}
+        hint={hasSuggestions ? undefined : t('profile.schoolHint')}
         autoCapitalize="words"
         autoComplete="off"
         maxLength={MAX_LENGTHS.school}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('city')}
       />
-      {isSuggesting && suggestions.length > 0 && (
+      {hasSuggestions && (
         <ListCard>
           {suggestions.map(suggestion => (
             <ListRow

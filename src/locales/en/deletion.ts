@@ -29,7 +29,8 @@ export const deletion = {
       'You will be signed out. Exams and practice stop now for everyone whose data is deleted.',
     action: 'Yes, delete',
   },
-  received: 'We have your deletion request.',
+  received: 'We got your deletion request',
+  seeStatus: 'See its status and receipt',
   requested: 'Deletion requested',
   pendingStudent:
     "You asked us to delete {{name}}'s data. To use this profile again, withdraw the request.",

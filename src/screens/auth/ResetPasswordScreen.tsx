@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -58,7 +58,7 @@ function IdentifierStep({
   const { t } = useTranslation();
   const api = useApi();
   const form = useForm({
-    resolver: zodResolver(identifierFormSchema),
+    resolver: valibotResolver(identifierFormSchema),
     defaultValues: { identifier },
   });
   const submission = useFormSubmission(form, async body => {
@@ -95,7 +95,7 @@ function NewPasswordStep({
   const startSession = useAccount(state => state.startSession);
   const { challengeId, identifier } = challenge;
   const form = useForm({
-    resolver: zodResolver(resetPasswordFormSchema),
+    resolver: valibotResolver(resetPasswordFormSchema),
     defaultValues: { code: '', password: '', rememberMe: false },
   });
   const submission = useFormSubmission(

@@ -38,7 +38,8 @@ export function SignInScreen({
           <ScreenLinkRow
             screen="DeletionStatus"
             icon={FileClock}
-            subtitle={deletionReceipt}
+            title={t('deletion.received')}
+            subtitle={t('deletion.seeStatus')}
           />
         </ListCard>
       )}

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -21,7 +21,7 @@ export function SignUpScreen({
   const { t } = useTranslation();
   const api = useApi();
   const form = useForm({
-    resolver: zodResolver(signUpFormSchema),
+    resolver: valibotResolver(signUpFormSchema),
     defaultValues: { identifier: '', password: '' },
   });
   const submission = useFormSubmission(form, async body => {

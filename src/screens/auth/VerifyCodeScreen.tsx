@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -28,7 +28,7 @@ export function VerifyCodeScreen({
   const startSession = useAccount(state => state.startSession);
   const { challengeId, identifier } = route.params;
   const form = useForm({
-    resolver: zodResolver(signUpCodeFormSchema),
+    resolver: valibotResolver(signUpCodeFormSchema),
     defaultValues: { code: '', rememberMe: false },
   });
   const submission = useFormSubmission(form, async ({ code, rememberMe }) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -60,7 +60,7 @@ function NewIdentifierStep({
     state => state.account?.identifier ?? '',
   );
   const form = useForm({
-    resolver: zodResolver(credentialsFormSchema),
+    resolver: valibotResolver(credentialsFormSchema),
     defaultValues: { identifier: '', password: '' },
   });
   const submission = useFormSubmission(form, async body => {
@@ -105,7 +105,7 @@ function CodeStep({ challenge }: { challenge: SentChallenge }): ReactElement {
   const setAccount = useAccount(state => state.setAccount);
   const identifier = formatIdentifier(challenge.identifier);
   const form = useForm({
-    resolver: zodResolver(codeFormSchema),
+    resolver: valibotResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
   const submission = useFormSubmission(form, async ({ code }) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,7 +20,7 @@ export function ChangePasswordScreen({
   const api = useApi();
   const { deviceId } = useRuntime();
   const form = useForm({
-    resolver: zodResolver(changePasswordFormSchema),
+    resolver: valibotResolver(changePasswordFormSchema),
     defaultValues: { password: '', newPassword: '' },
   });
   const submission = useFormSubmission(form, async passwords => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export function DeleteDataScreen({
   );
   const { requestConfirmation, dialogProps } = useConfirmation();
   const form = useForm({
-    resolver: zodResolver(credentialsFormSchema),
+    resolver: valibotResolver(credentialsFormSchema),
     defaultValues: { identifier: '', password: '' },
   });
   const submission = useFormSubmission(form, async body => {

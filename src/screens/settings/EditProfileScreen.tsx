@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -38,7 +38,7 @@ export function EditProfileScreen({
   const { mutateAsync: updateStudent } = useUpdateStudent();
   const { requestConfirmation, dialogProps } = useConfirmation();
   const form = useForm<ProfileValues>({
-    resolver: zodResolver(profileFormSchema),
+    resolver: valibotResolver(profileFormSchema),
     defaultValues: {
       name,
       classLevel,
@@ -70,14 +70,9 @@ export function EditProfileScreen({
   }
 
   return (
-    <Screen
-      title={t('navigation.titles.EditProfile')}
-      width="form"
-      footer={
-        <SubmitButton label={t('profile.save')} submission={submission} />
-      }
-    >
+    <Screen title={t('navigation.titles.EditProfile')} width="form">
       <ProfileFields form={form} isClassLocked={classLocked} />
+      <SubmitButton label={t('profile.save')} submission={submission} />
       <DiscardChangesGuard
         hasChanges={form.formState.isDirty && !submission.isSubmitting}
       />

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,6 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useApi } from '../../hooks/useRuntime';
 import { deletionFormSchema } from '../../services/account/formSchemas';
 import { usePreferencesStore } from '../../store/preferencesStore';
-import { showToast } from '../../store/toastStore';
 
 const WHOLE_ACCOUNT = 'account';
 
@@ -28,7 +27,7 @@ export function RequestDeletionScreen(): ReactElement {
   const { requestConfirmation, dialogProps } = useConfirmation();
   const students = account?.students ?? [];
   const form = useForm({
-    resolver: zodResolver(deletionFormSchema),
+    resolver: valibotResolver(deletionFormSchema),
     // The default never covers a sibling's data.
     defaultValues: {
       target:
@@ -45,7 +44,6 @@ export function RequestDeletionScreen(): ReactElement {
       });
       setDeletionReceipt(receiptCode);
       await signOut();
-      showToast(t('deletion.received'));
     }
   });
   const targetOptions = [
