@@ -53,7 +53,7 @@ function endAttempt(
   }
 }
 
-/** The real server's periodic jobs: auto-submit and absence. */
+/** The real server's periodic jobs: auto-submit, absence and publication. */
 export function applyDueChanges(state: FakeState, now: string): void {
   for (const attempt of state.attempts) {
     if (attempt.status === 'inProgress' && attempt.deadline <= now) {
@@ -66,6 +66,10 @@ export function applyDueChanges(state: FakeState, now: string): void {
       enrolment.session.windowEndsAt <= now
     ) {
       enrolment.status = 'absent';
+    }
+    const { resultsAt, resultsHeld } = enrolment.session;
+    if (enrolment.status === 'submitted' && resultsAt <= now && !resultsHeld) {
+      enrolment.status = 'resultPublished';
     }
   }
 }

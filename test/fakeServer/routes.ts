@@ -5,6 +5,7 @@ import { examRoutes } from './examRoutes';
 import { paperRoutes } from './paperRoutes';
 import { privacyRoutes } from './privacyRoutes';
 import { proctoringRoutes } from './proctoringRoutes';
+import { resultRoutes } from './resultRoutes';
 import { defineFakeRoute, type FakeRoute } from './route';
 import { studentRoutes } from './studentRoutes';
 
@@ -17,5 +18,6 @@ export const routes: FakeRoute[] = [
   ...paperRoutes,
   ...privacyRoutes,
   ...proctoringRoutes,
+  ...resultRoutes,
   ...studentRoutes,
 ];

@@ -29,6 +29,12 @@ export interface FakeState {
   papers: FakePaper[];
   enrolments: Schemas['Enrolment'][];
   attempts: FakeAttempt[];
+  /** By attempt id: the figures that the fake does not calculate, such as ranks and findings. */
+  statsOverrides: Map<string, Partial<Schemas['ResultStats']>>;
+  disqualifiedAttemptIds: string[];
+  practiceAnswers: Schemas['PracticeAnswer'][];
+  leaderboards: (Schemas['Leaderboard'] & { scope: 'national' | 'state' })[];
+  certificates: (Schemas['CertificateVerification'] & { code: string })[];
   proctorEvents: (Schemas['ProctorEvent'] & {
     attemptId: string;
     hasSnapshot: boolean;
@@ -62,6 +68,11 @@ export function createFakeState(): FakeState {
     papers: [],
     enrolments: [],
     attempts: [],
+    statsOverrides: new Map(),
+    disqualifiedAttemptIds: [],
+    practiceAnswers: [],
+    leaderboards: [],
+    certificates: [],
     proctorEvents: [],
     replacedDevices: [],
   };

@@ -5,10 +5,9 @@ import { formatPercent } from '../../utils/formatNumber';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { CardHeader } from '../results/CardHeader';
-import { ScoreBar } from './ScoreBar';
+import { getMeasureTone, ScoreBar } from './ScoreBar';
 
 const COLLAPSED_TOPIC_COUNT = 5;
-const GOOD_ACCURACY = 75;
 
 type AnswerCounts = Omit<Schemas['ResultStats']['topicScores'][number], 'name'>;
 
@@ -39,7 +38,7 @@ function AccuracyBar({
       valueText={valueText}
       value={accuracy}
       maximum={100}
-      tone={accuracy >= GOOD_ACCURACY ? 'success' : 'primary'}
+      tone={getMeasureTone(accuracy, 100)}
     />
   );
 }

@@ -15,6 +15,7 @@ import { AppText } from '../AppText';
 import { Gradient } from '../Gradient';
 
 const BAR_HEIGHT = 10;
+const GOOD_FROM_RATIO = 0.7;
 
 const GROW_ANIMATION = {
   animationName: { from: { width: '0%' }, to: { width: '100%' } },
@@ -22,7 +23,7 @@ const GROW_ANIMATION = {
   animationTimingFunction: 'ease-out',
 } as const;
 
-export type BarTone = keyof Colors['barGradients'];
+type BarTone = keyof Colors['barGradients'];
 
 interface ScoreBarProps {
   label: string;
@@ -32,6 +33,12 @@ interface ScoreBarProps {
   tone: BarTone;
   /** Drawn as a tick across the bar. */
   average?: number | null;
+}
+
+export function getMeasureTone(value: number, maximum: number): BarTone {
+  return calculateFillRatio(value, maximum) >= GOOD_FROM_RATIO
+    ? 'success'
+    : 'primary';
 }
 
 export function ScoreBar({

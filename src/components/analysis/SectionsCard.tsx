@@ -7,7 +7,7 @@ import { formatScore } from '../../utils/formatResult';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeader } from '../results/CardHeader';
-import { ScoreBar } from './ScoreBar';
+import { getMeasureTone, ScoreBar } from './ScoreBar';
 
 export function SectionsCard({
   stats,
@@ -36,7 +36,9 @@ export function SectionsCard({
           value={score}
           maximum={maxScore}
           average={averageScore}
-          tone={weakNames.includes(name) ? 'error' : 'success'}
+          tone={
+            weakNames.includes(name) ? 'error' : getMeasureTone(score, maxScore)
+          }
         />
       ))}
     </Card>

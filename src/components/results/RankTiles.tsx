@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '../../services/api';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
-import { formatState } from '../../utils/indianStates';
 import { AppText } from '../AppText';
 
 const MIN_TILE_WIDTH = 76;
@@ -14,7 +13,6 @@ const LONG_RANK = 10_000;
 type Standing = Pick<
   Schemas['ResultSummary'],
   | 'kind'
-  | 'state'
   | 'rankNational'
   | 'rankState'
   | 'rankClass'
@@ -51,7 +49,7 @@ export function RankTiles({
       total: standing.cohortSizeNational,
     },
     {
-      scope: formatState(standing.state ?? ''),
+      scope: t('results.ranks.state'),
       rank: standing.rankState,
       total: standing.cohortSizeState,
     },
@@ -77,6 +75,14 @@ export function RankTiles({
           style={[styles.tile, isOnHero && styles.heroTile, { flexBasis }]}
         >
           <AppText
+            variant="smallLabel"
+            color={isOnHero ? 'onHero' : 'text'}
+            align="center"
+            style={styles.scope}
+          >
+            {scope}
+          </AppText>
+          <AppText
             variant={figureVariant}
             color={isOnHero ? 'heroFigure' : 'text'}
           >
@@ -88,14 +94,6 @@ export function RankTiles({
             align="center"
           >
             {t('results.ranks.outOf', { total })}
-          </AppText>
-          <AppText
-            variant="smallLabel"
-            color={isOnHero ? 'onHero' : 'text'}
-            align="center"
-            style={styles.scope}
-          >
-            {scope}
           </AppText>
         </View>
       ))}
@@ -114,5 +112,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.selectedSurface,
   },
   heroTile: { backgroundColor: colors.heroSurface },
-  scope: { alignSelf: 'stretch', marginTop: 2 },
+  scope: { alignSelf: 'stretch', marginBottom: 2 },
 }));

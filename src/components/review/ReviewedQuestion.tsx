@@ -62,7 +62,7 @@ export function ReviewedQuestion({
         classLevel={classLevel}
       >
         <AppText variant="caption" color="secondaryText">
-          {comparisons.filter(Boolean).join(' · ')}
+          {comparisons.filter(Boolean).join('\n')}
         </AppText>
       </ExplanationCard>
       <AppText variant="caption" color="secondaryText" align="center">

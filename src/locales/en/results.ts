@@ -34,11 +34,12 @@ export const results = {
     seeResults: 'See my results',
   },
   ranks: {
-    national: 'India',
-    class: 'Your class',
+    national: 'India rank',
+    state: 'State rank',
+    class: 'Class rank',
     mock: 'Your rank',
     outOf: 'of {{total}}',
-    label: '{{scope}}: rank {{rank}} of {{total}}',
+    label: '{{scope}}: {{rank}} of {{total}}',
   },
   hero: {
     outOf: 'out of {{maxScore}}',
@@ -101,8 +102,7 @@ export const results = {
     mixed_other:
       'You missed {{count}} questions, and no section was weak. See if you can get them now.',
     strengthTitle: '{{name}} is your strength',
-    strength:
-      'You got {{correct}} of its {{questionCount}} questions right. Keep it up!',
+    strength: 'You got {{correct}} out of {{questionCount}} right. Keep it up!',
     weakestTitle: 'Work on {{name}} next',
     alsoWeakTitle: 'Then try {{name}}',
     missed: 'You missed {{count}} questions here.',
@@ -205,6 +205,7 @@ export const results = {
     title: 'Top students, Class {{classLevel}}',
     open: 'Top students',
     scopeLabel: 'Area',
+    india: 'India',
     anonymous: 'Student from {{state}}',
     you: 'You',
     cohortSize_one: 'of {{total}} student',

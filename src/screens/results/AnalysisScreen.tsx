@@ -73,13 +73,13 @@ function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
         <>
           <SectionsCard stats={stats} />
           <Feedback stats={stats} />
-          {stats.findings.summary !== 'blank' && <TopicsCard stats={stats} />}
         </>
         <>
           <ReviewCard stats={stats} />
           {stats.findings.summary !== 'blank' && (
             <>
               <TimeCard stats={stats} />
+              <TopicsCard stats={stats} />
               <SkillsCard stats={stats} />
             </>
           )}

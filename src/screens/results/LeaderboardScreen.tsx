@@ -61,7 +61,7 @@ export function LeaderboardScreen({
         <ChipGroup
           label={t('results.leaderboard.scopeLabel')}
           options={[
-            { value: 'national', label: t('results.ranks.national') },
+            { value: 'national', label: t('results.leaderboard.india') },
             { value: 'state', label: formatState(state) },
           ]}
           value={scope}

@@ -30,7 +30,7 @@ interface Credentials extends Partial<SessionTokens> {
 }
 
 const PUBLIC_PATH =
-  /^\/(auth\/(?!logout-all)|time$|app-config$|deletion-requests\/status$)/;
+  /^\/(auth\/(?!logout-all)|time$|certificates\/|app-config$|deletion-requests\/status$)/;
 
 function createExpiryError(): ApiError {
   return new ApiError('session_expired', 'No valid refresh token', {

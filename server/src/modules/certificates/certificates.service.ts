@@ -88,6 +88,17 @@ export async function createCertificatePdf(
   });
 }
 
+export function listCertificates(
+  database: Database,
+  studentId: string,
+): Promise<CertificateRow[]> {
+  return database
+    .select()
+    .from(certificates)
+    .where(eq(certificates.studentId, studentId))
+    .orderBy(certificates.issuedAt);
+}
+
 export async function verifyCertificate(
   database: Database,
   code: string,

@@ -73,6 +73,15 @@ export const dataExportSchema = z.object({
             .describe('Null until the result is released.'),
           answers: z.array(exportedAnswerSchema),
           proctorEvents: z.array(exportedProctorEventSchema),
+          certificates: z.array(
+            z.object({
+              code: z.string(),
+              studentName: z.string(),
+              award: z.string(),
+              issuedAt: z.date(),
+            }),
+          ),
+          resolvedMistakes: z.array(z.object({ questionId: z.uuid() })),
         }),
       ),
     }),

@@ -4,6 +4,8 @@ import { knownDevices } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadAccountRow } from '../auth/account.queries.ts';
 import { incrementCounters } from '../auth/rateLimits.ts';
+import { listCertificates } from '../certificates/certificates.service.ts';
+import { listResolvedMistakes } from '../results/mistakes.service.ts';
 import {
   listAccountStudents,
   type LoadedStudent,
@@ -25,6 +27,8 @@ async function exportStudent(
   const results = await selectExportedResults(database, student.id);
   const answers = await selectExportedAnswers(database, student.id);
   const proctorEvents = await selectExportedProctorEvents(database, student.id);
+  const certificates = await listCertificates(database, student.id);
+  const resolvedMistakes = await listResolvedMistakes(database, student.id);
   return {
     ...student,
     enrolments: await selectExportedEnrolments(database, student.id),
@@ -39,6 +43,8 @@ async function exportStudent(
         result: results.find(belongsToAttempt) ?? null,
         answers: answers.filter(belongsToAttempt),
         proctorEvents: proctorEvents.filter(belongsToAttempt),
+        certificates: certificates.filter(belongsToAttempt),
+        resolvedMistakes: resolvedMistakes.filter(belongsToAttempt),
       };
     }),
   };

@@ -24,7 +24,7 @@ const selectResultPage = definePreparedQuery<
     studentId: string,
     now: Date,
     kind: string | null,
-    limit: number | null,
+    limit: number,
     offset: number,
   ],
   ResultRow
@@ -88,16 +88,6 @@ export function listResults(
         offset,
       )
     ).map(toResultSummary),
-  );
-}
-
-export async function listAllResults(
-  database: Database,
-  studentId: string,
-  now: Date,
-): Promise<ResultSummary[]> {
-  return (await selectResultPage(database, studentId, now, null, null, 0)).map(
-    toResultSummary,
   );
 }
 

@@ -2,7 +2,7 @@ import type { ScoreCount } from '../../db/schema/index.ts';
 import { sumBy, sumMarks } from './aggregation.ts';
 import type { ScoreBin } from './results.schemas.ts';
 
-const MAX_BIN_COUNT = 18;
+const TARGET_BIN_COUNT = 18;
 
 export interface ScoreSummary {
   topperScore: number | null;
@@ -58,30 +58,29 @@ export function summarizeScores(scoreCounts: ScoreCount[]): ScoreSummary {
   };
 }
 
-/** Bins of one whole-number width, from zero or the lowest negative score to `maxScore`. */
+/** Bins that start at multiples of one whole-number width, from zero or the lowest negative score to `maxScore`. */
 export function buildDistribution(
   scoreCounts: ScoreCount[],
   maxScore: number,
 ): ScoreBin[] {
-  const lowestScore = Math.floor(
-    scoreCounts.reduce((lowest, { score }) => Math.min(lowest, score), 0),
+  const lowestScore = scoreCounts.reduce(
+    (lowest, { score }) => Math.min(lowest, score),
+    0,
   );
-  const wholeScoreCount = Math.floor(maxScore) - lowestScore + 1;
-  const binWidth = Math.ceil(wholeScoreCount / MAX_BIN_COUNT);
-  return Array.from(
-    { length: Math.ceil(wholeScoreCount / binWidth) },
-    (_, binIndex) => {
-      const fromScore = lowestScore + binIndex * binWidth;
-      const toScore = fromScore + binWidth;
-      return {
-        fromScore,
-        toScore,
-        count: countCandidates(
-          scoreCounts.filter(
-            ({ score }) => fromScore <= score && score < toScore,
-          ),
+  const binWidth = Math.ceil((maxScore - lowestScore + 1) / TARGET_BIN_COUNT);
+  const firstMultiple = Math.floor(lowestScore / binWidth);
+  const binCount = Math.floor(maxScore / binWidth) - firstMultiple + 1;
+  return Array.from({ length: binCount }, (_, binIndex) => {
+    const fromScore = (firstMultiple + binIndex) * binWidth;
+    const toScore = fromScore + binWidth;
+    return {
+      fromScore,
+      toScore,
+      count: countCandidates(
+        scoreCounts.filter(
+          ({ score }) => fromScore <= score && score < toScore,
         ),
-      };
-    },
-  );
+      ),
+    };
+  });
 }

@@ -125,13 +125,14 @@ function drawDistribution(
         height,
       )
       .fill(isOwn ? COLORS.amber : COLORS.lightGrey);
-    drawText(
-      document,
-      toScore - fromScore > 1 ? `${fromScore}+` : String(fromScore),
-      centerX,
-      baseline + 12,
-      { size: 8, color: COLORS.grey, align: 'center' },
-    );
+    // A bin of several scores is labelled at its lower edge.
+    const labelX =
+      toScore - fromScore > 1 ? centerX - columnWidth / 2 : centerX;
+    drawText(document, String(fromScore), labelX, baseline + 12, {
+      size: 8,
+      color: COLORS.grey,
+      align: 'center',
+    });
     if (isOwn) {
       drawText(document, 'You', centerX, baseline - height - 5, {
         size: 9.5,

@@ -7,7 +7,6 @@ import { getQuestionIds, hasRightAnswer, isMissed } from './markedAnswers.ts';
 /** One question is too little evidence to call a section or a topic weak or strong. */
 const MIN_EVIDENCE_COUNT = 2;
 const WEAK_BELOW_SHARE = 0.75;
-const STRONG_FROM_SHARE = 0.6;
 const EASY_FROM_PERCENT = 60;
 const RUSHED_BELOW_RATIO = 0.5;
 const SLOW_ABOVE_RATIO = 1.5;
@@ -88,7 +87,7 @@ function findWeakSections(
     }));
 }
 
-/** The best section, or else the best topic. Nothing is both a strength and a reported weakness. */
+/** The best section, or else the best topic. Nothing is both a strength and a weakness. */
 function findStrength(
   answers: ComparedAnswer[],
   weakSections: WeakSection[],
@@ -101,10 +100,10 @@ function findStrength(
   ): QuestionGroup | undefined =>
     groupQuestions(answers, field)
       .filter(
-        ({ name, correctCount, correctShare }) =>
-          correctCount >= MIN_EVIDENCE_COUNT &&
-          correctShare >= STRONG_FROM_SHARE &&
-          !weakNames.includes(name),
+        group =>
+          group.correctCount >= MIN_EVIDENCE_COUNT &&
+          !isWeak(group) &&
+          !weakNames.includes(group.name),
       )
       .sort(
         (first, second) =>

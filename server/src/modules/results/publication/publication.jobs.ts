@@ -24,8 +24,9 @@ async function findWaitingSession(
   const [sessionPaper] = await queryRows<SessionPaper>(
     database,
     sql`
-      select exam_sessions.id as "sessionId", papers.id as "paperId"
+      select exam_sessions.id as "sessionId", papers.id as "paperId", exams.title, papers.class_level as "classLevel"
       from exam_sessions
+      join exams on exams.id = exam_sessions.exam_id
       join papers on papers.session_id = exam_sessions.id
       where exam_sessions.id <> all(${sql.param(skippedSessionIds)}::uuid[])
         and (

@@ -16,6 +16,8 @@ import { countPendingChanges, hasChanges } from './pendingChanges.ts';
 export interface SessionPaper {
   sessionId: string;
   paperId: string;
+  title: string;
+  classLevel: number;
 }
 
 /** A session that nobody started has no results. It stays unpublished, so that staff can still reschedule or cancel it. */
@@ -35,7 +37,7 @@ export function isPublicationDue(
 async function publishVersion(
   transaction: Database,
   actor: Actor,
-  { sessionId, paperId }: SessionPaper,
+  { sessionId, paperId, title, classLevel }: SessionPaper,
   reason: string | null,
 ): Promise<void> {
   const { id, version, candidateCount, changedCount } = await calculatePreview(
@@ -61,7 +63,14 @@ async function publishVersion(
   await recordAudit(transaction, actor, {
     action: version === 1 ? 'results.published' : 'results.republished',
     targetId: sessionId,
-    details: { version, candidateCount, changedCount, reason },
+    details: {
+      title,
+      classLevel,
+      version,
+      candidateCount,
+      changedCount,
+      reason,
+    },
   });
 }
 

@@ -79,7 +79,11 @@ export async function sendResultsCsv(
   await recordAudit(database, actor, {
     action: 'results.exported',
     targetId: version.sessionId,
-    details: { fileName },
+    details: {
+      title: version.examTitle,
+      classLevel: version.classLevel,
+      fileName,
+    },
   });
   await pipeline(generateCsv(database, version), response.attachment(fileName));
 }

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import {
   runTransaction,
   type Database,
@@ -7,8 +7,6 @@ import {
 import {
   examSessions,
   keyCorrections,
-  papers,
-  questions,
   resultRequests,
 } from '../../../db/schema/index.ts';
 import {
@@ -28,6 +26,7 @@ import {
 } from '../../exams/sessions.queries.ts';
 import type { StaffExamSession } from '../../exams/sessions.schemas.ts';
 import { assertResultsUnpublished } from '../../exams/sessions.service.ts';
+import { loadStoredPaper } from '../../papers/papers.queries.ts';
 import {
   countPendingChanges,
   hasChanges,
@@ -42,20 +41,20 @@ interface Administrator extends Actor {
   staff: { id: string };
 }
 
-/** Runs one audited change under the session's lock, which a publication in progress holds. */
+/** Runs one change under the session's lock, which a publication in progress holds. `applyChange` returns the details to audit. */
 async function changeResults(
   database: PooledDatabase,
   actor: Administrator,
   sessionId: string,
-  { action, details }: Pick<AuditedChange, 'action' | 'details'>,
+  action: AuditedChange['action'],
   applyChange: (
     transaction: Database,
     session: StaffExamSession,
-  ) => Promise<void>,
+  ) => Promise<AuditedChange['details']>,
 ): Promise<SessionResults> {
   await runTransaction(database, async transaction => {
     const session = await lockExamSession(transaction, sessionId, actor.now);
-    await applyChange(transaction, session);
+    const details = await applyChange(transaction, session);
     await recordAudit(transaction, actor, {
       action,
       targetId: sessionId,
@@ -114,7 +113,7 @@ export function requestRepublication(
     database,
     actor,
     sessionId,
-    { action: 'results.republicationRequested', details: { reason } },
+    'results.republicationRequested',
     async (transaction, session) => {
       if (!session.resultsPublishedAt) {
         throw new ConflictError(
@@ -132,6 +131,7 @@ export function requestRepublication(
         kind: 'republication',
         reason,
       });
+      return { reason };
     },
   );
 }
@@ -158,8 +158,11 @@ export function holdResults(
     database,
     actor,
     sessionId,
-    { action: 'results.held', details: { reason } },
-    (transaction, session) => setResultsHeld(transaction, session, true),
+    'results.held',
+    async (transaction, session) => {
+      await setResultsHeld(transaction, session, true);
+      return { reason };
+    },
   );
 }
 
@@ -172,28 +175,31 @@ export function releaseResults(
     database,
     actor,
     sessionId,
-    { action: 'results.released' },
+    'results.released',
     async (transaction, session) => {
       await setResultsHeld(transaction, session, false);
       await enqueueCalculation(transaction);
+      return {};
     },
   );
 }
 
-async function loadSessionQuestion(
-  database: Database,
-  sessionId: string,
+async function locateQuestion(
+  transaction: Database,
+  { paper }: StaffExamSession,
   questionId: string,
-): Promise<{ options: string[] }> {
-  const [question] = await database
-    .select({ options: questions.options })
-    .from(questions)
-    .innerJoin(papers, eq(papers.id, questions.paperId))
-    .where(and(eq(questions.id, questionId), eq(papers.sessionId, sessionId)));
+): Promise<{ questionNumber: number; optionCount: number }> {
+  const questions = paper
+    ? (await loadStoredPaper(transaction, paper.id)).questions
+    : [];
+  const question = questions.find(({ id }) => id === questionId);
   if (!question) {
     throw new NotFoundError('question', questionId);
   }
-  return question;
+  return {
+    questionNumber: questions.indexOf(question) + 1,
+    optionCount: question.options.length,
+  };
 }
 
 export function correctKey(
@@ -214,18 +220,18 @@ export function correctKey(
     database,
     actor,
     sessionId,
-    { action: 'results.keyCorrected', details: { questionId, ...input } },
+    'results.keyCorrected',
     async (transaction, session) => {
-      const { options } = await loadSessionQuestion(
+      const { questionNumber, optionCount } = await locateQuestion(
         transaction,
-        sessionId,
+        session,
         questionId,
       );
-      if (acceptedIndexes?.some(index => index >= options.length)) {
+      if (acceptedIndexes?.some(index => index >= optionCount)) {
         throw new ValidationError([
           {
             field: 'acceptedIndexes',
-            message: `expected indexes in 0..${options.length - 1}`,
+            message: `expected indexes in 0..${optionCount - 1}`,
           },
         ]);
       }
@@ -242,6 +248,7 @@ export function correctKey(
       await requestCalculation(transaction, actor, session, {
         kind: 'preview',
       });
+      return { questionNumber, ...input };
     },
   );
 }
@@ -256,15 +263,20 @@ export function removeKeyCorrection(
     database,
     actor,
     sessionId,
-    { action: 'results.keyCorrectionRemoved', details: { questionId } },
+    'results.keyCorrectionRemoved',
     async (transaction, session) => {
-      await loadSessionQuestion(transaction, sessionId, questionId);
+      const { questionNumber } = await locateQuestion(
+        transaction,
+        session,
+        questionId,
+      );
       await transaction
         .delete(keyCorrections)
         .where(eq(keyCorrections.questionId, questionId));
       await requestCalculation(transaction, actor, session, {
         kind: 'preview',
       });
+      return { questionNumber };
     },
   );
 }

@@ -33,6 +33,7 @@ import { buildDistribution, summarizeScores } from '../scoreStatistics.ts';
 export interface VersionWithPaper extends ResultVersionRow {
   paperId: string;
   examCode: string;
+  examTitle: string;
   classLevel: number;
 }
 
@@ -45,6 +46,7 @@ export async function loadVersion(
       ...getTableColumns(resultVersions),
       paperId: papers.id,
       examCode: exams.code,
+      examTitle: exams.title,
       classLevel: papers.classLevel,
     })
     .from(resultVersions)
