@@ -9,6 +9,8 @@ export default defineConfig({
   base: '/admin/',
   plugins: [react()],
   cacheDir: `../node_modules/.vite/admin-${ADMIN_PORT}`,
+  // React, Mantine and the router make up the entry chunk; each page is a chunk of its own.
+  build: { chunkSizeWarningLimit: 800 },
   server: {
     port: ADMIN_PORT,
     strictPort: true,

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { splitSegments } from '../../../src/utils/richText';
 import type { Schemas } from '../api/types';
 
+// As in the app: TeX's letters are smaller than Poppins' at the same size.
+const FORMULA_SCALE = 1.18;
+
 /** A mask takes the text's colour, and keeps the SVG markup out of the document. */
 function FormulaImage({
   tex,
@@ -16,6 +19,7 @@ function FormulaImage({
       aria-label={tex}
       style={{
         display: 'inline-block',
+        fontSize: `${FORMULA_SCALE}em`,
         width: `${formula.widthEm}em`,
         maxWidth: '100%',
         height: `${formula.heightEm}em`,

@@ -1,9 +1,17 @@
 import { Textarea, type TextareaProps } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
-import type { ReactElement } from 'react';
+import type { KeyboardEvent, ReactElement } from 'react';
 import { FormDialog, type ActionDialogProps } from './FormDialog';
 
 export const validateReason = isNotEmpty('Give a reason.');
+
+/** A reason is one paragraph, so Enter submits its form, as in a text input. */
+function submitOnEnter(event: KeyboardEvent<HTMLTextAreaElement>): void {
+  if (event.key === 'Enter' && !event.nativeEvent.isComposing) {
+    event.preventDefault();
+    event.currentTarget.form?.requestSubmit();
+  }
+}
 
 export function ReasonField(props: TextareaProps): ReactElement {
   return (
@@ -12,6 +20,7 @@ export function ReasonField(props: TextareaProps): ReactElement {
       description="Kept in the audit log, with your name."
       maxLength={500}
       rows={3}
+      onKeyDown={submitOnEnter}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import type { Schemas } from '../../api/types';
 import { formatDateTime } from '../../utils/formatDate';
 import { capitalizeText, joinParts } from '../../utils/formatText';
+import { getOptionLetter } from '../../utils/optionLetters';
 
 type AuditEntry = Schemas['AuditEntry'];
 
@@ -20,7 +21,6 @@ const ACTION_PHRASES: Partial<Record<string, string>> = {
   'syllabus.saved': 'Saved a syllabus',
   'paper.created': 'Created a paper',
   'paper.updated': 'Changed a paper’s settings',
-  'paper.duplicated': 'Duplicated a paper',
   'paper.published': 'Published a paper',
   'paper.unpublished': 'Unpublished a paper',
   'paper.exported': 'Exported a paper',
@@ -49,10 +49,11 @@ const ACTION_PHRASES: Partial<Record<string, string>> = {
   'results.republished': 'Republished results',
   'results.exported': 'Exported results',
   'student.classCorrected': 'Corrected a student’s class',
-  'deletion.completed': 'Completed a deletion request',
+  'deletionRequest.completed': 'Completed a deletion request',
 };
 
 const DETAIL_LABELS: Partial<Record<string, string>> = {
+  acceptedIndexes: 'Accepted options',
   classLevel: 'Class',
   previousClassLevel: 'Previous class',
   minClass: 'Lowest class',
@@ -102,6 +103,15 @@ function formatValue(value: unknown): string {
   return ISO_INSTANT.test(text) ? formatDateTime(text) : text;
 }
 
+function formatDetail(name: string, value: unknown): string {
+  if (name === 'acceptedIndexes' && Array.isArray(value)) {
+    return value.map(getOptionLetter).join(', ');
+  }
+  return name === 'rule'
+    ? capitalizeText(splitCamelCase(String(value)))
+    : formatValue(value);
+}
+
 /** Ids are left out: they mean nothing to a reader. */
 export function listDetails(
   details: object,
@@ -110,7 +120,7 @@ export function listDetails(
     .filter(([name]) => name !== 'id' && !name.endsWith('Id'))
     .map(([name, value]) => ({
       label: DETAIL_LABELS[name] ?? capitalizeText(splitCamelCase(name)),
-      value: formatValue(value),
+      value: formatDetail(name, value),
     }));
 }
 

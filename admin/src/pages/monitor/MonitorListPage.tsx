@@ -15,7 +15,7 @@ const progressColumn: SessionColumn = {
   header: 'Status',
   width: '32%',
   render: session =>
-    session.phase === 'running' ? (
+    session.phase === 'running' && session.hasAttempts ? (
       <SessionProgress sessionId={session.id} />
     ) : (
       phaseColumn.render(session)

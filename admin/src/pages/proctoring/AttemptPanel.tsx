@@ -120,7 +120,7 @@ export function AttemptPanel({
               ))}
               <SnapshotTimeline review={review} />
             </Stack>
-            <VerdictActions review={review} onSaved={queue.selectNextAttempt} />
+            <VerdictActions review={review} onNext={queue.selectNextAttempt} />
           </Stack>
         )}
       </QueryView>

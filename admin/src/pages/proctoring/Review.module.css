@@ -6,13 +6,13 @@
 
 @media (min-width: 75em) {
   .layout:has(> :nth-child(2)) {
-    grid-template-columns: minmax(24.5rem, 1fr) minmax(0, 2fr);
+    grid-template-columns: minmax(26rem, 1fr) minmax(0, 1.7fr);
   }
 }
 
 .photos {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(0, 1.9fr);
+  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
   gap: var(--mantine-spacing-sm);
 }
 
@@ -23,7 +23,7 @@
   justify-content: center;
   gap: 0.25rem;
   width: 100%;
-  height: clamp(9rem, 26vh, 22rem);
+  aspect-ratio: 4 / 3;
   border-radius: var(--mantine-radius-md);
   color: var(--mantine-color-dimmed);
   background-color: var(--padak-muted-surface);
@@ -31,6 +31,11 @@
   text-align: center;
   /* Cropping could hide a second face at the edge. */
   object-fit: contain;
+}
+
+.referencePhoto .frame {
+  aspect-ratio: 8 / 9;
+  object-fit: cover;
 }
 
 .track {
@@ -86,7 +91,6 @@
 }
 
 .thumbnail .frame {
-  height: 4rem;
   border-radius: inherit;
   font-size: 0.6875rem;
 }

@@ -5,6 +5,7 @@ import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { PublicationBadge } from '../../components/PublicationBadge';
 import { PageQueryView } from '../../components/QueryView';
+import { CardSkeleton } from '../../components/Skeletons';
 import { StatCard, StatGrid } from '../../components/StatCard';
 import { useRouteParam } from '../../hooks/useRouteParam';
 import { formatSession } from '../../utils/formatSession';
@@ -74,12 +75,14 @@ export function ReviewPage(): ReactElement {
           )}
           <div className={classes.layout}>
             <ReviewQueueTable queue={queue} />
-            {attemptId && (
+            {attemptId ? (
               <AttemptPanel
                 key={attemptId}
                 attemptId={attemptId}
                 queue={queue}
               />
+            ) : (
+              queue.query.isPending && <CardSkeleton />
             )}
           </div>
           {attemptId && <ShortcutLegend />}

@@ -78,7 +78,7 @@ export function SnapshotTimeline({
   return (
     <Stack gap="sm">
       <div className={classes.photos}>
-        <Box component="figure" m={0}>
+        <Box component="figure" m={0} className={classes.referencePhoto}>
           <EventPhoto
             event={referencePhoto}
             alt={`${review.studentName} before the exam`}

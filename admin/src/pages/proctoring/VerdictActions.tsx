@@ -14,12 +14,12 @@ type Verdict = NonNullable<Schemas['AttemptReview']['verdict']>['verdict'];
 
 interface VerdictActionsProps {
   review: Schemas['AttemptReview'];
-  onSaved(): Promise<void>;
+  onNext(): Promise<void>;
 }
 
 export function VerdictActions({
   review: { attemptId, studentName, reviewStatus },
-  onSaved,
+  onNext,
 }: VerdictActionsProps): ReactElement {
   const [isDisqualifying, disqualifyDialog] = useDisclosure();
   const [isReinstating, reinstateDialog] = useDisclosure();
@@ -37,12 +37,14 @@ export function VerdictActions({
       body: { verdict, reason },
     });
     notifySuccess(`${studentName} has been ${verdict}.`);
-    await onSaved();
+    await onNext();
   }
 
   function clearAttempt(): void {
     if (reviewStatus === 'disqualified') {
       reinstateDialog.open();
+    } else if (reviewStatus === 'cleared') {
+      startClearing(onNext);
     } else {
       startClearing(() =>
         saveVerdict('cleared', DEFAULT_CLEARING_REASON).catch(notifyProblem),

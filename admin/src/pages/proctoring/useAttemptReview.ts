@@ -1,23 +1,37 @@
 import {
   useQuery,
   useQueryClient,
+  type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api } from '../../api/client';
+import { fetchClient } from '../../api/client';
 import type { Schemas } from '../../api/types';
 
 type AttemptReview = Schemas['AttemptReview'];
 
-const REVIEW_PATH = '/admin/proctoring/attempts/{id}';
+function getQueryKey(attemptId: string): QueryKey {
+  return ['attemptReview', attemptId];
+}
+
+/** Takes no abort signal: a request that is cancelled and repeated would be audited twice. */
+async function fetchAttemptReview(id: string): Promise<AttemptReview> {
+  const { data, error } = await fetchClient.GET(
+    '/admin/proctoring/attempts/{id}',
+    { params: { path: { id } } },
+  );
+  if (error) {
+    throw error;
+  }
+  return data;
+}
 
 /** The server audits each request, so there is exactly one for each time that the attempt is opened. */
 export function useAttemptReview(
   attemptId: string,
-): UseQueryResult<AttemptReview, unknown> {
+): UseQueryResult<AttemptReview> {
   return useQuery({
-    ...api.queryOptions('get', REVIEW_PATH, {
-      params: { path: { id: attemptId } },
-    }),
+    queryKey: getQueryKey(attemptId),
+    queryFn: () => fetchAttemptReview(attemptId),
     staleTime: 'static',
     gcTime: 0,
   });
@@ -27,9 +41,6 @@ export function useAttemptReview(
 export function useSetAttemptReview(): (review: AttemptReview) => void {
   const queryClient = useQueryClient();
   return review => {
-    const { queryKey } = api.queryOptions('get', REVIEW_PATH, {
-      params: { path: { id: review.attemptId } },
-    });
-    queryClient.setQueryData(queryKey, review);
+    queryClient.setQueryData(getQueryKey(review.attemptId), review);
   };
 }

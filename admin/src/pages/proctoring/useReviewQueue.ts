@@ -41,8 +41,10 @@ export interface ReviewQueue {
 export function useReviewQueue(sessionId: string): ReviewQueue {
   const navigate = useNavigate();
   const [searchParams] = useSearchParams();
-  const [{ attemptId: selectedAttemptId, ...filters }, setParams] =
-    useUrlFilters({ ...FILTER_SCHEMAS, attemptId: z.uuid() });
+  const [{ attemptId: urlAttemptId, ...filters }, setParams] = useUrlFilters({
+    ...FILTER_SCHEMAS,
+    attemptId: z.uuid(),
+  });
   const paging = usePaging(PAGE_SIZE);
   // A cached page could select an attempt that has left the queue.
   const query = api.useQuery(
@@ -57,6 +59,7 @@ export function useReviewQueue(sessionId: string): ReviewQueue {
     { gcTime: 0 },
   );
   const attemptIds = query.data?.items.map(item => item.attemptId) ?? [];
+  const selectedAttemptId = urlAttemptId ?? attemptIds[0];
   const selectedIndex = attemptIds.findIndex(
     attemptId => attemptId === selectedAttemptId,
   );
@@ -67,7 +70,9 @@ export function useReviewQueue(sessionId: string): ReviewQueue {
 
   // The selection is stored in the URL, so that a refetch never replaces the attempt under review.
   const initialLink =
-    !selectedAttemptId && attemptIds[0] ? getAttemptLink(attemptIds[0]) : null;
+    selectedAttemptId && !urlAttemptId
+      ? getAttemptLink(selectedAttemptId)
+      : null;
   useEffect(() => {
     if (initialLink) {
       void navigate(initialLink, NAVIGATE_OPTIONS);
@@ -92,6 +97,13 @@ export function useReviewQueue(sessionId: string): ReviewQueue {
     },
     async selectNextAttempt() {
       const { data } = await query.refetch({ cancelRefetch: false });
+      // The reviewer may have opened another attempt or page during the requests.
+      if (
+        new URLSearchParams(window.location.search).get('attemptId') !==
+        selectedAttemptId
+      ) {
+        return;
+      }
       const otherItems =
         data?.items.filter(item => item.attemptId !== selectedAttemptId) ?? [];
       const nextItem = otherItems[selectedIndex] ?? otherItems[0];

@@ -9,10 +9,14 @@ import { StatCard, StatGrid } from '../../components/StatCard';
 import { formatCount, formatNumber } from '../../utils/formatNumber';
 
 /** `toScore` is exclusive. A fractional score counts with the whole score below it. */
-function formatScoreRange({ fromScore, toScore }: Schemas['ScoreBin']): string {
-  return toScore - fromScore === 1
+function formatScoreRange(
+  { fromScore, toScore }: Schemas['ScoreBin'],
+  maxScore: number,
+): string {
+  const lastScore = Math.min(toScore - 1, maxScore);
+  return lastScore === fromScore
     ? String(fromScore)
-    : `${fromScore} to ${toScore - 1}`;
+    : `${fromScore} to ${lastScore}`;
 }
 
 export function ScoreSummary({
@@ -21,7 +25,7 @@ export function ScoreSummary({
   version: Schemas['ResultVersion'];
 }): ReactElement {
   const bins = version.distribution.map(bin => ({
-    range: formatScoreRange(bin),
+    range: formatScoreRange(bin, version.maxScore),
     count: bin.count,
   }));
   const chartDescription = bins

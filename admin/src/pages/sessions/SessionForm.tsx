@@ -44,6 +44,10 @@ function pickChanges(
   const changedFields = listKeys(input).filter(
     field => input[field] !== initialInput[field],
   );
+  // Unless it is sent, the server moves the end of enrolment with the start.
+  if (changedFields.includes('startsAt')) {
+    changedFields.push('enrolmentClosesAt');
+  }
   return Object.fromEntries(changedFields.map(field => [field, input[field]]));
 }
 

@@ -1,6 +1,5 @@
 import { Grid, Stack, Text, Timeline as MantineTimeline } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
-import { CellText } from '../../components/DataTable';
 import { SectionCard } from '../../components/SectionCard';
 import { formatDateTime } from '../../utils/formatDate';
 import { OfflineAnswersWarning } from './OfflineAnswersWarning';
@@ -18,16 +17,12 @@ function TimelineSummary({ timeline }: { timeline: Timeline }): ReactElement {
   ].sort((first, second) => first.instant - second.instant);
   return (
     <>
-      <MantineTimeline active={milestones.length} bulletSize={12} lineWidth={2}>
-        {milestones.map(({ label, instant }, index) => (
-          <MantineTimeline.Item key={label} mt={index === 0 ? 4 : 'md'}>
-            <Stack mt={-4} pos="relative" top={-4}>
-              <CellText
-                primary={label}
-                secondary={formatDateTime(instant)}
-                isBold
-              />
-            </Stack>
+      <MantineTimeline active={milestones.length} bulletSize={14} lineWidth={2}>
+        {milestones.map(({ label, instant }) => (
+          <MantineTimeline.Item key={label} title={label} fz="sm">
+            <Text size="xs" c="dimmed">
+              {formatDateTime(instant)}
+            </Text>
           </MantineTimeline.Item>
         ))}
       </MantineTimeline>

@@ -1,0 +1,120 @@
+import { expect, FIXTURE_PASSWORD, test } from '../support/test.ts';
+import { clickButton, getPageTitle, submitDialog } from './consoleSteps.ts';
+
+const EMAIL = 'kavita@example.com';
+
+test.beforeEach(({ server }) => server.fixtures.createStaff({ email: EMAIL }));
+
+async function submitPassword(page, password = FIXTURE_PASSWORD) {
+  await page.getByLabel('E-mail address').fill(EMAIL);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await clickButton(page, 'Continue');
+}
+
+async function submitCode(scope, code) {
+  await scope.getByLabel('Code').fill(code);
+  await scope.getByLabel('Code').press('Enter');
+}
+
+test('a password and an e-mailed code open the page that was asked for', async ({
+  page,
+  waitForCode,
+}) => {
+  await page.goto('/admin/students');
+
+  await submitPassword(page);
+  await submitCode(page, await waitForCode(EMAIL));
+
+  await expect(getPageTitle(page)).toHaveText('Students');
+});
+
+test('a wrong password is refused', async ({ page }) => {
+  await page.goto('/admin');
+
+  await submitPassword(page, 'not the password');
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'That e-mail address and password don’t match.',
+  );
+});
+
+test('a wrong code is reported beside its field', async ({
+  page,
+  waitForCode,
+}) => {
+  await page.goto('/admin/sign-in');
+  await submitPassword(page);
+  const code = await waitForCode(EMAIL);
+
+  await submitCode(page, code === '000000' ? '111111' : '000000');
+
+  await expect(page.getByLabel('Code')).toHaveAccessibleDescription(
+    'That code isn’t right. Check the newest e-mail.',
+  );
+});
+
+test('a password reset signs in', async ({ page, waitForCode }) => {
+  await page.goto('/admin/reset-password');
+
+  await page.getByLabel('E-mail address').fill(EMAIL);
+  await page.getByLabel('New password').fill('a brand new password');
+  await clickButton(page, 'E-mail me a code');
+  await submitCode(page, await waitForCode(EMAIL));
+
+  await expect(getPageTitle(page)).toHaveText('Overview');
+});
+
+test('an invitation that is no longer valid says so', async ({ page }) => {
+  await page.goto('/admin/accept-invitation#replaced-token');
+
+  await page.getByLabel('New password').fill('a long enough password');
+  await clickButton(page, 'Accept invitation');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'Ask an administrator for a new one.',
+  );
+});
+
+test('signing out closes the console', async ({ page, signInStaff }) => {
+  await signInStaff();
+  await page.goto('/admin/staff');
+
+  await page
+    .getByRole('button', { name: 'Kavita Menon Administrator' })
+    .click();
+  await page.getByRole('menuitem', { name: 'Sign out' }).click();
+  await expect(getPageTitle(page)).toHaveText('Sign in');
+  await page.goto('/admin/staff');
+
+  await expect(getPageTitle(page)).toHaveText('Sign in');
+});
+
+test('an expired session loses no typed text', async ({
+  page,
+  server,
+  waitForCode,
+}) => {
+  await page.goto('/admin/exams');
+  await submitPassword(page);
+  await submitCode(page, await waitForCode(EMAIL));
+  await clickButton(page, 'Add the first exam');
+  await page.getByLabel('Title').fill('Art Olympiad');
+  await page.getByLabel('Subject').fill('Art');
+  await page.getByLabel('Code').fill('ART');
+  await page.getByLabel('Description').fill('Colour and form.');
+  server.clock.advanceSeconds(13 * 3600);
+
+  await clickButton(page, 'Add exam');
+  const signInDialog = page.getByRole('dialog', { name: 'Sign in again' });
+  await signInDialog
+    .getByLabel('Password', { exact: true })
+    .fill(FIXTURE_PASSWORD);
+  await clickButton(signInDialog, 'Continue');
+  await submitCode(signInDialog, await waitForCode(EMAIL));
+  await expect(signInDialog).toBeHidden();
+  await submitDialog(page, 'Add exam');
+
+  await expect(page.getByRole('row', { name: 'Art Olympiad' })).toContainText(
+    'Colour and form.',
+  );
+});
