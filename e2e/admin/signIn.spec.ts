@@ -53,6 +53,26 @@ test('a wrong code is reported beside its field', async ({
   );
 });
 
+test('a new code can be requested after 30 seconds', async ({
+  page,
+  server,
+  waitForCode,
+}) => {
+  await page.clock.install();
+  await page.goto('/admin/sign-in');
+  await submitPassword(page);
+  await waitForCode(EMAIL);
+  await expect(page.getByText('New code in')).toBeVisible();
+
+  server.clock.advanceSeconds(30);
+  await page.clock.runFor(30_000);
+  await clickButton(page, 'Send a new code');
+  await expect(page.getByRole('status')).toContainText('a new 6-digit code');
+  await submitCode(page, await waitForCode(EMAIL));
+
+  await expect(getPageTitle(page)).toHaveText('Overview');
+});
+
 test('a password reset signs in', async ({ page, waitForCode }) => {
   await page.goto('/admin/reset-password');
 

@@ -36,7 +36,7 @@ export function Callout({
         <Box flex="1 1 12rem" miw={0}>
           {children}
         </Box>
-        {action}
+        {action && <Box my={-4}>{action}</Box>}
       </Group>
     </Alert>
   );

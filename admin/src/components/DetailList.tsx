@@ -10,7 +10,10 @@ export function DetailList({ details }: { details: Detail[] }): ReactElement {
   return (
     <DataList withDivider gap="xs">
       {details.map(({ label, value }) => (
-        <DataList.Item key={label}>
+        <DataList.Item
+          key={label}
+          style={{ borderColor: 'var(--padak-border)' }}
+        >
           <DataList.ItemLabel w={120}>{label}</DataList.ItemLabel>
           <DataList.ItemValue miw={0}>{value}</DataList.ItemValue>
         </DataList.Item>

@@ -1,4 +1,7 @@
 .card {
+  min-width: 0;
+  /* Unlike hidden, clip lets a child stick to the viewport. */
+  overflow: clip;
   background-color: var(--mantine-color-body);
 }
 

@@ -2,6 +2,7 @@ import { darken, lighten, type CSSVariablesResolver } from '@mantine/core';
 import {
   darkColors,
   lightColors,
+  PAGE_GRADIENT_LOCATIONS,
   type Colors,
   type Tone,
 } from '../../../src/theme/colors';
@@ -30,6 +31,9 @@ function buildVariables(
       ];
     },
   );
+  const pageGradientStops = PAGE_GRADIENT_LOCATIONS.map(
+    (location, index) => `${colors.pageGradient[index]} ${location * 100}%`,
+  );
   return {
     ...Object.fromEntries(toneVariables),
     '--mantine-color-anchor': colors.text,
@@ -37,7 +41,7 @@ function buildVariables(
     '--mantine-color-error': colors.error,
     '--mantine-color-placeholder': colors.secondaryText,
     '--padak-page': colors.plainPage,
-    '--padak-page-gradient': `linear-gradient(${colors.pageGradient.join()})`,
+    '--padak-page-gradient': `linear-gradient(${pageGradientStops.join()})`,
     '--padak-border': colors.border,
     '--padak-muted-surface': colors.mutedSurface,
     '--padak-selected-surface': colors.selectedSurface,

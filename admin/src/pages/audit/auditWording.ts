@@ -126,11 +126,12 @@ export function listDetails(
 
 /** Names what an entry is about: "Rohan Verma · Mathematics Olympiad · Class 6 · 10 min". */
 export function describeTarget({ student, details }: AuditEntry): string {
-  const { title, email, role, classLevel, minutes } = details;
+  const { title, email, role, classLevel, questionNumber, minutes } = details;
   return joinParts(
     student?.name,
     ...[title, email, role].filter(value => typeof value === 'string'),
     typeof classLevel === 'number' && `Class ${classLevel}`,
+    typeof questionNumber === 'number' && `Question ${questionNumber}`,
     typeof minutes === 'number' && `${minutes} min`,
   );
 }

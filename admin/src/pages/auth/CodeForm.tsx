@@ -1,7 +1,6 @@
 import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { useInterval } from '@mantine/hooks';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { ProblemAlert } from '../../components/Callout';
@@ -28,11 +27,13 @@ export function CodeForm({
 }: CodeFormProps): ReactElement {
   const [resendDelaySeconds, setResendDelaySeconds] =
     useState(resendAfterSeconds);
-  useInterval(
-    () => setResendDelaySeconds(seconds => Math.max(seconds - 1, 0)),
-    1000,
-    { autoInvoke: true },
-  );
+  useEffect(() => {
+    const intervalId = setInterval(
+      () => setResendDelaySeconds(seconds => Math.max(seconds - 1, 0)),
+      1000,
+    );
+    return () => clearInterval(intervalId);
+  }, []);
   const resendCode = api.useMutation('post', '/auth/otp/send', {
     meta: { skipsInvalidation: true },
     onSuccess: nextChallenge =>

@@ -1,4 +1,4 @@
-import { Button, Group, Menu, SimpleGrid, Text } from '@mantine/core';
+import { Button, Menu, SimpleGrid } from '@mantine/core';
 import { ChevronDown, ListTree, Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { api } from '../../api/client';
@@ -88,12 +88,34 @@ export function SyllabusEditor({
     </Menu>
   );
 
+  const actions = (
+    <>
+      <Button
+        variant="default"
+        leftSection={<Plus size={18} />}
+        disabled={sections.length >= MAX_SECTION_COUNT}
+        onClick={() => addSections([{ name: '', topics: [] }])}
+      >
+        Add section
+      </Button>
+      <Button
+        type="submit"
+        loading={isSubmitting}
+        disabled={!hasUnsavedChanges()}
+      >
+        Save syllabus
+      </Button>
+    </>
+  );
+
   return (
     <form noValidate onSubmit={handleSubmit}>
       <SectionCard
         title={`Class ${classLevel} syllabus`}
         description="Students see it on the exam’s page, and authors tag questions with its topics."
+        actions={actions}
       >
+        <ProblemAlert error={error} />
         {sections.length === 0 ? (
           <EmptyState
             icon={ListTree}
@@ -102,7 +124,7 @@ export function SyllabusEditor({
             action={copyMenu}
           />
         ) : (
-          <SimpleGrid cols={{ base: 1, sm: 2, lg: 3 }} spacing="sm">
+          <SimpleGrid minColWidth={220} spacing="sm">
             {sections.map(section => (
               <SyllabusSectionFields
                 key={section.key}
@@ -112,30 +134,6 @@ export function SyllabusEditor({
             ))}
           </SimpleGrid>
         )}
-        <ProblemAlert error={error} />
-        <Group gap="sm">
-          <Button
-            variant="default"
-            mr="auto"
-            leftSection={<Plus size={18} />}
-            disabled={sections.length >= MAX_SECTION_COUNT}
-            onClick={() => addSections([{ name: '', topics: [] }])}
-          >
-            Add section
-          </Button>
-          {hasUnsavedChanges() && (
-            <Text size="xs" c="dimmed">
-              Unsaved changes
-            </Text>
-          )}
-          <Button
-            type="submit"
-            loading={isSubmitting}
-            disabled={!hasUnsavedChanges()}
-          >
-            Save syllabus
-          </Button>
-        </Group>
       </SectionCard>
       <UnsavedChangesPrompt hasUnsavedChanges={hasUnsavedChanges} />
     </form>

@@ -43,7 +43,11 @@ export function WaitingWork({
           here.
         </Callout>
       ) : (
-        <SimpleGrid cols={{ base: 1, sm: 2, xl: 3 }} spacing="xs">
+        <SimpleGrid
+          minColWidth="min(22rem, 100%)"
+          autoFlow="auto-fit"
+          spacing="xs"
+        >
           {tasks.map(({ icon: Icon, color, title, detail, path }) => (
             <UnstyledButton
               key={path}

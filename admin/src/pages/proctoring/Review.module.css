@@ -110,3 +110,11 @@
   border-radius: 50%;
   background-color: currentColor;
 }
+
+.verdictActions {
+  position: sticky;
+  bottom: 0;
+  margin: calc(-1 * var(--mantine-spacing-sm));
+  padding: var(--mantine-spacing-sm);
+  background-color: var(--mantine-color-body);
+}

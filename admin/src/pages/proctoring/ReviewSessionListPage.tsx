@@ -2,8 +2,8 @@ import { Badge } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { ScanFace } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { api } from '../../api/client';
-import type { Schemas } from '../../api/types';
+import { api, MAX_PAGE_SIZE } from '../../api/client';
+import type { ListPage, Schemas } from '../../api/types';
 import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { ExamLabel } from '../../components/ExamLabel';
@@ -55,18 +55,30 @@ const COLUMNS: Column<Schemas['ReviewSession']>[] = [
   },
 ];
 
+/** Sessions with attempts left to review come first, in the order in which their results publish. */
+function sortByUrgency({
+  items,
+  nextCursor,
+}: ListPage<Schemas['ReviewSession']>): ListPage<Schemas['ReviewSession']> {
+  const pendingSessions = items
+    .filter(session => session.pendingCount > 0)
+    .sort((first, second) => first.resultsAt.localeCompare(second.resultsAt));
+  const reviewedSessions = items.filter(session => session.pendingCount === 0);
+  return { items: [...pendingSessions, ...reviewedSessions], nextCursor };
+}
+
 export function ReviewSessionListPage(): ReactElement {
-  const paging = usePaging();
+  const paging = usePaging(MAX_PAGE_SIZE);
   const sessionsQuery = api.useQuery(
     'get',
     '/admin/proctoring/sessions',
     { params: { query: paging.query } },
-    { placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData, select: sortByUrgency },
   );
   return (
     <Page
       title="Proctoring"
-      subtitle="Review each session’s flagged attempts before its results publish."
+      subtitle="Review each session’s flagged attempts before its results publish. The most urgent come first."
     >
       <PagedTable
         label="Sessions"

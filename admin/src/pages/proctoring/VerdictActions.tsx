@@ -5,6 +5,7 @@ import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
 import { notifyProblem, notifySuccess } from '../../utils/notify';
+import classes from './Review.module.css';
 import { useSetAttemptReview } from './useAttemptReview';
 import { useShortcuts } from './useShortcuts';
 
@@ -59,7 +60,7 @@ export function VerdictActions({
   });
 
   return (
-    <Group gap="sm" justify="flex-end">
+    <Group gap="sm" justify="flex-end" className={classes.verdictActions}>
       <Text size="xs" c="dimmed" flex="1 1 10rem">
         Flags never change a score by themselves.
       </Text>
