@@ -170,6 +170,19 @@ it('learns of an extension while the student is idle', async () => {
   expect(app.getRemainingSec()).toBe(4170);
 });
 
+it('learns of the reopening of a proctored exam', async () => {
+  const { app, attempt } = await startInExam({ proctored: true });
+  const reopening = {
+    deadline: EXTENDED_DEADLINE,
+    reopenedAt: '2027-01-17T04:30:10.000Z',
+  };
+
+  Object.assign(attempt, reopening);
+  await advanceTime(30_000);
+
+  expect(app.attemptState.attempt).toMatchObject(reopening);
+});
+
 describe('returns to the player after a stale submit', () => {
   it('that missed an extension', async () => {
     const { app, attempt } = await startInExam({ durationMinutes: 1 });

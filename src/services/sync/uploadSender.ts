@@ -74,7 +74,11 @@ export function createUploadSender({
       const reply = await clock.trackRequest(() =>
         api.post('/attempts/{id}/responses', { params, body }),
       );
-      await (reply.finalized
+      // A new deadline may come from a reopening, which resets the background count.
+      const stored = await attemptStorage.readAttempt(key);
+      const mayBeReopened =
+        stored?.proctored && stored.deadline !== reply.deadline;
+      await (reply.finalized || mayBeReopened
         ? storeReply(key, () => api.get('/attempts/{id}', { params }))
         : attemptStorage.updateAttempt(key, {
             deadline: reply.deadline,
