@@ -31,6 +31,7 @@ export function Banner({
       <Icon icon={icon} size={16} color={foreground} />
       <AppText
         variant="smallLabel"
+        maxFontSizeMultiplier={1.5}
         style={[styles.message, { color: foreground }]}
       >
         {message}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 
-interface ConfirmDialogProps extends DialogProps {
+interface ConfirmDialogProps extends Omit<DialogProps, 'footer'> {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
@@ -17,13 +17,12 @@ export function ConfirmDialog({
   onConfirm,
   isDestructive = false,
   isBusy = false,
-  children,
   ...dialogProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Dialog tone={isDestructive ? 'error' : 'warning'} {...dialogProps}>
-      {children}
+  const buttons = (
+    <>
+      {' '}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
@@ -36,6 +35,13 @@ export function ConfirmDialog({
         isDisabled={isBusy}
         onPress={dialogProps.onClose}
       />
-    </Dialog>
+    </>
+  );
+  return (
+    <Dialog
+      tone={isDestructive ? 'error' : 'warning'}
+      footer={buttons}
+      {...dialogProps}
+    />
   );
 }

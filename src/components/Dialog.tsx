@@ -17,8 +17,9 @@ export interface DialogProps extends ModalControls {
   message?: string;
   icon?: LucideIcon;
   tone?: Tone;
-  /** Further content and the buttons. */
   children?: ReactNode;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
 }
 
 export function Dialog({
@@ -27,6 +28,7 @@ export function Dialog({
   icon,
   tone = 'warning',
   children,
+  footer,
   ...controls
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
@@ -53,6 +55,9 @@ export function Dialog({
           </View>
           {children}
         </ScrollView>
+        {footer ? (
+          <View style={[styles.content, styles.footer]}>{footer}</View>
+        ) : null}
       </View>
     </AppModal>
   );
@@ -63,11 +68,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '90%',
     maxWidth: 420,
     maxHeight: '86%',
+    paddingVertical: spacing.xl,
     borderRadius: radius.hero,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.xl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  footer: { marginTop: spacing.md },
   summary: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
 }));

@@ -8,7 +8,6 @@ interface IconProps {
   size?: number;
   /** A value from `useTheme().colors`. Defaults to the text colour. */
   color?: string;
-  isFilled?: boolean;
 }
 
 /** A decorative icon: the control or text beside it carries the label. */
@@ -16,17 +15,11 @@ export function Icon({
   icon: Glyph,
   size = sizes.icon,
   color,
-  isFilled = false,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
-  const strokeColor = color ?? colors.text;
   return (
     <View aria-hidden>
-      <Glyph
-        size={size}
-        color={strokeColor}
-        fill={isFilled ? strokeColor : 'none'}
-      />
+      <Glyph size={size} color={color ?? colors.text} />
     </View>
   );
 }

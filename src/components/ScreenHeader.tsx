@@ -1,4 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +28,11 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const { isWide } = useBreakpoint();
   const isTab = useContext(TabBarHeightContext) !== undefined;
-  const isBackShown = hasBackButton ?? (!isTab && navigation.canGoBack());
+  const { key } = useRoute();
+  const isStacked = useNavigationState(
+    state => state.routes.findIndex(route => route.key === key) > 0,
+  );
+  const isBackShown = hasBackButton ?? (!isTab && isStacked);
   if (!title && !headerRight && !isBackShown) {
     return null;
   }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
+
+const MIN_STAT_WIDTH = 60;
 
 export interface Stat {
   value: string;
@@ -9,8 +11,9 @@ export interface Stat {
   color?: ColorName;
 }
 
-/** Figures side by side, each above its label. */
+/** Figures side by side, each above its label. They wrap when the text is enlarged. */
 export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
+  const minWidth = MIN_STAT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {stats.map(({ value, label, color }) => (
@@ -19,7 +22,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
           accessible
           role="group"
           aria-label={`${value} ${label}`}
-          style={styles.stat}
+          style={[styles.stat, { minWidth }]}
         >
           <AppText variant="heading" color={color} align="center">
             {value}
@@ -34,6 +37,11 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    rowGap: spacing.md,
+  },
   stat: { flex: 1 },
 });

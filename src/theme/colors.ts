@@ -41,7 +41,6 @@ const sharedColors = {
 export const lightColors = {
   ...sharedColors,
   pageGradient: ['#FFF176', '#FFF9C4', '#FFFFFF'],
-  page: '#FFFFFF',
   plainPage: '#FBFAF6',
   surface: '#FFFFFF',
   mutedSurface: '#F5F4EF',
@@ -89,7 +88,6 @@ export type ColorName = {
 export const darkColors: Colors = {
   ...sharedColors,
   pageGradient: ['#121212', '#121212', '#121212'],
-  page: '#121212',
   plainPage: '#121212',
   surface: '#1E1E1E',
   mutedSurface: '#2A2A2D',

@@ -74,7 +74,7 @@ export const attempt = {
     isFinal: 'You cannot change your answers after this.',
     counts: {
       answered: 'answered',
-      unanswered: 'unanswered',
+      unanswered: 'left',
       marked: 'marked',
     },
   },

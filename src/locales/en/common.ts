@@ -15,7 +15,6 @@ export const common = {
   offline: 'You are offline.',
   previous: 'Previous',
   retry: 'Retry',
-  save: 'Save',
   search: 'Search',
   seeAll: 'See all',
   showPassword: 'Show password',

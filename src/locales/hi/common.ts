@@ -17,7 +17,6 @@ export const common: typeof en = {
   offline: 'आप ऑफ़लाइन हैं।',
   previous: 'पिछला',
   retry: 'फिर कोशिश करें',
-  save: 'सेव करें',
   search: 'खोजें',
   seeAll: 'सभी देखें',
   showPassword: 'पासवर्ड दिखाएँ',
