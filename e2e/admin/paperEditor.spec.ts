@@ -173,7 +173,7 @@ test('section marks change the total, and a new section is saved once', async ({
   server,
 }) => {
   const paper = await openPaper(page, server);
-  await page.getByRole('tab', { name: 'Settings and sections' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
 
   await getButton(page, 'Add section').click();
   await getTextbox(page.getByRole('group', { name: 'Section 3' }), 'Name').fill(

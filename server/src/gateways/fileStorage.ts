@@ -1,7 +1,7 @@
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 
-/** Private storage for snapshots and question images. Files leave only through authorized routes. */
+/** Private storage for snapshots. Files leave only through authorized routes. */
 export type FileStorage = Pick<
   Disk,
   'put' | 'getBytes' | 'exists' | 'copy' | 'delete' | 'deleteAll'

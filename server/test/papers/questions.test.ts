@@ -254,14 +254,12 @@ describe('the first attempt', () => {
       database,
       async transaction => {
         await lockPaper(transaction, paper.id);
-        await transaction
-          .insert(questions)
-          .values({
-            ...question,
-            id: undefined,
-            paperId: paper.id,
-            position: 3,
-          });
+        await transaction.insert(questions).values({
+          ...question,
+          id: undefined,
+          paperId: paper.id,
+          position: 3,
+        });
         const request = startMock(paper.id);
         await waitUntilQueryIsBlocked();
         return { pendingStart: request };

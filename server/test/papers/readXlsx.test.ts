@@ -87,6 +87,22 @@ it('keeps a superscript', async () => {
   expect((await readWorkbook(bytes)).questions[0].options[0]).toBe('10⁻³');
 });
 
+it.each([
+  ['<u/>', 'has underlining'],
+  ['<vertAlign val="subscript"/>', 'has raised or lowered text'],
+])('reports a word formatted with %s', async (formatting, expectedMessage) => {
+  const bytes = await createEditedWorkbook('xl/sharedStrings.xml', xml =>
+    xml.replace(
+      '<t>first</t>',
+      `<r><t>the </t></r><r><rPr>${formatting}</rPr><t>word</t></r>`,
+    ),
+  );
+
+  expect((await readWorkbook(bytes)).errors[0].message).toContain(
+    expectedMessage,
+  );
+});
+
 it('reports a formula error', async () => {
   const bytes = await createEditedWorkbook('xl/worksheets/sheet1.xml', xml =>
     xml.replace(

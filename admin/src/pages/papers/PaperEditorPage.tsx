@@ -55,7 +55,7 @@ function PaperEditor({ paper }: { paper: Paper }): ReactElement {
       <Tabs value={tab} onChange={selectTab} keepMounted={false}>
         <Tabs.List mb="md">
           <Tabs.Tab value="questions">Questions</Tabs.Tab>
-          <Tabs.Tab value="settings">Settings and sections</Tabs.Tab>
+          <Tabs.Tab value="settings">Settings</Tabs.Tab>
           <Tabs.Tab value="preview">Preview</Tabs.Tab>
         </Tabs.List>
         <Tabs.Panel value="questions">

@@ -4,6 +4,7 @@
   z-index: 2;
   padding-block: var(--mantine-spacing-sm);
   background-color: var(--padak-page);
+  box-shadow: 0 -4px 6px -4px var(--padak-border);
 }
 
 /* Keeps a focused field clear of the bar. */

@@ -48,6 +48,7 @@ function TexField({
     <Textarea
       autosize
       maxLength={4000}
+      styles={{ input: { fontFamily: 'Poppins' } }}
       {...props}
       {...form.getInputProps(path)}
       error={

@@ -111,7 +111,7 @@ export function RowsCard({
       description={joinParts(
         `${formatCount(preview.rows.length - invalidRows.length, 'question')} ready`,
         hasProblems &&
-          `${formatCount(invalidRows.length, 'row')} with a problem: fix the file and choose it again, or leave them out`,
+          `${formatCount(invalidRows.length, 'row')} with a problem: correct the file and choose it again, or import the rest`,
       )}
       actions={
         hasProblems && (

@@ -7,6 +7,7 @@ import { DATE_PROBLEM } from './sheet.ts';
 import type { Cell } from './sheet.ts';
 
 const EXCEL_SIGNIFICANT_DIGITS = 15;
+const DAMAGED_CELL = { text: '', problem: 'is damaged. Type the value again.' };
 
 export interface CellTables {
   sharedStrings: Cell[];
@@ -33,13 +34,23 @@ export function readStringItem(item: MarkupElement): Cell {
   const runs = findElements(item, 'r');
   const texts = (runs.length > 0 ? runs : [item]).map(readRunText);
   const text = normalizeWhitespace(texts.join('')).trim();
-  return texts.includes(null)
-    ? {
-        text,
-        problem:
-          'has raised or lowered text that would be lost. Write it in TeX, such as $x^{a}$.',
-      }
-    : { text };
+  if (texts.includes(null)) {
+    return {
+      text,
+      problem:
+        'has raised or lowered text that would be lost. Write it in TeX, such as $x^{a}$.',
+    };
+  }
+  if (
+    findElements(item, 'u').some(({ attributes }) => attributes.val !== 'none')
+  ) {
+    return {
+      text,
+      problem:
+        'has underlining that would be lost. Use quotation marks or capitals instead.',
+    };
+  }
+  return { text };
 }
 
 export function readNumberFormats(styles: MarkupElement): string[] {
@@ -57,6 +68,9 @@ export function readNumberFormats(styles: MarkupElement): string[] {
 }
 
 function readNumber(value: number, pattern = 'General'): Cell {
+  if (!Number.isFinite(value)) {
+    return DAMAGED_CELL;
+  }
   if (/^(general|@|)$/i.test(pattern) || !isValidFormat(pattern)) {
     const text = value.toLocaleString('en', {
       useGrouping: false,
@@ -89,16 +103,11 @@ export function readCell(cell: MarkupElement, tables: CellTables): Cell {
   }
   switch (type) {
     case 's':
-      return (
-        tables.sharedStrings[Number(value)] ?? {
-          text: '',
-          problem: 'is damaged. Type the value again.',
-        }
-      );
+      return tables.sharedStrings[Number(value)] ?? DAMAGED_CELL;
     case 'str':
       return { text: value };
     case 'b':
-      return { text: value === '1' ? 'TRUE' : 'FALSE' };
+      return { text: /^(1|true)$/i.test(value) ? 'TRUE' : 'FALSE' };
     case 'd':
       return { text: value, problem: DATE_PROBLEM };
     default:
