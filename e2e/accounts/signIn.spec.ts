@@ -1,0 +1,102 @@
+import { expect, test } from '../support/test.ts';
+import {
+  fillField,
+  getButton,
+  selectOption,
+  signIn,
+  signOut,
+} from './accountSteps.ts';
+
+test('acceptance 1: shows the empty Home after sign-up with a Class 4 profile', async ({
+  page,
+  waitForCode,
+}) => {
+  await page.goto('/');
+
+  await getButton(page, 'Create an account').click();
+  await fillField(page, 'Mobile number or e-mail', '98765 43210');
+  await fillField(page, 'Password', 'mango-season');
+  await getButton(page, 'Send code').click();
+  await fillField(page, '6-digit code', await waitForCode('+919876543210'));
+  await getButton(page, 'Verify').click();
+  await page.getByRole('checkbox', { name: 'and I agree' }).click();
+  await getButton(page, 'Continue').click();
+  await fillField(page, "Student's name", 'Kabir Rao');
+  await selectOption(page, 'Class', 'Class 4');
+  await fillField(
+    page,
+    'Date of birth',
+    `${new Date().getFullYear() - 9}-08-09`,
+  );
+  await fillField(page, "Parent's or guardian's name", 'Lakshmi Rao');
+  await selectOption(page, 'State or union territory', 'Karnataka');
+  await fillField(page, 'School name', 'Green Valley School');
+  await fillField(page, 'City or village', 'Mysuru');
+  await getButton(page, 'Save profile').click();
+
+  await expect(getButton(page, 'Kabir, Class 4. Switch child')).toBeVisible();
+  await expect(
+    page.getByText('You are not enrolled in any exam yet'),
+  ).toBeVisible();
+});
+
+test('resets a forgotten password with an e-mailed code', async ({
+  page,
+  server,
+  waitForCode,
+}) => {
+  const { identifier } = await server.fixtures.createStudent();
+  await page.goto('/');
+  await fillField(page, 'Mobile number or e-mail', identifier);
+
+  await getButton(page, 'Forgot password?').click();
+  await getButton(page, 'Send code').click();
+  await fillField(page, '6-digit code', await waitForCode(identifier));
+  await fillField(page, 'New password', 'mango-season');
+  await getButton(page, 'Save and sign in').click();
+  await signOut(page);
+  await signIn(page, identifier, 'mango-season');
+
+  await expect(getButton(page, /Switch child/)).toBeVisible();
+});
+
+for (const { isRemembered, expectedButton } of [
+  { isRemembered: true, expectedButton: 'Ananya, Class 6. Switch child' },
+  { isRemembered: false, expectedButton: 'Sign in' },
+]) {
+  test(`shows "${expectedButton}" in a reopened browser when "Remember me" is ${isRemembered}`, async ({
+    page,
+    context,
+    server,
+    openDevice,
+  }) => {
+    const { identifier } = await server.fixtures.createStudent();
+    await page.goto('/');
+    await page
+      .getByRole('checkbox', { name: 'Remember me' })
+      .setChecked(isRemembered);
+    await signIn(page, identifier);
+    await expect(
+      page.getByText('You are not enrolled in any exam yet'),
+    ).toBeVisible();
+
+    // Closing a browser discards the cookies that have no expiry.
+    const { cookies, origins } = await context.storageState({
+      indexedDB: true,
+    });
+    const reopenedPage = await openDevice({
+      storageState: {
+        origins,
+        cookies: cookies.filter(cookie => cookie.expires > 0),
+      },
+    });
+    await reopenedPage.goto('/');
+
+    await expect(getButton(reopenedPage, expectedButton)).toBeVisible();
+    expect(
+      (
+        await reopenedPage.request.post('/api/v1/auth/refresh', { data: {} })
+      ).ok(),
+    ).toBe(isRemembered);
+  });
+}
