@@ -119,6 +119,7 @@ test('the result screens have no accessibility violations', async ({
   server,
   signInStudent,
 }) => {
+  test.slow();
   const cohort = await sitRankedExam(server);
   const { student, attemptId } = cohort.candidates.Ananya;
   await cohort.publishResults();

@@ -92,7 +92,7 @@ export function ExamResultCard({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.header}>
         <ExamIcon examCode={result.examCode} />
         <View style={styles.text}>
@@ -116,7 +116,6 @@ export function ExamResultCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   statusRow: {

@@ -17,6 +17,7 @@ export const certificateRoutes = [
     summary:
       'The certificate of a published exam result, with the score report as its second page',
     access: 'student',
+    priority: 'low',
     params: idParamsSchema,
     produces: 'application/pdf',
     async handle({ dependencies, student, params, now, response }) {

@@ -10,6 +10,7 @@ import type {
   LeaderboardQuery,
 } from './results.schemas.ts';
 import { abbreviateName } from './studentNames.ts';
+import { buildVersionCondition } from './versionCondition.ts';
 
 const TOPPER_COUNT = 3;
 
@@ -96,8 +97,7 @@ async function buildLeaderboard(
           cohortSize: sql`${session.candidateCount}::integer`,
           isInScope: sql`true`,
         };
-  // The subquery hides the id from the planner, whose statistics would estimate one row for a version published just now.
-  const rankedRows = sql`select *, ${rank} as rank from attempt_results where version_id = (select ${versionId}::uuid) and ${isInScope}`;
+  const rankedRows = sql`select *, ${rank} as rank from attempt_results where ${buildVersionCondition(versionId)} and ${isInScope}`;
   const listedRows = sql`${rankedRows} and not is_under_review`;
 
   const counts = await queryRows<

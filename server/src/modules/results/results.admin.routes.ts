@@ -167,6 +167,7 @@ export const resultAdminRoutes = [
     path: '/admin/result-versions/:id/export',
     summary: "Download a version's results as CSV",
     access: ['administrator'],
+    priority: 'low',
     params: idParamsSchema,
     produces: 'text/csv',
     handle: ({ dependencies, staff, now, params, response }) =>

@@ -125,53 +125,56 @@ export const findingsSchema = z
   })
   .meta({ id: 'Findings' });
 
-export const resultStatsSchema = z
-  .object({
-    attemptId: z.uuid(),
-    paperId: z.uuid(),
-    sessionId: z.uuid().nullable(),
-    ...attemptedPaperShape,
-    classLevel: z.int(),
-    takenAt: z.date(),
-    timeUsedSec: z.int(),
-    score: z.number(),
-    maxScore: z.number(),
-    ...answerCountsShape,
-    ...standingShape,
-    topperScore: z.number().nullable(),
-    averageScore: z.number().nullable(),
-    distribution: z.array(scoreBinSchema),
-    sectionScores: z.array(
-      z.object({
-        name: z.string(),
-        score: z.number(),
-        maxScore: z.number(),
-        averageScore: z.number().nullable(),
-        ...answerCountsShape,
-      }),
+const resultStatsShape = {
+  attemptId: z.uuid(),
+  paperId: z.uuid(),
+  sessionId: z.uuid().nullable(),
+  ...attemptedPaperShape,
+  classLevel: z.int(),
+  takenAt: z.date(),
+  timeUsedSec: z.int(),
+  score: z.number(),
+  maxScore: z.number(),
+  ...answerCountsShape,
+  ...standingShape,
+  topperScore: z.number().nullable(),
+  averageScore: z.number().nullable(),
+  distribution: z.array(scoreBinSchema),
+  sectionScores: z.array(
+    z.object({
+      name: z.string(),
+      score: z.number(),
+      maxScore: z.number(),
+      averageScore: z.number().nullable(),
+      ...answerCountsShape,
+    }),
+  ),
+  topicScores: z.array(z.object({ name: z.string(), ...answerCountsShape })),
+  skillScores: z.array(z.object({ name: skillSchema, ...answerCountsShape })),
+  feedback: z.string().describe("The author's advice for the weak sections."),
+  findings: findingsSchema,
+  resultVersion: z.int().nullable(),
+  revision: z
+    .int()
+    .describe('How many republications have changed this result.'),
+  previousScore: z.number().nullable(),
+  previousRankNational: z.int().nullable(),
+  award: z.union([awardSchema, z.null()]),
+  isUnderReview: z
+    .boolean()
+    .describe(
+      'Late answers raised the score: no leaderboard row or merit until a reviewer clears them.',
     ),
-    topicScores: z.array(z.object({ name: z.string(), ...answerCountsShape })),
-    skillScores: z.array(z.object({ name: skillSchema, ...answerCountsShape })),
-    feedback: z.string().describe("The author's advice for the weak sections."),
-    findings: findingsSchema,
-    resultVersion: z.int().nullable(),
-    revision: z
-      .int()
-      .describe('How many republications have changed this result.'),
-    previousScore: z.number().nullable(),
-    previousRankNational: z.int().nullable(),
-    award: z.union([awardSchema, z.null()]),
-    isUnderReview: z
-      .boolean()
-      .describe(
-        'Late answers raised the score: no leaderboard row or merit until a reviewer clears them.',
-      ),
-    questions: z
-      .array(reviewQuestionSchema)
-      .describe('In the order that the student saw.'),
-    formulas: formulasSchema,
-  })
-  .meta({
+  questions: z
+    .array(reviewQuestionSchema)
+    .describe('In the order that the student saw.'),
+  formulas: formulasSchema,
+};
+
+// Compiled, because parsing this response is a large part of its route's cost. `register` names it without the clone that `meta` makes.
+export const resultStatsSchema = z
+  .compile(z.object(resultStatsShape))
+  .register(z.globalRegistry, {
     id: 'ResultStats',
     description:
       "A mock is compared with other students' first attempts, and has no state or class rank. Under 10 of those, every comparison is null.",

@@ -60,6 +60,15 @@ export async function scorePaperAttempts(
   );
   await createTemporaryTable(
     transaction,
+    'options',
+    sql`
+      select "questionId" as question_id, (number - 1)::smallint as chosen_index,
+        marks > 0 as is_correct, marks - "blankMarks" as marks_above_blank
+      from markings, unnest("optionMarks") with ordinality as option (marks, number)
+      where rule <> 'dropped'`,
+  );
+  await createTemporaryTable(
+    transaction,
     'candidates',
     sql`
       select attempts.id as attempt_id, enrolments.state, enrolments.school_key,
@@ -82,12 +91,10 @@ export async function scorePaperAttempts(
     sql`
       with answered as (
         select attempt_id, count(*) as answer_count,
-          count(*) filter (where "optionMarks"[chosen_index + 1] > 0) as correct_count,
-          sum("optionMarks"[chosen_index + 1] - "blankMarks") as marks_above_blank
+          count(*) filter (where is_correct) as correct_count, sum(marks_above_blank) as marks_above_blank
         from candidates
         join responses using (attempt_id)
-        join markings on markings."questionId" = responses.question_id
-        where chosen_index is not null and rule <> 'dropped'
+        join options using (question_id, chosen_index)
         group by attempt_id
       )
       select attempt_id, state, school_key, is_disqualified, late_answers, score,

@@ -9,6 +9,7 @@ import { finalizePaperAttempts } from '../../attempts/autoSubmit.ts';
 import { recordAudit, type Actor } from '../../audit/recordAudit.ts';
 import { lockExamSession } from '../../exams/sessions.queries.ts';
 import type { StaffExamSession } from '../../exams/sessions.schemas.ts';
+import { announceResults } from '../../notices/automaticNotices.ts';
 import { calculatePreview } from './calculatePreview.ts';
 import { copyScoresToAttempts } from './calculation.queries.ts';
 import { countPendingChanges, hasChanges } from './pendingChanges.ts';
@@ -60,6 +61,7 @@ async function publishVersion(
       reason,
     })
     .where(eq(resultVersions.id, id));
+  await announceResults(transaction, sessionId, { id, version, changedCount }, actor.now);
   await recordAudit(transaction, actor, {
     action: version === 1 ? 'results.published' : 'results.republished',
     targetId: sessionId,

@@ -6,6 +6,7 @@ import type {
   CandidateFilter,
   CandidateResult,
 } from '../results.admin.schemas.ts';
+import { buildVersionCondition } from '../versionCondition.ts';
 import { loadVersion } from './sessionResults.ts';
 
 const SHOW_CONDITIONS: Record<CandidateFilter['show'], SQL> = {
@@ -34,7 +35,7 @@ export function selectCandidateResults(
         case when is_changed then previous_rank_national end as "previousRankNational"
       from (
         select * from attempt_results
-        where version_id = (select ${versionId}::uuid) and ${condition}
+        where ${buildVersionCondition(versionId)} and ${condition}
         order by position
         limit ${limit} offset ${offset}
       ) as page
@@ -51,15 +52,11 @@ export async function listCandidateResults(
   { search, show, ...page }: CandidateFilter,
 ): Promise<Page<CandidateResult>> {
   const { paperId } = await loadVersion(database, versionId);
-  // Materialized, because under a limit the planner would look up each candidate's name in rank order.
   const matchesSearch = search
     ? sql`attempt_id in (
-        with matches as materialized (
-          select attempts.id from students
-          join attempts on attempts.student_id = students.id
-          where attempts.paper_id = ${paperId} and students.name ilike ${buildContainsPattern(search)}
-        )
-        select id from matches
+        select attempts.id from students
+        join attempts on attempts.student_id = students.id
+        where attempts.paper_id = ${paperId} and students.name ilike ${buildContainsPattern(search)}
       )`
     : sql`true`;
   return loadPage(page, (limit, offset) =>
