@@ -49,3 +49,31 @@ export async function signOut(page: Page): Promise<void> {
   await openSetting(page, 'Sign out');
   await getButton(page, 'Yes, sign out').click();
 }
+
+/** From the sign-in screen, creates an account and the profile of Kabir Rao of Green Valley School, Mysuru. */
+export async function signUp(
+  page: Page,
+  classLevel: number,
+  waitForCode: (recipient: string) => Promise<string>,
+): Promise<void> {
+  await getButton(page, 'Create an account').click();
+  await fillField(page, 'Mobile number or e-mail', '98765 43210');
+  await fillField(page, 'Password', 'mango-season');
+  await getButton(page, 'Send code').click();
+  await fillField(page, '6-digit code', await waitForCode('+919876543210'));
+  await getButton(page, 'Verify').click();
+  await page.getByRole('checkbox', { name: 'and I agree' }).click();
+  await getButton(page, 'Continue').click();
+  await fillField(page, "Student's name", 'Kabir Rao');
+  await selectOption(page, 'Class', `Class ${classLevel}`);
+  await fillField(
+    page,
+    'Date of birth',
+    `${new Date().getFullYear() - 5 - classLevel}-08-09`,
+  );
+  await fillField(page, "Parent's or guardian's name", 'Lakshmi Rao');
+  await selectOption(page, 'State or union territory', 'Karnataka');
+  await fillField(page, 'School name', 'Green Valley School');
+  await fillField(page, 'City or village', 'Mysuru');
+  await getButton(page, 'Save profile').click();
+}

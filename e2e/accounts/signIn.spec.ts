@@ -2,9 +2,9 @@ import { expect, test } from '../support/test.ts';
 import {
   fillField,
   getButton,
-  selectOption,
   signIn,
   signOut,
+  signUp,
 } from './accountSteps.ts';
 
 test('acceptance 1: shows the empty Home after sign-up with a Class 4 profile', async ({
@@ -13,26 +13,7 @@ test('acceptance 1: shows the empty Home after sign-up with a Class 4 profile', 
 }) => {
   await page.goto('/');
 
-  await getButton(page, 'Create an account').click();
-  await fillField(page, 'Mobile number or e-mail', '98765 43210');
-  await fillField(page, 'Password', 'mango-season');
-  await getButton(page, 'Send code').click();
-  await fillField(page, '6-digit code', await waitForCode('+919876543210'));
-  await getButton(page, 'Verify').click();
-  await page.getByRole('checkbox', { name: 'and I agree' }).click();
-  await getButton(page, 'Continue').click();
-  await fillField(page, "Student's name", 'Kabir Rao');
-  await selectOption(page, 'Class', 'Class 4');
-  await fillField(
-    page,
-    'Date of birth',
-    `${new Date().getFullYear() - 9}-08-09`,
-  );
-  await fillField(page, "Parent's or guardian's name", 'Lakshmi Rao');
-  await selectOption(page, 'State or union territory', 'Karnataka');
-  await fillField(page, 'School name', 'Green Valley School');
-  await fillField(page, 'City or village', 'Mysuru');
-  await getButton(page, 'Save profile').click();
+  await signUp(page, 4, waitForCode);
 
   await expect(getButton(page, 'Kabir, Class 4. Switch child')).toBeVisible();
   await expect(

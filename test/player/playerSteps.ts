@@ -18,7 +18,10 @@ export function runTimers(durationMs: number): Promise<void> {
 
 export async function pressButton(name: string): Promise<void> {
   const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited: it can be waiting for a dialog's answer.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function chooseOption(letter: string): Promise<void> {

@@ -1,0 +1,83 @@
+import { enrolCandidate } from '../server/test/support/candidate.ts';
+import { signUp } from './accounts/accountSteps.ts';
+import { answerQuestions, pressButton } from './player/playerSteps.ts';
+import { expect, test } from './support/test.ts';
+
+/** An open exam of 4 questions with a mock, already submitted by students who scored 4, 3 and 1. */
+async function createOpenExam(server) {
+  const exam = await server.fixtures.createScheduledExam({
+    enrolmentClosesAt: new Date(Date.now() + 15 * 60_000),
+    paper: { sections: [{ questions: 4 }] },
+  });
+  await server.fixtures.createPaper({ examId: exam.session.examId });
+  for (const [score, profile] of [
+    [4, { state: 'Kerala', city: 'Kochi' }],
+    [3, { school: 'Model School' }],
+    [1, {}],
+  ]) {
+    const candidate = await enrolCandidate(server, exam, profile);
+    await candidate.startAttempt();
+    await candidate.submitAttempt({
+      responses: Array.from({ length: score }, (_, index) =>
+        candidate.createResponse(index, 0),
+      ),
+    });
+  }
+  return exam.session;
+}
+
+test('a new student signs up, practises, sits an exam and reads a ranked result', async ({
+  page,
+  server,
+  waitForCode,
+}) => {
+  const session = await createOpenExam(server);
+  await page.goto('/');
+
+  await test.step('sign up and enrol', async () => {
+    await signUp(page, 6, waitForCode);
+    await pressButton(page, 'Browse exams');
+    await page.getByRole('button', { name: 'Mathematics Olympiad' }).click();
+    await pressButton(page, 'Enrol');
+    await expect(page.getByText('You are enrolled')).toBeVisible();
+  });
+
+  await test.step('take a mock and read its analysis', async () => {
+    await pressButton(page, 'Mock tests');
+    await pressButton(page, 'Start: Mock test 1');
+    await pressButton(page, 'Start test');
+    await answerQuestions(page, ['A', 'A', 'A', 'B']);
+    await pressButton(page, 'Submit');
+    await pressButton(page, 'Submit test');
+    await pressButton(page, 'See my analysis');
+    await expect(
+      page.getByRole('group', { name: '75% accuracy' }),
+    ).toBeVisible();
+  });
+
+  await test.step('sit the exam', async () => {
+    await page.goto('/');
+    await pressButton(page, 'Go to exam');
+    await pressButton(page, 'Start');
+    await answerQuestions(page, ['A', 'A', 'C']);
+    await pressButton(page, 'Submit');
+    await pressButton(page, 'Submit exam');
+    await expect(
+      page.getByRole('heading', { name: 'Well done, Kabir!' }),
+    ).toBeVisible();
+  });
+
+  await test.step('read the published result', async () => {
+    server.clock.setTime(session.resultsAt);
+    await server.runJobs();
+    await page.goto('/results');
+    for (const name of [
+      '50 percentile',
+      'India rank: 3 of 4',
+      'State rank: 2 of 3',
+      'Class rank: 1 of 2',
+    ]) {
+      await expect(page.getByRole('group', { name })).toBeVisible();
+    }
+  });
+});

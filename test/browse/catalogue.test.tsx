@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeServer } from '../fakeServer';
+import { openLink, runTimers } from '../player/playerSteps';
+
+beforeEach(() => jest.useFakeTimers());
+
+async function openCatalogue() {
+  const server = createFakeServer();
+  server.fixtures.createSession({ startsAt: '2027-01-31T04:30:00Z' });
+  server.fixtures.createExam({
+    code: 'RMO',
+    title: 'Regional Maths Olympiad',
+    minClass: 8,
+  });
+  const app = await openLink('exams', { server, signedIn: true });
+  await screen.findByText('Regional Maths Olympiad');
+  return app;
+}
+
+it("shows an exam's classes and next date", async () => {
+  await openCatalogue();
+
+  expect(screen.getByText('Class 1–10 · 31 Jan')).toBeOnTheScreen();
+});
+
+it("filters by the student's class", async () => {
+  await openCatalogue();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'For Class 6' }));
+
+  expect(screen.getByText('Mathematics Olympiad')).toBeOnTheScreen();
+  expect(screen.queryByText('Regional Maths Olympiad')).toBeNull();
+});
+
+it('is readable after an offline restart', async () => {
+  const app = await openCatalogue();
+  await runTimers(1000);
+  await app.setOnline(false);
+
+  await app.restart();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Exams' }));
+
+  expect(await screen.findByText('Class 1–10 · 31 Jan')).toBeOnTheScreen();
+});

@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServer } from '../fakeServer';
+import { pressButton, runTimers } from '../player/playerSteps';
+import { renderApp } from '../renderApp';
+
+beforeEach(() => jest.useFakeTimers());
+
+function openHome(enrolments) {
+  const server = createFakeServer();
+  const signedInAs = server.fixtures.createAccount();
+  for (const {
+    title = 'Mathematics Olympiad',
+    startsAt,
+    status = 'enrolled',
+  } of enrolments) {
+    const session = server.fixtures.createSession({
+      examId: server.fixtures.createExam({ title }).id,
+      startsAt,
+    });
+    server.fixtures.createEnrolment({
+      studentId: signedInAs.students[0].id,
+      sessionId: session.id,
+      status,
+    });
+  }
+  return renderApp({ server, signedInAs });
+}
+
+it('counts down to the nearest exam', async () => {
+  await openHome([
+    { title: 'English Olympiad', startsAt: '2027-02-14T04:30:00Z' },
+    { title: 'Science Olympiad', startsAt: '2027-01-24T23:12:30Z' },
+  ]);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Science Olympiad' }),
+  ).toBeOnTheScreen();
+  expect(screen.getAllByText(/^(07|18|42)$/)).toHaveLength(3);
+});
+
+it('offers the exam when its window opens', async () => {
+  await openHome([{ startsAt: '2027-01-17T04:31:00Z' }]);
+  await screen.findByRole('button', { name: 'Get ready' });
+
+  await runTimers(60_000);
+
+  expect(
+    await screen.findByRole('button', { name: 'Go to exam' }),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['submitted', 'Result soon'],
+  ['resultPublished', 'Result out'],
+  ['absent', 'Missed'],
+])(
+  'labels an enrolment with status %s as "%s"',
+  async (status, expectedLabel) => {
+    await openHome([{ startsAt: '2026-12-13T04:30:00Z', status }]);
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+it('loads after Retry when the server has failed', async () => {
+  const server = createFakeServer();
+  const stopRefusing = server.refuseRoute(
+    'GET /enrolments',
+    500,
+    'internal_error',
+  );
+  await renderApp({ server, signedIn: true });
+  await runTimers(30_000);
+  stopRefusing();
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByText('You are not enrolled in any exam yet'),
+  ).toBeOnTheScreen();
+});
