@@ -66,7 +66,10 @@ export async function sitExam(
 
 /** Each entry is a rule id and the markup that breaks it. */
 export async function listAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens an extra page per call to support iframes, and the console has none.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html}`),
   );

@@ -165,7 +165,10 @@ test('a season runs from an empty database to a revised rank', async ({
     await ananyaPhone
       .getByRole('button', { name: 'Mathematics Olympiad' })
       .click();
-    await expect(ananyaPhone.getByLabel('India rank: 2 of 2')).toBeVisible();
+    await expect(ananyaPhone).toHaveURL(/results\/.+/);
+    await expect(
+      ananyaPhone.getByRole('group', { name: 'India rank: 2 of 2' }),
+    ).toBeVisible();
   });
 
   await test.step('she corrects a key and republishes', async () => {
@@ -188,7 +191,9 @@ test('a season runs from an empty database to a revised rank', async ({
 
   await test.step('the student sees her revised rank', async () => {
     await ananyaPhone.reload();
-    await expect(ananyaPhone.getByLabel('India rank: 1 of 2')).toBeVisible();
+    await expect(
+      ananyaPhone.getByRole('group', { name: 'India rank: 1 of 2' }),
+    ).toBeVisible();
     await expect(
       ananyaPhone.getByText('Your rank in India went from 2 to 1.'),
     ).toBeVisible();

@@ -25,7 +25,7 @@ export function StatCard({
       {value === undefined ? (
         <Skeleton height={24} width={72} my={4} />
       ) : (
-        <Text fz="h1" fw={800} lh={1.25} c={color}>
+        <Text fz={{ base: 'xl', xs: 'h1' }} fw={800} lh={1.25} c={color}>
           {typeof value === 'number' ? formatNumber(value) : value}
         </Text>
       )}

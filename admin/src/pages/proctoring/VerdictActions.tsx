@@ -64,18 +64,25 @@ export function VerdictActions({
       <Text size="xs" c="dimmed" flex="1 1 10rem">
         Flags never change a score by themselves.
       </Text>
-      <Button
-        variant="default"
-        c="red"
-        aria-keyshortcuts="D"
-        disabled={isClearing}
-        onClick={disqualifyDialog.open}
-      >
-        Disqualify…
-      </Button>
-      <Button aria-keyshortcuts="C" loading={isClearing} onClick={clearAttempt}>
-        Clear and next
-      </Button>
+      <Group gap="xs">
+        <Button
+          variant="default"
+          c="red"
+          px="sm"
+          aria-keyshortcuts="D"
+          disabled={isClearing}
+          onClick={disqualifyDialog.open}
+        >
+          Disqualify…
+        </Button>
+        <Button
+          aria-keyshortcuts="C"
+          loading={isClearing}
+          onClick={clearAttempt}
+        >
+          Clear and next
+        </Button>
+      </Group>
       {isDisqualifying && (
         <ReasonDialog
           title={`Disqualify ${studentName}?`}
