@@ -22,7 +22,6 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const buttons = (
     <>
-      {' '}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
