@@ -1,7 +1,12 @@
 import { timeoutManager } from '@tanstack/react-query';
+import {
+  createFakePushGateway,
+  type FakePushGateway,
+} from '../dev/fakePushGateway';
 import type { Services } from '../src/platform/Services';
 import { createDeviceServices } from './deviceServices';
 import { createFakeFileSharer, type FakeFileSharer } from './fakeFileSharer';
+import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createFakeProctor, type FakeProctor } from './fakeProctor';
 import type { TestDevice } from './testDevice';
 
@@ -19,6 +24,8 @@ timeoutManager.setTimeoutProvider<ReturnType<typeof setTimeout>>({
 
 export interface TestServices extends Services {
   proctor: FakeProctor;
+  pushGateway: FakePushGateway;
+  notifier: FakeNotifier;
   fileSharer: FakeFileSharer;
 }
 
@@ -28,6 +35,8 @@ export function createTestServices(device: TestDevice): TestServices {
     device: { model: 'Test phone', appVersion: '1.0.0' },
     hideSplashScreen: () => {},
     proctor: createFakeProctor(),
+    pushGateway: createFakePushGateway(),
+    notifier: createFakeNotifier(),
     fileSharer: createFakeFileSharer(),
     startAppUpdate: async () => {},
   };

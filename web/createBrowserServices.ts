@@ -13,6 +13,8 @@ import {
 } from './indexedDbStorage';
 import { loadLatestVersion } from './loadLatestVersion';
 import { createBrowserProctor } from './proctor/createBrowserProctor';
+import { createBrowserNotifier } from './push/createBrowserNotifier';
+import { createBrowserPushGateway } from './push/createBrowserPushGateway';
 
 const browserConnectivity: Connectivity = {
   isOnline: () => navigator.onLine,
@@ -44,6 +46,8 @@ export function createBrowserServices(): Services {
     // The page's style sheet shows the splash screen only while the root is empty.
     hideSplashScreen: () => {},
     proctor: createBrowserProctor(),
+    pushGateway: createBrowserPushGateway(),
+    notifier: createBrowserNotifier(),
     fileSharer: browserFileSharer,
     startAppUpdate: loadLatestVersion,
   };

@@ -2,7 +2,9 @@ import type { AxiosInstance } from 'axios';
 import type { FileSharer } from './FileSharer';
 import type { FileStorage } from './FileStorage';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { Notifier } from './Notifier';
 import type { Proctor } from './Proctor';
+import type { PushGateway } from './PushGateway';
 import type { TokenStorage } from './TokenStorage';
 
 /** Whether the device has a network connection; the server may still be unreachable. */
@@ -45,6 +47,8 @@ export interface Services {
   playerLock: PlayerLock;
   hideSplashScreen(): void;
   proctor: Proctor;
+  pushGateway: PushGateway;
+  notifier: Notifier;
   fileSharer: FileSharer;
   /** Opens the app's store page on a phone, and loads the latest version in a browser. */
   startAppUpdate(storeUrls: StoreUrls): Promise<void>;

@@ -81,6 +81,17 @@ it('counts an offline sleep when a timer fires before the foreground event', asy
   expect(clock.getTime()).toBe(350_000);
 });
 
+it('counts a sleep before the server has replied', async () => {
+  const { clock, device, receiveTime } = createClock();
+  await receiveTime(50_000);
+  clock.setForeground(false);
+  device.wallTime += 300_000;
+
+  clock.setForeground(true);
+
+  expect(clock.getTime()).toBe(350_000);
+});
+
 it('ignores a reply that waited through a sleep', async () => {
   const { clock, device, receiveTime } = createClock();
   await receiveTime(50_000);

@@ -22,9 +22,9 @@ export interface ServerClock {
   saveTick(): void;
   /** At start-up: estimates the time from the last tick, and asks the server without waiting. */
   restoreTime(): Promise<void>;
-  /** The monotonic clock may stop in the background, so a return resynchronizes. */
+  /** The monotonic clock may stop in the background, so a return estimates the time and resynchronizes. */
   setForeground(isForeground: boolean): void;
-  /** Asks the server. If that fails after a suspension, estimates the time from the last tick. */
+  /** Asks the server for the time. Never rejects. */
   resynchronize(): Promise<void>;
   /** True while the server's reply may still replace an estimate. */
   isSynchronizing(): boolean;
@@ -41,7 +41,6 @@ export function createServerClock(
   let lastTick: Tick = { serverTime: getWallTime(), wallTime: getWallTime() };
   let isEstimate = true;
   let isForeground = true;
-  let wasSuspended = false;
   let returnCount = 0;
   let pendingRequestCount = 0;
   const correctionListeners = new Set<() => void>();
@@ -60,7 +59,7 @@ export function createServerClock(
 
   function saveTick(): void {
     // A tick taken after a sleep would hide the sleep's duration from the estimate.
-    if (!wasSuspended) {
+    if (isForeground) {
       lastTick = { serverTime: getTime(), wallTime: getWallTime() };
       records.writeRecord(TICK_KEY, lastTick);
     }
@@ -95,17 +94,9 @@ export function createServerClock(
 
   async function resynchronize(): Promise<void> {
     pendingRequestCount += 1;
-    try {
-      await trackRequest(() => api.get('/time'));
-    } catch {
-      if (wasSuspended && estimateTime() > getTime()) {
-        setTime(estimateTime());
-        isEstimate = true;
-      }
-    }
+    // On failure the current time stands until the next reply.
+    await trackRequest(() => api.get('/time')).catch(() => {});
     pendingRequestCount -= 1;
-    wasSuspended = !isForeground;
-    saveTick();
   }
 
   return {
@@ -116,9 +107,9 @@ export function createServerClock(
     isSynchronizing: () => pendingRequestCount > 0,
     setForeground(value) {
       isForeground = value;
-      wasSuspended = true;
       if (isForeground) {
         returnCount += 1;
+        setTime(Math.max(getTime(), estimateTime()));
         resynchronize();
       }
     },

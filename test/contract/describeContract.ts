@@ -43,6 +43,7 @@ export interface Backend {
     values?: Values<'createScheduledExam'>,
   ): Promise<{ session: { id: string }; paper: SeededPaper }>;
   createEnrolment(values: Values<'createEnrolment'>): Promise<{ id: string }>;
+  createNotice(values?: Values<'createNotice'>): Promise<{ id: string }>;
 }
 
 export interface ContractBackend extends Backend {
@@ -74,6 +75,7 @@ function createFakeBackend({ adapter, clock, fixtures }: FakeServer): Backend {
     createPaper: async values => fixtures.createPaper(values),
     createScheduledExam: async values => fixtures.createScheduledExam(values),
     createEnrolment: async values => fixtures.createEnrolment(values),
+    createNotice: async values => fixtures.createNotice(values),
   };
 }
 
@@ -96,6 +98,7 @@ export function createRealBackend({
     createScheduledExam: (values = {}) =>
       callProcedure('createScheduledExam', values),
     createEnrolment: values => callProcedure('createEnrolment', values),
+    createNotice: (values = {}) => callProcedure('createNotice', values),
   };
 }
 

@@ -7,7 +7,13 @@ import {
   type PaperValues,
 } from './paperFixtures';
 import { findOrRefuse } from './route';
-import type { FakeAccount, FakeAttempt, FakePaper, FakeState } from './state';
+import type {
+  FakeAccount,
+  FakeAttempt,
+  FakeNotice,
+  FakePaper,
+  FakeState,
+} from './state';
 
 export const FIXTURE_PASSWORD = 'fixture-password';
 
@@ -39,6 +45,8 @@ export interface Fixtures {
   createEnrolment(values: EnrolmentValues): Schemas['Enrolment'];
   /** Takes `paperId` or `enrolmentId`. In progress on another device by default. */
   createAttempt(values: AttemptValues): FakeAttempt;
+  /** An announcement to all students, published now. */
+  createNotice(values?: Partial<FakeNotice>): FakeNotice;
 }
 
 export function buildStudent(
@@ -56,6 +64,7 @@ export function buildStudent(
     city: 'Mysuru',
     dob: '2015-06-14',
     guardianName: 'Lakshmi Rao',
+    pushToken: null,
     notifyEnabled: true,
     showNameOnLeaderboard: false,
     classLocked: false,
@@ -207,6 +216,21 @@ export function createFixtures(
 
     createEnrolment: values =>
       addRecord(state.enrolments, buildEnrolment(state, getNow(), values)),
+
+    createNotice: values =>
+      addRecord(state.notices, {
+        id: createId(),
+        kind: 'announcement',
+        title: 'Exam day tips',
+        body: 'Charge your phone the night before.',
+        hindi: null,
+        examId: null,
+        exam: null,
+        classLevel: null,
+        attemptId: null,
+        publishedAt: getNow(),
+        ...values,
+      }),
 
     createAttempt(values) {
       const attempt = buildAttempt(state, { startedAt: getNow(), ...values });

@@ -2,6 +2,7 @@ import { accountRoutes } from './accountRoutes';
 import { attemptRoutes } from './attemptRoutes';
 import { authRoutes } from './authRoutes';
 import { examRoutes } from './examRoutes';
+import { noticeRoutes } from './noticeRoutes';
 import { paperRoutes } from './paperRoutes';
 import { privacyRoutes } from './privacyRoutes';
 import { proctoringRoutes } from './proctoringRoutes';
@@ -15,6 +16,7 @@ export const routes: FakeRoute[] = [
   ...attemptRoutes,
   ...authRoutes,
   ...examRoutes,
+  ...noticeRoutes,
   ...paperRoutes,
   ...privacyRoutes,
   ...proctoringRoutes,

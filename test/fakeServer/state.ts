@@ -9,6 +9,10 @@ export type FakePaper = Schemas['Paper'] & {
 
 export type FakeAttempt = Omit<Schemas['Attempt'], 'serverTime'>;
 
+export type FakeNotice = Omit<Schemas['Notice'], 'isRead'> & {
+  classLevel: number | null;
+};
+
 export interface FakeChallenge {
   identifier: string;
   password: string;
@@ -35,6 +39,10 @@ export interface FakeState {
   practiceAnswers: Schemas['PracticeAnswer'][];
   leaderboards: (Schemas['Leaderboard'] & { scope: 'national' | 'state' })[];
   certificates: (Schemas['CertificateVerification'] & { code: string })[];
+  /** Oldest first. */
+  notices: FakeNotice[];
+  /** Each entry is a student id and a notice id, joined by a space. */
+  noticeReads: Set<string>;
   proctorEvents: (Schemas['ProctorEvent'] & {
     attemptId: string;
     hasSnapshot: boolean;
@@ -59,6 +67,7 @@ export function createFakeState(): FakeState {
       supportEmail: 'support@example.com',
       androidStoreUrl: null,
       iosStoreUrl: null,
+      webPushPublicKey: null,
     },
     challenges: new Map(),
     deletionRequests: [],
@@ -73,6 +82,8 @@ export function createFakeState(): FakeState {
     practiceAnswers: [],
     leaderboards: [],
     certificates: [],
+    notices: [],
+    noticeReads: new Set(),
     proctorEvents: [],
     replacedDevices: [],
   };

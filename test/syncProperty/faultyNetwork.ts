@@ -41,6 +41,14 @@ function failRequest(): never {
 /** Delays run on Jest's fake timers. Requests reach the server one at a time, so a seed replays exactly. */
 export function createFaultyNetwork(backend: Backend): FaultyNetwork {
   let lastDelivery: Promise<unknown> = Promise.resolve();
+  const arrivals = new Set<{ time: number; resolve(): void }>();
+
+  /** Not a timer: the device's timers stop while it sleeps, and the network does not. */
+  function waitInTransit(delayMs: number): Promise<void> {
+    return new Promise(resolve =>
+      arrivals.add({ time: Date.now() + delayMs, resolve }),
+    );
+  }
 
   function deliverRequest(
     config: InternalAxiosRequestConfig,
@@ -66,11 +74,13 @@ export function createFaultyNetwork(backend: Backend): FaultyNetwork {
         );
       case 'slowRequest':
         // Past the timeout, this request arrives after its own retry and later requests.
-        return waitFor(delayMs).then(() => deliverRequest(config));
+        return waitInTransit(delayMs).then(() => deliverRequest(config));
       case 'slowReply':
         return deliverRequest(config).finally(() => waitFor(delayMs));
       case 'repeatedRequest':
-        setTimeout(() => deliverRequest(config), delayMs);
+        waitInTransit(delayMs)
+          .then(() => deliverRequest(config))
+          .catch(() => {});
         return deliverRequest(config);
       case 'overload':
         throw new AxiosError(
@@ -105,6 +115,12 @@ export function createFaultyNetwork(backend: Backend): FaultyNetwork {
         : deliverRequest(config);
     },
     async waitUntilIdle() {
+      for (const arrival of arrivals) {
+        if (arrival.time <= Date.now()) {
+          arrivals.delete(arrival);
+          arrival.resolve();
+        }
+      }
       let awaitedDelivery;
       while (awaitedDelivery !== lastDelivery) {
         awaitedDelivery = lastDelivery;

@@ -67,14 +67,17 @@ export async function runScenario(
   let runtime = await startRuntime(createTestServices(device));
   const getPlayer = (): AttemptState => runtime.attemptStore.getState();
 
-  async function advanceTime(durationMs: number): Promise<void> {
+  async function advanceTime(
+    durationMs: number,
+    applyStep: (stepMs: number) => void = jest.advanceTimersByTime,
+  ): Promise<void> {
     await network.waitUntilIdle();
     for (
       let remainingMs = durationMs;
       remainingMs > 0;
       remainingMs -= TIME_STEP_MS
     ) {
-      jest.advanceTimersByTime(Math.min(remainingMs, TIME_STEP_MS));
+      applyStep(Math.min(remainingMs, TIME_STEP_MS));
       await network.waitUntilIdle();
     }
   }
@@ -176,9 +179,10 @@ export async function runScenario(
         return;
       case 'sleep':
         device.setAppState('background');
-        await advanceTime(0);
-        jest.setSystemTime(Date.now() + step.durationMs);
-        device.sleepMs += step.durationMs;
+        await advanceTime(step.durationMs, stepMs => {
+          jest.setSystemTime(Date.now() + stepMs);
+          device.sleepMs += stepMs;
+        });
         return device.setAppState('active');
       case 'setOnline':
         return device.setOnline(step.value);

@@ -6,7 +6,9 @@ import { runScenario } from './simulation';
 // A longer run: SYNC_RUN_COUNT=2000 SYNC_SEED=7 npm run test:app -- test/syncProperty
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 50);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
-const TIMEOUT_MS = 600_000 + RUN_COUNT * 5000;
+// Shrinking a failure replays over a thousand sequences, so it needs SYNC_SHRINK=1.
+const SHOULD_SHRINK = process.env.SYNC_SHRINK === '1';
+const TIMEOUT_MS = (RUN_COUNT + (SHOULD_SHRINK ? 2000 : 10)) * 5000;
 
 let server;
 
@@ -49,7 +51,12 @@ it(
           remainingUploadCount: 0,
         });
       }),
-      { numRuns: RUN_COUNT, seed: SEED, includeErrorInReport: true },
+      {
+        numRuns: RUN_COUNT,
+        seed: SEED,
+        includeErrorInReport: true,
+        endOnFailure: !SHOULD_SHRINK,
+      },
     ),
   TIMEOUT_MS,
 );

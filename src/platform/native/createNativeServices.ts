@@ -11,6 +11,8 @@ import { nativeFileStorage } from './nativeFileStorage';
 import { createNativeKeyValueStorage } from './nativeKeyValueStorage';
 import { openAppStore } from './openAppStore';
 import { createNativeProctor } from './proctor/createNativeProctor';
+import { createNativeNotifier } from './push/createNativeNotifier';
+import { createNativePushGateway } from './push/createNativePushGateway';
 
 export function createNativeServices(serverOrigin: string): Services {
   return {
@@ -26,6 +28,8 @@ export function createNativeServices(serverOrigin: string): Services {
     playerLock: { acquireLock: async () => () => {} },
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     proctor: createNativeProctor(),
+    pushGateway: createNativePushGateway(),
+    notifier: createNativeNotifier(),
     fileSharer: nativeFileSharer,
     startAppUpdate: openAppStore,
   };

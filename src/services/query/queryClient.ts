@@ -58,6 +58,14 @@ export function createQueryClient(
   return queryClient;
 }
 
+/** Refreshes the notices, and the schedules and results whose change a notice can announce. */
+export function invalidateNoticeQueries(queryClient: QueryClient): void {
+  invalidateAttemptQueries(queryClient);
+  for (const rootKey of ['notices', 'sessions']) {
+    queryClient.invalidateQueries({ queryKey: [rootKey] });
+  }
+}
+
 /** Refreshes the lists that the start or the end of an attempt changes. */
 export function invalidateAttemptQueries(queryClient: QueryClient): void {
   for (const rootKey of ['attempts', 'enrolments', 'results']) {
