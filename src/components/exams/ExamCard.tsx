@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActiveStudent } from '../../hooks/useAccount';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { isExamForClass } from '../../services/exams/eligibility';
 import { spacing } from '../../theme';
@@ -56,10 +57,10 @@ export function ExamCard({
         )}
       </View>
       <View style={styles.text}>
-        <AppText variant="label">{exam.title}</AppText>
+        <AppText variant="label">{translateExamText(exam.title)}</AppText>
         {!exam.title.includes(exam.subject) && (
           <AppText variant="caption" color="secondaryText">
-            {exam.subject}
+            {translateExamText(exam.subject)}
           </AppText>
         )}
         <AppText variant="caption" color="secondaryText">

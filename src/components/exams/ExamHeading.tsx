@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -23,14 +24,14 @@ export function ExamHeading({ exam, session }: ExamHeadingProps): ReactElement {
           ? 'exams.detail.proctored'
           : 'exams.detail.unproctored',
       )
-    : exam.subject;
+    : translateExamText(exam.subject);
   return (
     <>
       <View style={styles.row}>
         <ExamIcon examCode={exam.code} size={64} />
         <View style={styles.text}>
           <AppText variant="subtitle" headingLevel={1}>
-            {exam.title}
+            {translateExamText(exam.title)}
           </AppText>
           <AppText
             variant="caption"
@@ -38,7 +39,9 @@ export function ExamHeading({ exam, session }: ExamHeadingProps): ReactElement {
           >{`${classRange} · ${detail}`}</AppText>
         </View>
       </View>
-      <AppText color="secondaryText">{exam.description}</AppText>
+      <AppText color="secondaryText">
+        {translateExamText(exam.description)}
+      </AppText>
     </>
   );
 }

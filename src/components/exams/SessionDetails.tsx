@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import {
   countCalendarDays,
@@ -131,7 +132,7 @@ export function SessionDetails({ session }: SessionProps): ReactElement {
   const { t } = useTranslation();
   const overlappingExams = session.overlaps.map(
     ({ examTitle, studentName }) =>
-      `${examTitle} (${getFirstName(studentName)})`,
+      `${translateExamText(examTitle)} (${getFirstName(studentName)})`,
   );
   return (
     <>

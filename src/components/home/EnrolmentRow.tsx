@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import {
   getEnrolmentStage,
@@ -70,7 +71,7 @@ export function EnrolmentRow({
   return (
     <ListRow
       leading={<ExamIcon examCode={exam.code} />}
-      title={exam.title}
+      title={translateExamText(exam.title)}
       subtitle={
         isTaken
           ? t('home.takenOn', { date: formatShortDate(session.startsAt) })

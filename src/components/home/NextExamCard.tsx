@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFocusedServerTime } from '../../hooks/useFocusedServerTime';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import {
   getEnrolmentStage,
@@ -66,7 +67,7 @@ export function NextExamCard({
           {t(`home.nextExam.${stage}.label`)}
         </AppText>
         <AppText variant="subtitle" color="onHero" headingLevel={2}>
-          {exam.title}
+          {translateExamText(exam.title)}
         </AppText>
         <AppText variant="caption" color="onHeroSecondary">
           {t(`home.nextExam.${stage}.detail`, {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLatestToppers } from '../../hooks/queries/useLeaderboard';
+import { translateExamText } from '../../i18n/examText';
 import { spacing, useTheme } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 import { AppText } from '../AppText';
@@ -93,7 +94,7 @@ export function ToppersSection(): ReactElement | null {
         <AppText
           variant="caption"
           color="secondaryText"
-        >{`${examTitle} · ${detail}`}</AppText>
+        >{`${translateExamText(examTitle)} · ${detail}`}</AppText>
       </View>
       <Columns minColumnWidth={88} maxColumnCount={3} gap={spacing.sm}>
         {items.map(entry => (

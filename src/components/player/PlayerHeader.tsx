@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { translateExamText } from '../../i18n/examText';
 import type { LocalAttempt } from '../../services/attempts/types';
 import {
   createThemedStyles,
@@ -41,7 +42,7 @@ export function PlayerHeader({
       numberOfLines={1}
       style={isWide ? styles.fill : visuallyHidden}
     >
-      {`${attempt.title} · ${t('common.classLevel', { classLevel })}`}
+      {`${translateExamText(attempt.title)} · ${t('common.classLevel', { classLevel })}`}
     </AppText>
   );
   const buttons = (
@@ -87,7 +88,7 @@ export function PlayerHeader({
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
             >
-              {attempt.title}
+              {translateExamText(attempt.title)}
             </AppText>
           }
         />

@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMistakeCount } from '../../hooks/queries/useMistakes';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { useTheme } from '../../theme';
 import { ExamIcon } from '../ExamIcon';
@@ -32,7 +33,7 @@ export function LearnSection({
           <ListRow
             key={id}
             leading={<ExamIcon examCode={exam.code} />}
-            title={title}
+            title={translateExamText(title)}
             subtitle={t('practice.sampleSummary', { count: questionCount })}
             onPress={() =>
               navigation.navigate('SampleQuestions', { paperId: id })

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { sizes, spacing } from '../../theme';
 import { formatShortDate } from '../../utils/formatDate';
@@ -82,7 +83,7 @@ export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
   return (
     <View>
       <ListRow
-        title={mock.title}
+        title={translateExamText(mock.title)}
         subtitle={t('practice.mockSummary', {
           count: mock.questionCount,
           minutes: mock.durationMinutes,
@@ -90,7 +91,7 @@ export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
         trailing={
           <Button
             {...action}
-            accessibilityLabel={`${action.label}: ${mock.title}`}
+            accessibilityLabel={`${action.label}: ${translateExamText(mock.title)}`}
             size="small"
             variant={isRetry ? 'secondary' : 'primary'}
           />

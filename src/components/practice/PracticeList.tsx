@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrefetchPapers } from '../../hooks/queries/usePrefetchPapers';
 import { useActiveStudent } from '../../hooks/useAccount';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { isExamForClass } from '../../services/exams/eligibility';
 import { ChipGroup } from '../ChipGroup';
@@ -71,7 +72,7 @@ export function PracticeList({
         label={t('practice.examLabel')}
         options={orderedExams.map(({ id, subject }) => ({
           value: id,
-          label: subject,
+          label: translateExamText(subject),
         }))}
         value={exam.id}
         onChange={onSelectExam}

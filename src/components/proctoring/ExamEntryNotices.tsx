@@ -6,6 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveStudent } from '../../hooks/useAccount';
+import { translateExamText } from '../../i18n/examText';
 import type { RootNavigation } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
 import { formatDate, formatDateTime } from '../../utils/formatDate';
@@ -51,7 +52,7 @@ export function WindowClosedNotice({
       icon={CalendarX}
       title={t('proctoring.closed.title')}
       message={t('proctoring.closed.message', {
-        exam: exam.title,
+        exam: translateExamText(exam.title),
         time: formatDateTime(session.windowEndsAt),
       })}
       action={{

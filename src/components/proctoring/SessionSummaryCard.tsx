@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { spacing } from '../../theme';
 import { formatDateTime } from '../../utils/formatDate';
@@ -24,7 +25,7 @@ export function SessionSummaryCard({
           align="center"
           headingLevel={2}
         >
-          {exam.title}
+          {translateExamText(exam.title)}
         </AppText>
         <AppText color="onHeroSecondary" align="center">
           {t('common.classLevel', { classLevel: session.classLevel })} ·{' '}

@@ -11,6 +11,7 @@ import type {
   StartExamMutation,
 } from '../../hooks/useStartExam';
 import { getErrorMessage } from '../../i18n/errorMessage';
+import { translateExamText } from '../../i18n/examText';
 import { hasErrorCode, type Schemas } from '../../services/api';
 import { getEntryTimes } from '../../services/proctoring/examEntry';
 import { contentWidths, spacing } from '../../theme';
@@ -46,7 +47,7 @@ function WindowCountdown({
   const remainingSec = ((isOpen ? closesAtMs : opensAtMs) - nowMs) / 1000;
   const label = t(
     isOpen ? 'proctoring.preExam.closesIn' : 'proctoring.preExam.opensIn',
-    { exam: enrolment.exam.title },
+    { exam: translateExamText(enrolment.exam.title) },
   );
   const countdown =
     remainingSec > secondsInDay
@@ -106,7 +107,7 @@ export function StartFooter({
         message: t('proctoring.confirmStudent.message', {
           name,
           classLevel,
-          exam: enrolment.exam.title,
+          exam: translateExamText(enrolment.exam.title),
         }),
         confirmLabel: t('proctoring.confirmStudent.confirm'),
       };

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { spacing, type Tone } from '../../theme';
 import { formatDateTime, formatFullDate } from '../../utils/formatDate';
@@ -73,7 +74,7 @@ function ResultDetails({ result }: { result: ResultSummary }): ReactElement {
       <Button
         label={t('results.list.seeAnalysis')}
         accessibilityLabel={t('results.list.seeAnalysisOf', {
-          title: result.title,
+          title: translateExamText(result.title),
         })}
         size="small"
         trailingIcon={ChevronRight}
@@ -97,7 +98,7 @@ export function ExamResultCard({
         <ExamIcon examCode={result.examCode} />
         <View style={styles.text}>
           <AppText variant="label" headingLevel={3}>
-            {result.title}
+            {translateExamText(result.title)}
           </AppText>
           <View style={styles.statusRow}>
             <AppText variant="caption" color="secondaryText">

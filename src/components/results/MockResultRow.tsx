@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { formatShortDate } from '../../utils/formatDate';
 import { formatScore } from '../../utils/formatResult';
@@ -15,8 +16,8 @@ export function MockResultRow({
   const navigation = useNavigation();
   return (
     <ListRow
-      title={result.title}
-      subtitle={`${result.examTitle} · ${formatShortDate(result.takenAt)}`}
+      title={translateExamText(result.title)}
+      subtitle={`${translateExamText(result.examTitle)} · ${formatShortDate(result.takenAt)}`}
       leading={<ExamIcon examCode={result.examCode} size={40} />}
       trailing={
         <AppText variant="label">

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { ChipGroup } from '../ChipGroup';
 import { SectionHeader } from '../SectionHeader';
@@ -23,7 +24,7 @@ export function ProgressSection({
         label={t('results.progress.examLabel')}
         options={exams.map(exam => ({
           value: exam.examId,
-          label: exam.examTitle,
+          label: translateExamText(exam.examTitle),
         }))}
         value={examId}
         onChange={setChosenExamId}

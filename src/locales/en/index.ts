@@ -16,6 +16,7 @@ import { profile } from './profile';
 import { questions } from './questions';
 import { results } from './results';
 import { settings } from './settings';
+import { starterExams } from './starterExams';
 import { states } from './states';
 import { uploads } from './uploads';
 
@@ -38,6 +39,7 @@ export const en = {
   questions,
   results,
   settings,
+  starterExams,
   states,
   uploads,
 };

@@ -17,6 +17,7 @@ import { profile } from './profile';
 import { questions } from './questions';
 import { results } from './results';
 import { settings } from './settings';
+import { starterExams } from './starterExams';
 import { states } from './states';
 import { uploads } from './uploads';
 
@@ -39,6 +40,7 @@ export const hi: typeof en = {
   questions,
   results,
   settings,
+  starterExams,
   states,
   uploads,
 };

@@ -12,6 +12,7 @@ import { usePaper } from '../../hooks/queries/usePaper';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/errorMessage';
+import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function MockStartScreen({
@@ -51,7 +52,11 @@ export function MockStartScreen({
 
   return (
     <Screen
-      title={paperQuery.data?.title ?? t('navigation.titles.MockStart')}
+      title={
+        paperQuery.data
+          ? translateExamText(paperQuery.data.title)
+          : t('navigation.titles.MockStart')
+      }
       width="reading"
       footer={paperQuery.data && footer}
     >

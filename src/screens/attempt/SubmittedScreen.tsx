@@ -19,6 +19,7 @@ import {
   useHasStorageFailure,
   useSaveStatus,
 } from '../../hooks/useAttempt';
+import { translateExamText } from '../../i18n/examText';
 import type { RootNavigation, RootScreenProps } from '../../navigation/types';
 import type { LocalAttempt } from '../../services/attempts/types';
 import { formatDate } from '../../utils/formatDate';
@@ -84,7 +85,7 @@ function SubmittedAttempt({
       <SubmissionHeadline
         status={status}
         reason={submission.reason}
-        attemptTitle={attempt.title}
+        attemptTitle={translateExamText(attempt.title)}
       />
       {status === 'pending' && (
         <>

@@ -17,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { useMistakeSets } from '../../hooks/queries/useMistakes';
+import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
 import { countMistakes } from '../../services/results/practiceAnswers';
@@ -74,13 +75,13 @@ function MistakeList({
             takenAt,
             questionIds,
           }) => {
-            const subtitle = `${kind === 'mock' ? examTitle : t('results.progress.exam')} · ${formatShortDate(takenAt)}`;
+            const subtitle = `${kind === 'mock' ? translateExamText(examTitle) : t('results.progress.exam')} · ${formatShortDate(takenAt)}`;
             return (
               <ListRow
                 key={attemptId}
-                title={title}
+                title={translateExamText(title)}
                 subtitle={subtitle}
-                accessibilityLabel={`${title}, ${subtitle}, ${t('results.mistakes.count', { count: questionIds.length })}`}
+                accessibilityLabel={`${translateExamText(title)}, ${subtitle}, ${t('results.mistakes.count', { count: questionIds.length })}`}
                 leading={<ExamIcon examCode={examCode} />}
                 trailing={
                   <Badge

@@ -8,6 +8,7 @@ import {
 import { QuestionSkeleton } from '../../components/questions/QuestionSkeleton';
 import { Screen } from '../../components/Screen';
 import { usePaper, usePaperSolutions } from '../../hooks/queries/usePaper';
+import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
 
@@ -56,7 +57,7 @@ export function SampleQuestionsScreen({
     <PracticeView
       // A cached set that the server has since corrected starts a new round.
       key={`${paper.id}:${paper.version}:${answerKey.version}`}
-      title={paper.title}
+      title={translateExamText(paper.title)}
       questions={joinSolutions(paper.questions, answerKey.solutions)}
       formulas={{ ...paper.formulas, ...answerKey.formulas }}
       classLevel={paper.classLevel}

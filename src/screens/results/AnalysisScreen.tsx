@@ -21,6 +21,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useShareCertificate } from '../../hooks/queries/useCertificate';
 import { useResultStats } from '../../hooks/queries/useResults';
+import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
 
@@ -41,7 +42,7 @@ function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
 
   return (
     <Screen
-      title={stats.title}
+      title={translateExamText(stats.title)}
       headerRight={
         stats.award && (
           <IconButton

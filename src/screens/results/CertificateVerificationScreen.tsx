@@ -12,6 +12,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useCertificateVerification } from '../../hooks/queries/useCertificate';
+import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 import { hasErrorCode, type Schemas } from '../../services/api';
 import { spacing, useTheme } from '../../theme';
@@ -27,7 +28,7 @@ function Verification({
   const isValid = status === 'valid';
   const fields = [
     ['student', certificate.initials],
-    ['exam', certificate.examTitle],
+    ['exam', translateExamText(certificate.examTitle)],
     ['class', certificate.classLevel],
     ['award', t(`results.certificate.awards.${certificate.award}`)],
   ] as const;

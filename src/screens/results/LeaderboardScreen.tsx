@@ -14,6 +14,7 @@ import {
   type LeaderboardScope,
 } from '../../hooks/queries/useLeaderboard';
 import { useActiveStudent } from '../../hooks/useAccount';
+import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
@@ -69,7 +70,7 @@ export function LeaderboardScreen({
           style={styles.chips}
         />
         <AppText variant="smallLabel" color="secondaryText">
-          {leaderboard?.examTitle}
+          {leaderboard && translateExamText(leaderboard.examTitle)}
         </AppText>
       </View>
       <QueryView query={query} skeleton={skeleton}>
