@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/globalSetup.ts',
+    // As in the production entry.
+    setupFiles: ['zod/compile'],
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,
     testTimeout: 60_000,

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import pg from 'pg';
-import { StartupError } from '../src/config.ts';
+import { connectClient } from '../src/db/connectionErrors.ts';
 
 const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/padak_dev';
@@ -22,26 +22,14 @@ export function getSiblingDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-function describeRefusal(error: NodeJS.ErrnoException): string {
-  const url = new URL(getDevDatabaseUrl());
-  url.password = '';
-  return (
-    `Cannot connect to PostgreSQL at ${url.href} (${error.message || error.code}). ` +
-    'Start PostgreSQL, or set DATABASE_URL in server/.env to a server and a user that can create databases.'
-  );
-}
-
 /** Runs statements on the `postgres` database, from which other databases are created and dropped. */
 export async function runOnMaintenanceDatabase(
   runStatements: (client: pg.Client) => Promise<unknown>,
 ): Promise<void> {
-  const client = new pg.Client({
-    connectionString: getSiblingDatabaseUrl('postgres'),
-    connectionTimeoutMillis: 10_000,
-  });
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new StartupError(describeRefusal(error));
-  });
+  const client = await connectClient(
+    getSiblingDatabaseUrl('postgres'),
+    'Start PostgreSQL, or set DATABASE_URL in server/.env to a server and a user that can create databases.',
+  );
   try {
     await runStatements(client);
   } finally {

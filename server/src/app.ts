@@ -1,12 +1,20 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
 import express, { type Express, type Request, type Router } from 'express';
 import type { Dependencies } from './dependencies.ts';
 import { NotFoundError } from './http/errors.ts';
+import { createHealthRouter } from './http/health.ts';
 import { API_PREFIX } from './http/openApi.ts';
 import { createProblemHandler } from './http/problem.ts';
 import { createRequestLog } from './http/requestLog.ts';
 import { createSecurityHeaders } from './http/securityHeaders.ts';
 import { serveSinglePageApp } from './http/singlePageApp.ts';
 import { routes } from './routes.ts';
+
+const FASTEST_COMPRESSION = {
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 function rejectUnknownRoute(request: Request): never {
   throw new NotFoundError(
@@ -17,8 +25,11 @@ function rejectUnknownRoute(request: Request): never {
 
 function createApiRouter(dependencies: Dependencies): Router {
   const router = express.Router();
+  const compressResponse = compression(FASTEST_COMPRESSION);
   for (const route of routes) {
-    router[route.method](route.path, (request, response) => {
+    // Only reads are large. Compression uses libuv's threads, for which an answer must not wait.
+    const middleware = route.method === 'get' ? [compressResponse] : [];
+    router[route.method](route.path, ...middleware, (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       return route.handleRequest(dependencies, request, response);
     });
@@ -28,12 +39,13 @@ function createApiRouter(dependencies: Dependencies): Router {
 
 /** One origin for the API, the admin console and the web version. */
 export function createApp(dependencies: Dependencies): Express {
-  const { config, logger } = dependencies;
+  const { config, logger, database } = dependencies;
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.use(createRequestLog(logger), createSecurityHeaders());
   app.use(API_PREFIX, createApiRouter(dependencies));
+  app.use(createHealthRouter(database));
   app.use(
     '/admin',
     serveSinglePageApp(config.ADMIN_DIRECTORY),

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import { pushConfigShape } from './gateways/push/pushConfig.ts';
 
 function resolveProjectPath(path: string): string {
   return fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -18,8 +19,11 @@ export const configSchema = z.object({
     error: 'expected a postgres:// address',
   }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(200).default(10),
-  HOST: z.string().default('0.0.0.0'),
+  // The port serves plain HTTP and trusts X-Forwarded-For, so only the TLS proxy may reach it.
+  HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(4000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   TOKEN_SECRET: z
     .string({ error: 'expected a random string of at least 32 characters' })
@@ -53,8 +57,22 @@ export const productionConfigSchema = configSchema.extend({
   MAIL_FROM: z.email('expected an e-mail address'),
   SMS_GATEWAY_URL: httpsUrlSchema.optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
+  ...pushConfigShape,
 });
 
+/** Read when S3_ENDPOINT or S3_BUCKET is set. Without them, files go to STORAGE_DIRECTORY. */
+export const s3ConfigSchema = z.object({
+  S3_ENDPOINT: z.url({
+    protocol: /^https?$/,
+    error: 'expected an https:// or http:// address',
+  }),
+  S3_BUCKET: z.string(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string(),
+  S3_SECRET_ACCESS_KEY: z.string(),
+});
+
+export type S3Config = z.output<typeof s3ConfigSchema>;
 export type Config = z.output<typeof configSchema>;
 export type ProductionConfig = z.output<typeof productionConfigSchema>;
 

@@ -1,6 +1,12 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 import type { Config } from './config.ts';
+
+const standardOutput = destination({
+  sync: false,
+  minLength: 8192,
+  periodicFlush: 1000,
+});
 
 /** Drizzle's wrapper lists the query's parameters in its message; its cause is the driver's error. */
 export function unwrapQueryError(error: unknown): unknown {
@@ -15,6 +21,10 @@ function serializeError(loggedError: unknown): object {
     : { message: String(error) };
 }
 
+/** Lines are written in batches, at least once a second and on exit. */
 export function createLogger(level: Config['LOG_LEVEL']): Logger {
-  return pino({ level, base: null, serializers: { err: serializeError } });
+  return pino(
+    { level, base: null, serializers: { err: serializeError } },
+    standardOutput,
+  );
 }

@@ -23,12 +23,16 @@ import { overviewAdminRoutes } from './modules/overview/overview.admin.routes.ts
 import { certificateRoutes } from './modules/certificates/certificates.routes.ts';
 import { resultAdminRoutes } from './modules/results/results.admin.routes.ts';
 import { resultRoutes } from './modules/results/results.routes.ts';
+import { noticeAdminRoutes } from './modules/notices/notices.admin.routes.ts';
+import { noticeRoutes } from './modules/notices/notices.routes.ts';
+import { pushRoutes } from './modules/push/push.routes.ts';
 import { timeRoutes } from './modules/time/time.routes.ts';
 
 export const routes: Route[] = [
   // A literal path must precede a parameterized path that also matches it.
   ...attemptRoutes,
   ...proctoringRoutes,
+  ...paperRoutes,
   ...resultRoutes,
   ...timeRoutes,
   ...examRoutes,
@@ -47,9 +51,11 @@ export const routes: Route[] = [
   ...studentAdminRoutes,
   ...privacyAdminRoutes,
   ...auditAdminRoutes,
-  ...paperRoutes,
   ...paperAdminRoutes,
   ...proctoringAdminRoutes,
   ...resultAdminRoutes,
   ...certificateRoutes,
+  ...noticeRoutes,
+  ...noticeAdminRoutes,
+  ...pushRoutes,
 ];

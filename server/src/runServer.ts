@@ -1,7 +1,16 @@
 import type { Express } from 'express';
 import type { Dependencies } from './dependencies.ts';
 import { startHttpServer } from './http/listen.ts';
+import { bindMessageClasses } from './http/messageClasses.ts';
+import { createMetricsApp } from './http/metrics.ts';
 import { startWorker } from './jobs/worker.ts';
+
+/** The listeners stay, because npm forwards a signal that the process group has already received. */
+function waitForSignal(): Promise<NodeJS.Signals> {
+  return new Promise(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+}
 
 /** Serves `app` and runs the jobs until SIGINT or SIGTERM. Requests and jobs in progress end before the database closes. */
 export async function runServer(
@@ -9,13 +18,29 @@ export async function runServer(
   dependencies: Dependencies,
 ): Promise<void> {
   const { config, logger, database } = dependencies;
-  const httpServer = await startHttpServer(app, config.HOST, config.PORT);
+  const httpServer = await startHttpServer(
+    app,
+    config.HOST,
+    config.PORT,
+    bindMessageClasses(app),
+  );
+  const metricsServer = config.METRICS_PORT
+    ? await startHttpServer(
+        createMetricsApp(database),
+        config.METRICS_HOST,
+        config.METRICS_PORT,
+      )
+    : null;
   const worker = await startWorker(dependencies);
   logger.info({ port: httpServer.port }, 'listening');
 
-  await new Promise(resolve =>
-    process.once('SIGINT', resolve).once('SIGTERM', resolve),
-  );
+  const signal = await Promise.race([waitForSignal(), worker.promise]);
+  if (!signal) {
+    // Exiting lets the supervisor start a process whose jobs run.
+    throw new Error('the job worker stopped unexpectedly');
+  }
+  logger.info({ signal }, 'shutting down');
   await Promise.all([httpServer.close(), worker.stop()]);
+  await metricsServer?.close();
   await database.$client.end();
 }

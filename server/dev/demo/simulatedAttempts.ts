@@ -20,7 +20,9 @@ export async function simulateExamAttempts(
   const rows = await queryRows<{ id: string }>(
     database,
     sql`with paper as (
-      update papers set frozen_at = coalesce(frozen_at, published_at) where session_id = ${sessionId} returning id
+      select id from papers where session_id = ${sessionId}
+    ), frozen as (
+      update papers set frozen_at = published_at where session_id = ${sessionId} and frozen_at is null
     ), new_enrolments as (
       insert into enrolments (student_id, session_id, status, class_level, school, city, state, school_key, created_at)
       select students.id, exam_sessions.id, 'submitted', exam_sessions.class_level, school, city, state,

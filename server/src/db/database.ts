@@ -9,6 +9,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A prepared plan that scans a small table outlives the table's growth in an exam's first minute. A new connection plans again. */
+const MAX_CONNECTION_USE_COUNT = 2000;
 const casing = 'snake_case';
 const dialect = new PgDialect({ casing });
 
@@ -25,6 +27,9 @@ export function connectDatabase(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    maxUses: MAX_CONNECTION_USE_COUNT,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // An unhandled 'error' event, from an idle or a checked-out connection, would end the process when PostgreSQL restarts.
   const logConnectionError = (error: Error): void =>

@@ -43,10 +43,10 @@ export function getRequestedStudentId(request: Request): string | null {
   return result.data ?? null;
 }
 
-async function authorizeAccount(
+function authorizeAccount(
   { config, clock }: Dependencies,
   request: Request,
-): Promise<string> {
+): string {
   const accessToken = request
     .get('Authorization')
     ?.match(/^Bearer (\S+)$/i)?.[1];
@@ -94,7 +94,7 @@ export async function authorizeRequest(
   if (typeof access !== 'string') {
     return { staff: await authorizeStaff(dependencies, request, access) };
   }
-  const accountId = await authorizeAccount(dependencies, request);
+  const accountId = authorizeAccount(dependencies, request);
   if (access === 'account') {
     return { accountId };
   }

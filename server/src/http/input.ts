@@ -12,6 +12,12 @@ export interface Upload {
 
 export type UploadedFile = Pick<Express.Multer.File, 'buffer' | 'originalname'>;
 
+/** Fills `request.body`, and returns the file of a route that takes an upload. */
+type BodyReader = (
+  request: Request,
+  response: Response,
+) => Promise<UploadedFile | undefined>;
+
 const DEFAULT_MAX_BODY_BYTES = 100 * 1024;
 const MAX_MULTIPART_FIELD_COUNT = 20;
 const MAX_REPORTED_ISSUE_COUNT = 20;
@@ -70,74 +76,68 @@ function createTooLargeError(field: string, maxBytes: number): HttpError {
   return error;
 }
 
-async function readJsonBody(
-  request: Request,
-  response: Response,
-  maxBytes: number,
-): Promise<void> {
-  try {
-    await promisify(express.json({ limit: maxBytes }))(request, response);
-  } catch (error) {
-    if (
-      error instanceof Error &&
-      'type' in error &&
-      error.type === 'entity.too.large'
-    ) {
-      throw createTooLargeError('body', maxBytes);
+function createJsonReader(maxBytes: number): BodyReader {
+  const parseJson = promisify(express.json({ limit: maxBytes }));
+  return async (request, response) => {
+    try {
+      await parseJson(request, response);
+      return undefined;
+    } catch (error) {
+      if (
+        error instanceof Error &&
+        'type' in error &&
+        error.type === 'entity.too.large'
+      ) {
+        throw createTooLargeError('body', maxBytes);
+      }
+      throw new ValidationError([
+        { field: 'body', message: 'expected a JSON object in UTF-8' },
+      ]);
     }
-    throw new ValidationError([
-      { field: 'body', message: 'expected a JSON object in UTF-8' },
-    ]);
-  }
+  };
 }
 
-async function readMultipartBody(
-  request: Request,
-  response: Response,
-  { field, maxBytes }: Upload,
-): Promise<UploadedFile> {
+function createMultipartReader({ field, maxBytes }: Upload): BodyReader {
   const limits = {
     fileSize: maxBytes,
     files: 1,
     fields: MAX_MULTIPART_FIELD_COUNT,
     fieldSize: DEFAULT_MAX_BODY_BYTES,
   };
-  try {
-    await promisify(multer({ limits, defParamCharset: 'utf8' }).single(field))(
-      request,
-      response,
-    );
-  } catch (error) {
-    if (
-      error instanceof multer.MulterError &&
-      error.code === 'LIMIT_FILE_SIZE'
-    ) {
-      throw createTooLargeError(field, maxBytes);
+  const parseMultipart = promisify(
+    multer({ limits, defParamCharset: 'utf8' }).single(field),
+  );
+  return async (request, response) => {
+    try {
+      await parseMultipart(request, response);
+    } catch (error) {
+      if (
+        error instanceof multer.MulterError &&
+        error.code === 'LIMIT_FILE_SIZE'
+      ) {
+        throw createTooLargeError(field, maxBytes);
+      }
+      throw new ValidationError([
+        { field, message: `malformed multipart body (${String(error)})` },
+      ]);
     }
-    throw new ValidationError([
-      { field, message: `malformed multipart body (${String(error)})` },
-    ]);
-  }
-  if (!request.file) {
-    throw new ValidationError([
-      { field, message: 'expected a file in a multipart/form-data body' },
-    ]);
-  }
-  return request.file;
+    if (!request.file) {
+      throw new ValidationError([
+        { field, message: 'expected a file in a multipart/form-data body' },
+      ]);
+    }
+    return request.file;
+  };
 }
 
-/** Fills `request.body`, and returns the file of a route that takes an upload. */
-export async function readRequestBody(
-  request: Request,
-  response: Response,
-  {
-    upload,
-    maxBodyBytes = DEFAULT_MAX_BODY_BYTES,
-  }: { upload?: Upload; maxBodyBytes?: number },
-): Promise<UploadedFile | undefined> {
-  if (upload) {
-    return readMultipartBody(request, response, upload);
-  }
-  await readJsonBody(request, response, maxBodyBytes);
-  return undefined;
+export function createBodyReader({
+  upload,
+  maxBodyBytes = DEFAULT_MAX_BODY_BYTES,
+}: {
+  upload?: Upload;
+  maxBodyBytes?: number;
+}): BodyReader {
+  return upload
+    ? createMultipartReader(upload)
+    : createJsonReader(maxBodyBytes);
 }

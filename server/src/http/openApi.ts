@@ -14,12 +14,9 @@ export const API_PREFIX = '/api/v1';
 const binarySchema = z.string().meta({ format: 'binary' });
 
 const studentHeadersSchema = z.object({
-  'X-Student-Id': z
-    .uuid()
-    .optional()
-    .meta({
-      description: "One of the account's students. Default: its first.",
-    }),
+  'X-Student-Id': z.uuid().optional().meta({
+    description: "One of the account's students. Default: its first.",
+  }),
 });
 
 function describeSecurity({ access }: Route): RouteConfig['security'] {

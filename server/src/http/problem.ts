@@ -2,7 +2,10 @@ import { STATUS_CODES } from 'node:http';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { HttpError } from './errors.ts';
+import { isConnectionError } from '../db/connectionErrors.ts';
+import { HttpError, ServiceUnavailableError } from './errors.ts';
+
+const OUTAGE_RETRY_SECONDS = 5;
 
 export const problemSchema = z
   .object({
@@ -33,6 +36,21 @@ function convertToHttpError(error: unknown): HttpError | null {
     : null;
 }
 
+/** Its detail says nothing of the cause, which only the log holds. */
+function createServerError(error: unknown): HttpError {
+  return isConnectionError(error)
+    ? new ServiceUnavailableError(
+        'service_unavailable',
+        'the database or the file store is unreachable',
+        OUTAGE_RETRY_SECONDS,
+      )
+    : new HttpError(
+        500,
+        'internal_error',
+        'the server failed to process the request',
+      );
+}
+
 export function createProblemHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     let httpError = convertToHttpError(error);
@@ -41,11 +59,7 @@ export function createProblemHandler(logger: Logger): ErrorRequestHandler {
         { err: error, requestId: response.get('X-Request-Id') },
         'request failed',
       );
-      httpError = new HttpError(
-        500,
-        'internal_error',
-        'the server failed to process the request',
-      );
+      httpError = createServerError(error);
     }
     if (response.headersSent) {
       // A truncated download must not look complete.

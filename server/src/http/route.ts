@@ -3,11 +3,12 @@ import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import { authorizeRequest, type Access, type Caller } from './access.ts';
 import {
+  createBodyReader,
   parseInput,
-  readRequestBody,
   type Upload,
   type UploadedFile,
 } from './input.ts';
+import { assertCapacity, type Priority } from './overload.ts';
 
 /** What the router and the OpenAPI document know about a route. */
 interface RouteContract {
@@ -17,6 +18,8 @@ interface RouteContract {
   path: string;
   summary: string;
   access: Access;
+  /** Under overload, lower priorities are refused first. Default: normal. */
+  priority?: Priority;
   params?: z.ZodObject;
   query?: z.ZodObject;
   /** The JSON body, or with `upload` the other fields of the multipart body. */
@@ -72,7 +75,13 @@ export function defineRoute<
 >(
   definition: Pick<
     RouteContract,
-    'operationId' | 'method' | 'path' | 'summary' | 'maxBodyBytes' | 'status'
+    | 'operationId'
+    | 'method'
+    | 'path'
+    | 'summary'
+    | 'priority'
+    | 'maxBodyBytes'
+    | 'status'
   > & {
     access: RouteAccess;
     params?: Params;
@@ -88,13 +97,15 @@ export function defineRoute<
   },
 ): Route {
   const { handle, ...contract } = definition;
+  const readBody = createBodyReader(contract);
 
   async function handleRequest(
     dependencies: Dependencies,
     request: Request,
     response: Response,
   ): Promise<void> {
-    // Authorization comes first, so that no body is buffered for an unknown caller.
+    assertCapacity(dependencies.database, contract.priority);
+    // Authorization precedes the body, so that no body is buffered for an unknown caller.
     const caller = await authorizeRequest(
       dependencies,
       request,
@@ -102,7 +113,7 @@ export function defineRoute<
     );
     const file =
       contract.body || contract.upload
-        ? await readRequestBody(request, response, contract)
+        ? await readBody(request, response)
         : undefined;
     const context = {
       ...caller,

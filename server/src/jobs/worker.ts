@@ -56,6 +56,8 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
   return run({
     ...buildRunnerOptions(dependencies),
     concurrency: WORKER_CONCURRENCY,
+    // Only the batched writes are retried. An unbatched one that fails during a database outage ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(cronItems),
   });
 }

@@ -106,7 +106,7 @@ export async function startTestServer(
     sentMessages,
     anonymousClient: createApiClient(origin),
     async signInStudent(student) {
-      const accessToken = await signAccessToken(
+      const accessToken = signAccessToken(
         config.TOKEN_SECRET,
         student.accountId,
         addYears(clock.getNow(), 5),

@@ -30,6 +30,14 @@ export const keyCorrections = pgTable('key_corrections', {
   correctedAt: defineInstantColumn().notNull(),
 });
 
+function buildOptionMarksSql(optionIndex: number): string {
+  return `case
+      when marking.rule = 'dropped' then 0
+      when marking.rule = 'marksToAll' or ${optionIndex} = any(marking.accepted_indexes) then marking.marks_correct
+      else marking.marks_wrong
+    end`;
+}
+
 /**
  * The one definition of what a response is worth, with section marks and key corrections applied:
  * `coalesce(option_marks[chosen_index + 1], blank_marks)`.
@@ -47,15 +55,7 @@ export const questionMarkings = pgView('question_markings', {
   select questions.id as question_id, questions.paper_id, questions.section_id, marking.rule, marking.accepted_indexes,
     case when marking.rule = 'dropped' then 0 else marking.marks_correct end as max_marks,
     case when marking.rule = 'marksToAll' then marking.marks_correct else 0 end as blank_marks,
-    array(
-      select case
-        when marking.rule = 'dropped' then 0
-        when marking.rule = 'marksToAll' or option_index = any(marking.accepted_indexes) then marking.marks_correct
-        else marking.marks_wrong
-      end
-      from generate_series(0, 4) as option_index
-      order by option_index
-    ) as option_marks
+    array[${sql.raw([0, 1, 2, 3, 4].map(buildOptionMarksSql).join(', '))}] as option_marks
   from questions
   join paper_sections on paper_sections.id = questions.section_id and paper_sections.paper_id = questions.paper_id
   join papers on papers.id = questions.paper_id

@@ -12,6 +12,7 @@ export const attemptAdminRoutes = [
     summary:
       'Give one candidate, or all, extra time. It also applies to attempts that start later',
     access: ['administrator'],
+    priority: 'high',
     params: idParamsSchema,
     body: extensionInputSchema,
     response: z.object({ extendedAttemptCount: z.int() }),

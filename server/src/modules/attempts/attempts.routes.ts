@@ -25,6 +25,7 @@ export const attemptRoutes = [
       'Save changed responses of the student in X-Student-Id. An empty batch is a heartbeat',
     // The save statement checks the student itself, which spares the busiest route a round trip.
     access: 'account',
+    priority: 'high',
     params: idParamsSchema,
     body: saveInputSchema,
     response: syncStateSchema,
@@ -43,6 +44,7 @@ export const attemptRoutes = [
     path: '/attempts',
     summary: 'Start a mock or an exam, or resume the attempt in progress',
     access: 'student',
+    priority: 'high',
     body: startInputSchema,
     response: attemptSchema,
     handle: ({ dependencies, student, body, now }) =>
@@ -55,6 +57,7 @@ export const attemptRoutes = [
     summary:
       'Save the unsent responses and finalize the attempt. A stale submit leaves finalizedAt null',
     access: 'student',
+    priority: 'high',
     params: idParamsSchema,
     body: submitInputSchema,
     response: attemptSchema,
@@ -78,6 +81,7 @@ export const attemptRoutes = [
     path: '/attempts/:id',
     summary: 'An attempt with its saved responses',
     access: 'student',
+    priority: 'high',
     params: idParamsSchema,
     response: attemptSchema,
     handle: ({ dependencies, student, params, now }) =>

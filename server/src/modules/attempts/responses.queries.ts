@@ -44,7 +44,9 @@ export const saveBeforeDeadline = definePreparedQuery<
   'save_before_deadline',
   `with attempt as (
     update attempts set last_seen_at = $6
-    where id = $3 and device_id = $5 and status = 'inProgress' and deadline > $7
+    where id = $3 and device_id = $5 and deadline > $7
+      -- Not "= 'inProgress'": the planner would scan that partial index, which its statistics believe to be empty.
+      and status not in ('submitted', 'autoSubmitted')
       and student_id = (select id from (${ACTIVE_STUDENT_SQL}) as student where not "isDeletionPending")
       and not exists (select from ${buildIncomingSql('$4')} where ${IS_INVALID_SQL})
     returning id, deadline, status

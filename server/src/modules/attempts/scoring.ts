@@ -1,5 +1,15 @@
 import { definePreparedQuery, type Database } from '../../db/database.ts';
 
+/** The score of the row of `attempts`. `markings` names `question_markings` or a selection of it. */
+export function buildScoreSql(markings: string): string {
+  return `(
+    select coalesce(sum(coalesce(option_marks[responses.chosen_index + 1], blank_marks)), 0)
+    from ${markings}
+    left join responses on responses.attempt_id = attempts.id and responses.question_id = ${markings}.question_id
+    where ${markings}.paper_id = attempts.paper_id
+  )`;
+}
+
 // The markings are materialized so that they are calculated once per question, not once per response.
 const updateScores = definePreparedQuery<[attemptIds: string[]]>(
   'update_scores',
@@ -9,12 +19,7 @@ const updateScores = definePreparedQuery<[attemptIds: string[]]>(
     where paper_id = any(array(select distinct paper_id from attempts where id = any($1)))
   )
   update attempts
-  set score = (
-    select coalesce(sum(coalesce(marking.option_marks[responses.chosen_index + 1], marking.blank_marks)), 0)
-    from marking
-    left join responses on responses.attempt_id = attempts.id and responses.question_id = marking.question_id
-    where marking.paper_id = attempts.paper_id
-  )
+  set score = ${buildScoreSql('marking')}
   where id = any($1) and status <> 'inProgress'`,
 );
 

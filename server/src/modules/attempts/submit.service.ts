@@ -11,11 +11,12 @@ import type { Attempt, SubmitInput } from './attempts.schemas.ts';
 import { getAttempt } from './attempts.service.ts';
 import { isHeldByDevice } from './devices.ts';
 import { isStampedInTime, storeResponses } from './responses.service.ts';
-import { scoreAttempts } from './scoring.ts';
+import { buildScoreSql } from './scoring.ts';
 
 /** A `deadline` submit that arrives earlier than this comes from a wrong clock, or predates an extension. */
 const DEADLINE_TOLERANCE_MS = 5000;
 
+/** An earlier statement has locked the attempt, so the score includes every save that was acknowledged. */
 const closeAttempt = definePreparedQuery<
   [
     attemptId: string,
@@ -29,7 +30,8 @@ const closeAttempt = definePreparedQuery<
   `with closed as (
     update attempts
     set status = $2, submit_reason = $3, submitted_at = $4, finalized_at = $5, last_seen_at = $5,
-      time_used_sec = extract(epoch from least($4, deadline) - started_at) - closed_sec
+      time_used_sec = extract(epoch from least($4, deadline) - started_at) - closed_sec,
+      score = ${buildScoreSql('question_markings')}
     where id = $1
     returning enrolment_id
   )
@@ -67,7 +69,6 @@ async function finalizeAttempt(
       ? min([attempt.deadline, now])
       : clamp(input.submittedAt, { start: attempt.startedAt, end: now });
   await closeAttempt(transaction, attempt.id, status, reason, submittedAt, now);
-  await scoreAttempts(transaction, [attempt.id]);
   if (attempt.kind === 'mock') {
     await recordMockResult(transaction, attempt.studentId, attempt.id);
   }

@@ -1,5 +1,6 @@
-import { addMinutes } from 'date-fns';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import { addMinutes, getUnixTime } from 'date-fns';
+import jwt from 'jsonwebtoken';
 import { UnauthorizedError } from '../../http/errors.ts';
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
@@ -9,38 +10,34 @@ export function signAccessToken(
   secret: string,
   accountId: string,
   now: Date,
-): Promise<string> {
-  return new SignJWT()
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(accountId)
-    .setExpirationTime(addMinutes(now, ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(Buffer.from(secret));
+): string {
+  const expiresAt = addMinutes(now, ACCESS_TOKEN_LIFETIME_MINUTES);
+  return jwt.sign(
+    { sub: accountId, exp: getUnixTime(expiresAt) },
+    createSecretKey(secret, 'utf8'),
+    {
+      algorithm: ALGORITHM,
+      noTimestamp: true,
+    },
+  );
 }
 
-/** Returns the id of the account that the token names. */
-export async function verifyAccessToken(
+/** Returns the id of the account that the token names. It is synchronous, so that a save never waits for a thread that is hashing a password. */
+export function verifyAccessToken(
   secret: string,
   accessToken: string,
   now: Date,
-): Promise<string> {
+): string {
   try {
-    const { payload } = await jwtVerify<{ sub: string }>(
-      accessToken,
-      Buffer.from(secret),
-      {
-        algorithms: [ALGORITHM],
-        requiredClaims: ['sub', 'exp'],
-        currentDate: now,
-      },
-    );
-    return payload.sub;
+    const { sub } = jwt.verify(accessToken, createSecretKey(secret, 'utf8'), {
+      algorithms: [ALGORITHM],
+      clockTimestamp: getUnixTime(now),
+    });
+    return String(sub);
   } catch (error) {
-    if (error instanceof errors.JOSEError) {
-      throw new UnauthorizedError(
-        'unauthenticated',
-        `the access token was refused (${error.code})`,
-      );
-    }
-    throw error;
+    throw new UnauthorizedError(
+      'unauthenticated',
+      `the access token was refused (${String(error)})`,
+    );
   }
 }

@@ -28,9 +28,10 @@ import {
 } from './auth.service.ts';
 import { resendChallenge, sendChallenge } from './codeChallenges.ts';
 import {
-  clearRefreshCookie,
+  clearSessionCookies,
   getRefreshCookie,
   issueTokens,
+  rotateRefreshCookie,
   type ResponseContext,
 } from './sessionTokens.ts';
 
@@ -68,7 +69,8 @@ export const authRoutes = [
     access: 'public',
     body: resendCodeBodySchema,
     response: codeChallengeSchema,
-    handle: context => resendChallenge(context, context.body.challengeId),
+    handle: context =>
+      resendChallenge(context, context.body.challengeId, context.body.deviceId),
   }),
   defineRoute({
     operationId: 'verifySignUp',
@@ -101,10 +103,11 @@ export const authRoutes = [
     body: forgotPasswordBodySchema,
     response: codeChallengeSchema,
     handle: context =>
-      sendChallenge(context, {
-        purpose: 'passwordReset',
-        identifier: context.body.identifier,
-      }),
+      sendChallenge(
+        context,
+        { purpose: 'passwordReset', identifier: context.body.identifier },
+        context.body.deviceId,
+      ),
   }),
   defineRoute({
     operationId: 'resetPassword',
@@ -123,14 +126,16 @@ export const authRoutes = [
     path: '/auth/refresh',
     summary: 'Exchange a refresh token for new tokens',
     access: 'public',
+    priority: 'high',
     body: refreshTokenBodySchema,
     response: tokensSchema,
     async handle(context) {
       const { dependencies, now, body, request } = context;
-      const refreshToken = body.refreshToken ?? getRefreshCookie(request);
+      const { database } = dependencies;
       const session =
-        refreshToken &&
-        (await rotateRefreshToken(dependencies.database, refreshToken, now));
+        body.refreshToken === undefined
+          ? await rotateRefreshCookie(database, request, now)
+          : await rotateRefreshToken(database, body.refreshToken, now);
       if (!session) {
         throw new UnauthorizedError(
           'invalid_refresh_token',
@@ -153,7 +158,7 @@ export const authRoutes = [
       if (refreshToken) {
         await endAccountSession(context.dependencies.database, refreshToken);
       }
-      clearRefreshCookie(context);
+      clearSessionCookies(context);
     },
   }),
   defineRoute({
@@ -167,7 +172,7 @@ export const authRoutes = [
         context.dependencies.database,
         context.accountId,
       );
-      clearRefreshCookie(context);
+      clearSessionCookies(context);
     },
   }),
 ];

@@ -1,6 +1,5 @@
 import { argon2id, hash, verify } from 'argon2';
-import pLimit from 'p-limit';
-import { ServiceUnavailableError } from '../../http/errors.ts';
+import { createBoundedQueue } from '../../http/overload.ts';
 
 const HASH_OPTIONS = {
   type: argon2id,
@@ -8,24 +7,13 @@ const HASH_OPTIONS = {
   timeCost: 2,
   parallelism: 1,
 } as const;
-const MAX_QUEUED_HASH_COUNT = 400;
-const RETRY_AFTER_SECONDS = 5;
 
-// Hashes share libuv's four threads with access token verification, which every answer save needs.
-const hashQueue = pLimit(2);
-
-function enqueueHash<Result>(
-  calculateHash: () => Promise<Result>,
-): Promise<Result> {
-  if (hashQueue.pendingCount >= MAX_QUEUED_HASH_COUNT) {
-    throw new ServiceUnavailableError(
-      'overloaded',
-      `${hashQueue.pendingCount} password hashes are queued`,
-      RETRY_AFTER_SECONDS,
-    );
-  }
-  return hashQueue(calculateHash);
-}
+// A burst of sign-ins leaves two of libuv's four threads to other requests.
+const enqueueHash = createBoundedQueue({
+  name: 'password hash',
+  concurrency: 2,
+  maxPendingCount: 400,
+});
 
 /** Keyboards encode one Devanagari letter in different ways. */
 function normalizePassword(password: string): string {

@@ -73,6 +73,7 @@ export const paperRoutes = [
     summary:
       'Get an image of a practice paper, or of a paper that the student has started',
     access: 'student',
+    priority: 'high',
     params: z.object({ id: idSchema, imageId: imageIdSchema }),
     produces: 'image/*',
     async handle({ dependencies: { database }, student, params, response }) {
@@ -86,6 +87,7 @@ export const paperRoutes = [
     path: '/attempts/:id/paper',
     summary: "Get the questions of the student's own attempt",
     access: 'student',
+    priority: 'high',
     params: idParamsSchema,
     response: paperSchema,
     produces: 'application/json',

@@ -24,6 +24,7 @@ export const privacyRoutes = [
     path: '/account/export',
     summary: "The account's personal data, as an indented JSON file",
     access: 'account',
+    priority: 'low',
     produces: 'application/octet-stream',
     async handle({ dependencies, accountId, now, response }) {
       const dataExport = dataExportSchema.parse(

@@ -107,6 +107,7 @@ export const proctoringAdminRoutes = [
     path: '/admin/proctoring/events/:id/snapshot',
     summary: "Get an event's photo",
     access: REVIEWER_ROLES,
+    priority: 'low',
     params: idParamsSchema,
     produces: 'image/jpeg',
     async handle({ dependencies, params, response }) {

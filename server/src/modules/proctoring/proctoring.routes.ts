@@ -26,6 +26,7 @@ export const proctoringRoutes = [
     path: '/proctor-events/:id/snapshot',
     summary: "Store an event's JPEG photo; the first upload is kept",
     access: 'student',
+    priority: 'low',
     params: idParamsSchema,
     upload: { field: 'file', maxBytes: MAX_SNAPSHOT_BYTES },
     handle: ({ dependencies, student, params, file, now }) =>

@@ -60,7 +60,7 @@ export async function saveSnapshot(
   try {
     // A retry completes a failed write, but never replaces a stored photo.
     if (!isRepeat || !(await fileStorage.exists(fileKey))) {
-      await fileStorage.put(fileKey, jpeg, { contentType: 'image/jpeg' });
+      await fileStorage.put(fileKey, jpeg);
     }
   } catch (error) {
     logger.warn({ err: error }, 'snapshot write failed');

@@ -8,6 +8,7 @@ export const timeRoutes = [
     path: '/time',
     summary: 'The server time, on which every window and deadline is based',
     access: 'public',
+    priority: 'high',
     response: z.object({ serverTime: z.date() }),
     handle: async ({ now }) => ({ serverTime: now }),
   }),

@@ -8,11 +8,13 @@ import { addReportPage } from './reportPage.ts';
 
 const RENDER_DELAY_MS = 25;
 
-const enqueueRender = createBoundedQueue({ name: 'certificate', concurrency: 1, maxPendingCount: 60 });
+const enqueueRender = createBoundedQueue({
+  name: 'certificate',
+  concurrency: 1,
+  maxPendingCount: 60,
+});
 
-function drawDocument(
-  content: CertificateContent,
-): Promise<Buffer> {
+function drawDocument(content: CertificateContent): Promise<Buffer> {
   const document = new PDFDocument({
     autoFirstPage: false,
     lang: 'en-IN',
@@ -30,7 +32,9 @@ function drawDocument(
 }
 
 /** Drawing blocks the event loop, so certificates are drawn one at a time, with a delay in which other requests are served. */
-export function renderCertificate(content: CertificateContent): Promise<Buffer> {
+export function renderCertificate(
+  content: CertificateContent,
+): Promise<Buffer> {
   return enqueueRender(async () => {
     await setTimeout(RENDER_DELAY_MS);
     return drawDocument(content);

@@ -49,6 +49,7 @@ export const exportAdminRoutes = [
     summary:
       "Download a paper's questions and keys in a format that the import reads",
     access: PAPER_ROLES,
+    priority: 'low',
     params: idParamsSchema,
     query: formatQuerySchema,
     produces: 'application/octet-stream',
