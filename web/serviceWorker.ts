@@ -7,11 +7,11 @@ import {
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { CacheFirst, NetworkOnly } from 'workbox-strategies';
 import { isFaceDetectionAsset } from './proctor/faceDetectionAssets';
+import { handleNotificationClick, handlePush } from './push/workerHandlers';
+import { SERVER_PATHS } from './serverPaths';
 
 declare const self: ServiceWorkerGlobalScope;
 
-/** The API and the admin console share the origin, and are not part of this app. */
-const SERVER_PATHS = /^\/(api|admin)([/?]|$)/;
 const NAVIGATION_TIMEOUT_SECONDS = 3;
 
 /** A proxy answers 502 or 503 while the server is down, which is an outage too. */
@@ -47,6 +47,11 @@ cleanupOutdatedCaches();
 registerRoute(
   ({ url }) => isFaceDetectionAsset(url.pathname),
   new CacheFirst({ cacheName: 'face-detection' }),
+);
+
+self.addEventListener('push', event => event.waitUntil(handlePush(event)));
+self.addEventListener('notificationclick', event =>
+  event.waitUntil(handleNotificationClick(event)),
 );
 
 // There is no `skipWaiting`: an update activates only after every tab has closed, so it never

@@ -107,6 +107,21 @@ const staffPages = [
     () => import('./pages/results/ResultsPage'),
   ),
   definePage(
+    'notices',
+    'NoticeListPage',
+    () => import('./pages/notices/NoticeListPage'),
+  ),
+  definePage(
+    'notices/new',
+    'NewNoticePage',
+    () => import('./pages/notices/NewNoticePage'),
+  ),
+  definePage(
+    'notices/:noticeId',
+    'NoticePage',
+    () => import('./pages/notices/NoticePage'),
+  ),
+  definePage(
     'students',
     'StudentListPage',
     () => import('./pages/students/StudentListPage'),

@@ -2,6 +2,10 @@ import path from 'node:path';
 import type { SentMessage } from '../../server/dev/fakeGateways.ts';
 import { createSmtpGateway } from '../../server/src/gateways/mailGateway.ts';
 import { createHttpsSmsGateway } from '../../server/src/gateways/smsGateway.ts';
+import {
+  startMockPushService,
+  type MockPushService,
+} from '../../server/test/support/mockPushService.ts';
 import { startMockSmsServer } from '../../server/test/support/mockSmsServer.ts';
 import { startMockSmtpServer } from '../../server/test/support/mockSmtpServer.ts';
 import {
@@ -11,6 +15,7 @@ import {
 import { OUTPUT_DIRECTORY } from './buildApps.ts';
 
 export interface WorkerServer extends TestServer {
+  pushService: MockPushService;
   resetState(): Promise<void>;
 }
 
@@ -26,6 +31,7 @@ function createSentMessage(
 export async function startServer(): Promise<WorkerServer> {
   const smtpServer = await startMockSmtpServer();
   const smsServer = await startMockSmsServer();
+  const pushService = await startMockPushService();
   const server = await startTestServer({
     environment: {
       WEB_DIRECTORY: path.join(OUTPUT_DIRECTORY, 'web'),
@@ -34,11 +40,14 @@ export async function startServer(): Promise<WorkerServer> {
     dependencies: {
       mailGateway: createSmtpGateway(smtpServer.url, 'padak@example.com'),
       smsGateway: createHttpsSmsGateway(smsServer.url, undefined),
+      webPushGateway: pushService.gateway,
+      apnsGateway: null,
     },
   });
 
   return {
     ...server,
+    pushService,
     get sentMessages() {
       return [
         ...smtpServer.messages.map(({ to, text }) =>
@@ -52,6 +61,7 @@ export async function startServer(): Promise<WorkerServer> {
     async resetState() {
       smtpServer.messages.length = 0;
       smsServer.messages.length = 0;
+      pushService.resetState();
       server.clock.setTime(new Date());
       await server.deleteAllRows();
     },
@@ -59,6 +69,7 @@ export async function startServer(): Promise<WorkerServer> {
       await server.close();
       await smtpServer.close();
       await smsServer.close();
+      await pushService.close();
     },
   };
 }

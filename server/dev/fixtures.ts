@@ -6,6 +6,7 @@ import {
   enrolments,
   exams,
   examSessions,
+  notices,
   papers,
   paperSections,
   questions,
@@ -14,6 +15,7 @@ import {
   type EnrolmentRow,
   type ExamRow,
   type ExamSessionRow,
+  type NoticeRow,
   type PaperRow,
   type QuestionRow,
   type StudentRow,
@@ -56,6 +58,8 @@ export interface Fixtures {
   createEnrolment(
     values: Partial<EnrolmentRow> & { studentId: string; sessionId: string },
   ): Promise<EnrolmentRow>;
+  /** By default an announcement to all students, published now. */
+  createNotice(values?: Partial<NoticeRow>): Promise<NoticeRow>;
 }
 
 export function createFixtures({
@@ -233,6 +237,20 @@ export function createFixtures({
         ...paperValues,
       });
       return { session, paper };
+    },
+
+    async createNotice(values) {
+      const defaults = {
+        title: 'Exam day tips',
+        body: 'Charge your phone the night before.',
+        publishedAt: clock.getNow(),
+      };
+      return getFirstRow(
+        await database
+          .insert(notices)
+          .values({ ...defaults, ...values })
+          .returning(),
+      );
     },
 
     async createEnrolment(values) {

@@ -4,6 +4,8 @@ import type { Config } from './config.ts';
 import type { PooledDatabase } from './db/database.ts';
 import type { FileStorage } from './gateways/fileStorage.ts';
 import type { MailGateway } from './gateways/mailGateway.ts';
+import type { ApnsGateway } from './gateways/push/apnsGateway.ts';
+import type { WebPushGateway } from './gateways/push/webPushGateway.ts';
 import type { SmsGateway } from './gateways/smsGateway.ts';
 
 /** What an entry point hands to `createApp` and `startWorker`. */
@@ -16,4 +18,8 @@ export interface Dependencies {
   mailGateway: MailGateway;
   /** Null when no SMS gateway is configured: the app then offers e-mail only. */
   smsGateway: SmsGateway | null;
+  /** Null without a VAPID key: browsers and Android phones then get no push. */
+  webPushGateway: WebPushGateway | null;
+  /** Null without an APNs key: iPhones then get no push. */
+  apnsGateway: ApnsGateway | null;
 }

@@ -8,11 +8,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionExpiredPrompt } from '../components/account/SessionExpiredPrompt';
 import { UpdateRequiredPrompt } from '../components/account/UpdateRequiredPrompt';
+import { NotificationSync } from '../components/notices/NotificationSync';
 import { useAccount } from '../hooks/useAccount';
 import { useTheme } from '../theme';
 import { AttemptResumption } from './AttemptResumption';
 import { selectEntryRouteName } from './entryRoute';
 import { createLinking } from './linking';
+import { NotificationNavigation } from './NotificationNavigation';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList, ScreenName } from './types';
 
@@ -54,6 +56,8 @@ export function AppNavigation(): ReactElement {
       {isReady && entryRouteName === 'Tabs' && (
         <AttemptResumption navigationRef={navigationRef} />
       )}
+      {isReady && <NotificationNavigation navigationRef={navigationRef} />}
+      <NotificationSync />
       <SessionExpiredPrompt />
       <UpdateRequiredPrompt />
     </NavigationContainer>

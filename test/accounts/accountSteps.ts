@@ -42,7 +42,10 @@ export async function pressControl(
   name: string | RegExp,
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: it can be waiting for a dialog's answer.
+  await act(async () => {
+    fireEvent.press(control);
+  });
   await runTimers(MODAL_ANIMATION_MS);
 }
 

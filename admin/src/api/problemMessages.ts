@@ -65,6 +65,9 @@ const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
   results_not_published: 'These results haven’t been published yet.',
   no_pending_changes: 'Nothing has changed since the last publication.',
   no_late_upload: 'The earlier answers have already been restored.',
+  publication_in_past: 'This time has passed. Choose a later one, or “Now”.',
+  notice_published:
+    'This notice has been published meanwhile, so only its text can change. Reload the page.',
   deletion_not_pending: 'This request has already been completed or withdrawn.',
   exam_in_progress: 'This student is sitting an exam. Try again when it ends.',
 };

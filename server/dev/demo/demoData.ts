@@ -9,11 +9,13 @@ import {
 } from '../../src/db/schema/index.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { runJobsOnce } from '../../src/jobs/worker.ts';
+import { autoSubmitOverdueAttempts } from '../../src/modules/attempts/autoSubmit.ts';
 import { importStarterContent } from '../../src/modules/papers/content/importStarterContent.ts';
 import {
   loadStoredPaper,
   type StoredPaper,
 } from '../../src/modules/papers/papers.queries.ts';
+import { renewDemoNotices } from './demoNotices.ts';
 import {
   createDemoSession,
   findSession,
@@ -44,7 +46,9 @@ const PAST_SESSIONS = [
   { examCode: 'ASTRO', ageDays: 5, cohortSize: 24, proctored: true },
 ];
 
-type StarterMock = StoredPaper & { examCode: string };
+export type StarterMock = StoredPaper & { examCode: string };
+
+type PlannedSession = DemoSession & { enrolsTestStudent: boolean };
 
 export interface DemoData {
   simulatedStudentIds: string[];
@@ -53,7 +57,9 @@ export interface DemoData {
 }
 
 /** The oldest published mock of each exam and class. */
-async function loadStarterMocks(database: Database): Promise<StarterMock[]> {
+export async function loadStarterMocks(
+  database: Database,
+): Promise<StarterMock[]> {
   const rows = await database
     .selectDistinctOn([exams.displayOrder, papers.classLevel], {
       paperId: papers.id,
@@ -81,7 +87,7 @@ function planSessions(
   mock: StarterMock,
   examIndex: number,
   now: Date,
-): (DemoSession & { enrolsTestStudent: boolean })[] {
+): PlannedSession[] {
   const { examCode } = mock;
   const isTestClass = mock.classLevel === TEST_CLASS;
   const openedAt = subMinutes(startOfMinute(now), 10);
@@ -91,7 +97,7 @@ function planSessions(
     proctored: false,
     enrolsTestStudent: isTestClass,
   };
-  const sessionsByExamCode = {
+  const sessionsByExamCode: Record<string, PlannedSession[]> = {
     MATH: [{ ...open, name: 'open', startsAt: openedAt }],
     SCI: isTestClass
       ? [
@@ -131,10 +137,7 @@ function planSessions(
     proctored: true,
     enrolsTestStudent: isTestClass && examCode === 'ENG',
   };
-  return [
-    upcoming,
-    ...(new Map(Object.entries(sessionsByExamCode)).get(examCode) ?? []),
-  ];
+  return [upcoming, ...(sessionsByExamCode[examCode] ?? [])];
 }
 
 async function createPastSessions(
@@ -174,6 +177,38 @@ async function createPastSessions(
   }
 }
 
+/** Renews the open and upcoming sessions, and returns the quick ones. */
+export async function renewSchedule(
+  dependencies: Dependencies,
+  mocks: StarterMock[],
+  testStudent: StudentRow,
+): Promise<DemoData['quickSessions']> {
+  const { database, clock } = dependencies;
+  const now = clock.getNow();
+  // An attempt that ran out while the server was stopped must count as finished, so that its session is replaced.
+  await autoSubmitOverdueAttempts(database, now);
+  const examCodes = [...new Set(mocks.map(({ examCode }) => examCode))];
+  const quickSessions = new Map<string, DemoSession>();
+  for (const demoSession of mocks.flatMap(mock =>
+    planSessions(mock, examCodes.indexOf(mock.examCode), now),
+  )) {
+    const sessionId = await renewDemoSession(dependencies, demoSession);
+    if (
+      demoSession.enrolsTestStudent &&
+      testStudent.classLevel === TEST_CLASS
+    ) {
+      await database
+        .insert(enrolments)
+        .values({ studentId: testStudent.id, sessionId, createdAt: now })
+        .onConflictDoNothing();
+    }
+    if (demoSession.name === 'quick result') {
+      quickSessions.set(sessionId, demoSession);
+    }
+  }
+  return quickSessions;
+}
+
 /** Creates what is missing and moves the demo schedule to the present. It keeps whatever users have added. */
 export async function renewDemoData(
   dependencies: Dependencies,
@@ -206,26 +241,8 @@ export async function renewDemoData(
     );
   }
 
-  const now = clock.getNow();
-  const examCodes = [...new Set(mocks.map(({ examCode }) => examCode))];
-  const quickSessions = new Map<string, DemoSession>();
-  for (const demoSession of mocks.flatMap(mock =>
-    planSessions(mock, examCodes.indexOf(mock.examCode), now),
-  )) {
-    const sessionId = await renewDemoSession(dependencies, demoSession);
-    if (
-      demoSession.enrolsTestStudent &&
-      testStudent.classLevel === TEST_CLASS
-    ) {
-      await database
-        .insert(enrolments)
-        .values({ studentId: testStudent.id, sessionId, createdAt: now })
-        .onConflictDoNothing();
-    }
-    if (demoSession.name === 'quick result') {
-      quickSessions.set(sessionId, demoSession);
-    }
-  }
+  const quickSessions = await renewSchedule(dependencies, mocks, testStudent);
   await runJobsOnce(dependencies);
+  await renewDemoNotices(dependencies);
   return { simulatedStudentIds, quickSessions };
 }

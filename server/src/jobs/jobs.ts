@@ -4,6 +4,7 @@ import { markAbsentEnrolments } from '../modules/enrolments/absence.ts';
 import { deleteExpiredCredentials } from '../modules/auth/auth.jobs.ts';
 import { deleteExpiredSnapshots } from '../modules/proctoring/retention.ts';
 import { flagSharedAccounts } from '../modules/proctoring/sharedAccounts.ts';
+import { sendDuePushes } from '../modules/push/push.jobs.ts';
 import { calculateDueResults } from '../modules/results/publication/publication.jobs.ts';
 
 type PeriodicJob = (dependencies: Dependencies, now: Date) => Promise<void>;
@@ -25,10 +26,13 @@ export const periodicJobs: Record<string, PeriodicJob> = {
   deleteExpiredSnapshots,
   flagSharedAccounts: ({ database }, now) => flagSharedAccounts(database, now),
   deleteExpiredCredentials,
+  sendDuePushes,
 };
 
 /** Each runs once per `enqueueTask` call, and is retried with backoff when it throws. */
 export const queuedTasks: Record<string, QueuedTask> = {
   calculateRequestedResults: dependencies =>
     calculateDueResults(dependencies, dependencies.clock.getNow()),
+  sendPushBatch: dependencies =>
+    sendDuePushes(dependencies, dependencies.clock.getNow()),
 };

@@ -40,6 +40,7 @@ it('tells the app its settings, and that SMS is unavailable', async () => {
     supportEmail: 'help@example.com',
     androidStoreUrl: null,
     iosStoreUrl: null,
+    webPushPublicKey: null,
   });
 });
 

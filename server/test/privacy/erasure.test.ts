@@ -101,6 +101,21 @@ async function createStudentHistory() {
     })
     .expect(200);
   await signIn(identifier, { deviceId: 'family-phone' });
+  await client.post('/notices/read-all').expect(204);
+  const cancelledSession = await fixtures.createSession({ classLevel: 7 });
+  await fixtures.createEnrolment({
+    studentId: student.id,
+    sessionId: cancelledSession.id,
+  });
+  await administrator
+    .delete(`/admin/sessions/${cancelledSession.id}`)
+    .expect(204);
+  await client
+    .post('/devices/push-token', {
+      deviceId: 'family-phone',
+      subscription: { channel: 'apns', token: 'ab'.repeat(32) },
+    })
+    .expect(204);
   await anonymousClient
     .post('/auth/password/forgot', { identifier })
     .expect(200);

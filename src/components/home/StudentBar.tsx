@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { StudentSwitcher } from '../account/StudentSwitcher';
 import { AppText } from '../AppText';
+import { NoticeBell } from '../notices/NoticeBell';
 
 export function StudentBar(): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function StudentBar(): ReactElement {
         {t('navigation.titles.Home')}
       </AppText>
       <StudentSwitcher />
+      <NoticeBell />
     </View>
   );
 }

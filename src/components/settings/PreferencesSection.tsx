@@ -13,6 +13,7 @@ import {
 import { formatState } from '../../utils/indianStates';
 import { getFirstName } from '../../utils/names';
 import { ListCard } from '../ListCard';
+import { PermissionCard } from '../notices/PermissionCard';
 import { SectionHeader } from '../SectionHeader';
 import { ChoiceRow } from './ChoiceRow';
 import { StudentPreferenceRow } from './StudentPreferenceRow';
@@ -28,6 +29,7 @@ export function PreferencesSection(): ReactElement {
   return (
     <>
       <SectionHeader title={t('settings.preferences')} />
+      <PermissionCard />
       <ListCard>
         <StudentPreferenceRow
           preference="notifyEnabled"

@@ -7,6 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { hasErrorCode, type Schemas } from '../../services/api';
 import { shouldRetry } from '../../services/api/retry';
+import { logNotificationFailure } from '../notifications/logNotificationFailure';
+import { useFirstPermissionRequest } from '../notifications/useNotificationPermission';
 import { useApi } from '../useRuntime';
 
 export function useEnrolments(): UseQueryResult<Schemas['Enrolment'][]> {
@@ -50,10 +52,12 @@ function useEnrolmentMutation(
 
 export function useCreateEnrolment(): EnrolmentMutation {
   const api = useApi();
-  return useEnrolmentMutation(
-    sessionId => api.post('/enrolments', { body: { sessionId } }),
-    'already_enrolled',
-  );
+  const requestNotificationPermission = useFirstPermissionRequest();
+  return useEnrolmentMutation(async sessionId => {
+    await api.post('/enrolments', { body: { sessionId } });
+    // Not awaited: the enrolment is shown while the system dialog is open.
+    requestNotificationPermission().catch(logNotificationFailure);
+  }, 'already_enrolled');
 }
 
 export function useWithdrawEnrolment(): EnrolmentMutation {

@@ -4,6 +4,7 @@ import { EnrolledExams } from '../../components/home/EnrolledExams';
 import { StudentBar } from '../../components/home/StudentBar';
 import { NoEnrolments } from '../../components/home/NoEnrolments';
 import { ToppersSection } from '../../components/leaderboard/ToppersSection';
+import { LatestNotices } from '../../components/notices/LatestNotices';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
@@ -31,7 +32,10 @@ export function HomeScreen(): ReactElement {
           ) : (
             <Columns>
               <EnrolledExams enrolments={enrolments} />
-              <ToppersSection />
+              <>
+                <LatestNotices />
+                <ToppersSection />
+              </>
             </Columns>
           )
         }

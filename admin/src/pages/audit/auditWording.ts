@@ -48,6 +48,10 @@ const ACTION_PHRASES: Partial<Record<string, string>> = {
   'results.republicationRequested': 'Asked to republish results',
   'results.republished': 'Republished results',
   'results.exported': 'Exported results',
+  'notice.published': 'Published a notice',
+  'notice.scheduled': 'Scheduled a notice',
+  'notice.updated': 'Edited a notice',
+  'notice.deleted': 'Deleted a notice',
   'student.classCorrected': 'Corrected a student’s class',
   'deletionRequest.completed': 'Completed a deletion request',
 };
@@ -70,6 +74,7 @@ const SECTION_PATHS_BY_TARGET_TYPE: Partial<Record<string, string>> = {
   paper: '/papers',
   session: '/sessions',
   results: '/results',
+  notice: '/notices',
 };
 
 /** "keyCorrected" becomes "key corrected". */

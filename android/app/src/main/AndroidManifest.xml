@@ -81,5 +81,13 @@
                 <data android:pathPrefix="/results" />
             </intent-filter>
         </activity>
+
+        <service
+            android:name=".push.NoticePushService"
+            android:exported="false">
+            <intent-filter>
+                <action android:name="org.unifiedpush.android.connector.PUSH_EVENT" />
+            </intent-filter>
+        </service>
     </application>
 </manifest>

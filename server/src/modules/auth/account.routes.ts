@@ -22,7 +22,9 @@ export const accountRoutes = [
     summary: 'The settings that the app needs before sign-in',
     access: 'public',
     response: appConfigSchema,
-    handle: async ({ dependencies: { config, smsGateway } }) => ({
+    handle: async ({
+      dependencies: { config, smsGateway, webPushGateway },
+    }) => ({
       smsAvailable: smsGateway !== null,
       consentNoticeVersion: CONSENT_NOTICE_VERSION,
       minimumAppVersion: config.MINIMUM_APP_VERSION,
@@ -30,6 +32,7 @@ export const accountRoutes = [
       supportEmail: config.SUPPORT_EMAIL,
       androidStoreUrl: config.ANDROID_STORE_URL ?? null,
       iosStoreUrl: config.IOS_STORE_URL ?? null,
+      webPushPublicKey: webPushGateway?.publicKey ?? null,
     }),
   }),
   defineRoute({

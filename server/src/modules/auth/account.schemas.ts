@@ -27,6 +27,7 @@ export const appConfigSchema = z
     supportEmail: z.string(),
     androidStoreUrl: z.string().nullable(),
     iosStoreUrl: z.string().nullable(),
+    webPushPublicKey: z.string().nullable(),
   })
   .meta({ id: 'AppConfig' });
 

@@ -5,7 +5,7 @@ import { identifierSchema } from './identifier.ts';
 export const passwordSchema = z.string().min(1).max(128);
 export const newPasswordSchema = z.string().min(8).max(128);
 export const opaqueTokenSchema = z.string().max(200);
-const deviceIdSchema = z.string().min(1).max(100);
+export const deviceIdSchema = z.string().min(1).max(100);
 
 const sessionOptionsSchema = z.object({
   deviceId: deviceIdSchema.optional(),
@@ -34,8 +34,9 @@ export const registerBodySchema = z.object({
   identifier: identifierSchema,
   password: newPasswordSchema,
 });
-export const resendCodeBodySchema = codeAnswerSchema.pick({
-  challengeId: true,
+export const resendCodeBodySchema = z.object({
+  challengeId: idSchema,
+  deviceId: deviceIdSchema.optional(),
 });
 export const verifySignUpBodySchema = sessionOptionsSchema.extend(
   codeAnswerSchema.shape,
@@ -46,6 +47,7 @@ export const loginBodySchema = sessionOptionsSchema.extend({
 });
 export const forgotPasswordBodySchema = z.object({
   identifier: identifierSchema,
+  deviceId: deviceIdSchema.optional(),
 });
 export const resetPasswordBodySchema = verifySignUpBodySchema.extend({
   password: newPasswordSchema,

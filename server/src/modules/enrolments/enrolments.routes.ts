@@ -8,6 +8,7 @@ import {
   listEnrolments,
   withdrawEnrolment,
 } from './enrolments.service.ts';
+import { selectUpcomingExams, upcomingExamSchema } from './upcomingExams.ts';
 
 export const enrolmentRoutes = [
   defineRoute({
@@ -20,6 +21,18 @@ export const enrolmentRoutes = [
     handle: async ({ dependencies, student, now }) =>
       createSinglePage(
         await listEnrolments(dependencies.database, student, now),
+      ),
+  }),
+  defineRoute({
+    operationId: 'listUpcomingExams',
+    method: 'get',
+    path: '/account/upcoming-exams',
+    summary: "The future exams of all the account's students, for reminders",
+    access: 'account',
+    response: createListSchema(upcomingExamSchema),
+    handle: async ({ dependencies, accountId, now }) =>
+      createSinglePage(
+        await selectUpcomingExams(dependencies.database, accountId, now),
       ),
   }),
   defineRoute({

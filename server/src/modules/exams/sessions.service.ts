@@ -14,6 +14,7 @@ import {
 } from '../../db/schema/index.ts';
 import { ConflictError, ValidationError } from '../../http/errors.ts';
 import { recordAudit, type Actor } from '../audit/recordAudit.ts';
+import { announceSessionChange } from '../notices/automaticNotices.ts';
 import { assertExamHasClass, loadExam } from './exams.service.ts';
 import { calculateGraceEnd } from './schedule.ts';
 import { loadStaffExamSession, lockExamSession } from './sessions.queries.ts';
@@ -62,6 +63,16 @@ export async function loadValidatedSession(
     );
   }
   return session;
+}
+
+function assertWindowNotEnded(session: StaffExamSession, now: Date): void {
+  if (session.windowEndsAt <= now) {
+    const message = `the start window ended at ${session.windowEndsAt.toISOString()}`;
+    throw new ValidationError(
+      [{ field: 'startsAt', message }],
+      'window_in_past',
+    );
+  }
 }
 
 async function attachPaper(
@@ -137,17 +148,7 @@ export function scheduleSessions(
         row.id,
         actor.now,
       );
-      if (session.windowEndsAt <= actor.now) {
-        throw new ValidationError(
-          [
-            {
-              field: 'startsAt',
-              message: 'the start window has already ended',
-            },
-          ],
-          'window_in_past',
-        );
-      }
+      assertWindowNotEnded(session, actor.now);
       await recordAudit(transaction, actor, {
         action: 'session.scheduled',
         targetId: row.id,
@@ -211,6 +212,15 @@ export function updateSession(
           ),
         );
     }
+    if (session.startsAt.getTime() !== previous.startsAt.getTime()) {
+      assertWindowNotEnded(session, actor.now);
+      await announceSessionChange(
+        transaction,
+        session,
+        'sessionRescheduled',
+        actor.now,
+      );
+    }
     const details = {
       title: session.exam.title,
       classLevel: session.classLevel,
@@ -236,6 +246,12 @@ export function cancelSession(
     const session = await lockExamSession(transaction, sessionId, actor.now);
     assertResultsUnpublished(session);
     await detachPaper(transaction, session);
+    await announceSessionChange(
+      transaction,
+      session,
+      'sessionCancelled',
+      actor.now,
+    );
     await transaction
       .delete(examSessions)
       .where(eq(examSessions.id, sessionId));

@@ -7,6 +7,7 @@ import type {
   ExportedAnswer,
   ExportedAttempt,
   ExportedEnrolment,
+  ExportedNotice,
   ExportedProctorEvent,
 } from './dataExport.schemas.ts';
 
@@ -68,6 +69,19 @@ export const selectExportedProctorEvents = definePreparedQuery<
    join attempts on attempts.id = proctor_events.attempt_id
    where student_id = $1
    order by at`,
+);
+
+/** The notices that the student has read, or of which the student is a stored recipient. */
+export const selectExportedNotices = definePreparedQuery<
+  [studentId: string],
+  ExportedNotice
+>(
+  'select_exported_notices',
+  `select title, published_at as "publishedAt", read_at as "readAt"
+   from notices
+   left join notice_reads on notice_reads.notice_id = notices.id and notice_reads.student_id = $1
+   where read_at is not null or notices.id in (select notice_id from notice_recipients where student_id = $1)
+   order by published_at`,
 );
 
 export const selectExportedResults = definePreparedQuery<

@@ -53,12 +53,26 @@ const exportedResultSchema = z.object({
   award: z.string().nullable(),
 });
 
+const exportedNoticeSchema = z.object({
+  title: z.string(),
+  publishedAt: z.date(),
+  readAt: z.date().nullable(),
+});
+
 export const dataExportSchema = z.object({
   exportedAt: z.date(),
   account: z.object({
     identifier: z.string(),
     createdAt: z.date(),
     devices: z.array(z.object({ signedInAt: z.date() })),
+    pushSubscriptions: z.array(
+      z.object({
+        channel: z.string(),
+        token: z.string(),
+        language: z.string(),
+        registeredAt: z.date(),
+      }),
+    ),
   }),
   students: z.array(
     z.object({
@@ -66,6 +80,7 @@ export const dataExportSchema = z.object({
       consentVersion: z.string(),
       consentedAt: z.date(),
       enrolments: z.array(exportedEnrolmentSchema),
+      notices: z.array(exportedNoticeSchema),
       attempts: z.array(
         exportedAttemptSchema.extend({
           result: exportedResultSchema
@@ -93,4 +108,5 @@ export type ExportedStudent = DataExport['students'][number];
 export type ExportedAnswer = z.input<typeof exportedAnswerSchema>;
 export type ExportedAttempt = z.input<typeof exportedAttemptSchema>;
 export type ExportedEnrolment = z.input<typeof exportedEnrolmentSchema>;
+export type ExportedNotice = z.input<typeof exportedNoticeSchema>;
 export type ExportedProctorEvent = z.input<typeof exportedProctorEventSchema>;

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { knownDevices } from '../../db/schema/index.ts';
+import { knownDevices, pushSubscriptions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadAccountRow } from '../auth/account.queries.ts';
 import { incrementCounters } from '../auth/rateLimits.ts';
@@ -14,6 +14,7 @@ import {
   selectExportedAnswers,
   selectExportedAttempts,
   selectExportedEnrolments,
+  selectExportedNotices,
   selectExportedProctorEvents,
   selectExportedResults,
 } from './dataExport.queries.ts';
@@ -32,6 +33,7 @@ async function exportStudent(
   return {
     ...student,
     enrolments: await selectExportedEnrolments(database, student.id),
+    notices: await selectExportedNotices(database, student.id),
     attempts: attempts.map(attempt => {
       const belongsToAttempt = ({
         attemptId,
@@ -62,10 +64,19 @@ export async function exportAccountData(
     .select()
     .from(knownDevices)
     .where(eq(knownDevices.accountId, accountId));
+  const subscriptions = await database
+    .select()
+    .from(pushSubscriptions)
+    .where(eq(pushSubscriptions.accountId, accountId));
   const students = await listAccountStudents(database, accountId, now);
   return {
     exportedAt: now,
-    account: { identifier, createdAt, devices },
+    account: {
+      identifier,
+      createdAt,
+      devices,
+      pushSubscriptions: subscriptions,
+    },
     students: await Promise.all(
       students.map(student => exportStudent(database, student)),
     ),

@@ -1,16 +1,19 @@
 import {
   and,
+  desc,
   eq,
   exists,
   getTableColumns,
   gte,
   isNotNull,
+  sql,
   type SQL,
 } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import {
   attempts,
   deletionRequests,
+  pushSubscriptions,
   students,
   type StudentRow,
 } from '../../db/schema/index.ts';
@@ -35,10 +38,17 @@ function selectStudents(
         gte(attempts.startedAt, getAcademicYearStart(now)),
       ),
     );
+  const latestPushToken = database
+    .select({ token: pushSubscriptions.token })
+    .from(pushSubscriptions)
+    .where(eq(pushSubscriptions.accountId, students.accountId))
+    .orderBy(desc(pushSubscriptions.registeredAt))
+    .limit(1);
   return database
     .select({
       ...getTableColumns(students),
       authUserId: students.accountId,
+      pushToken: sql<string | null>`${latestPushToken}`,
       classLocked: exists(examAttemptsThisYear).mapWith(Boolean),
       pendingDeletion: deletionRequests,
     })

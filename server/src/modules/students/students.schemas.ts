@@ -68,6 +68,10 @@ export const studentSchema = z
     city: z.string(),
     dob: z.iso.date(),
     guardianName: z.string(),
+    pushToken: z
+      .string()
+      .nullable()
+      .describe("The token of the account's most recently registered device."),
     notifyEnabled: z.boolean(),
     showNameOnLeaderboard: z.boolean(),
     classLocked: z

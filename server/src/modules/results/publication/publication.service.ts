@@ -61,7 +61,12 @@ async function publishVersion(
       reason,
     })
     .where(eq(resultVersions.id, id));
-  await announceResults(transaction, sessionId, { id, version, changedCount }, actor.now);
+  await announceResults(
+    transaction,
+    sessionId,
+    { id, version, changedCount },
+    actor.now,
+  );
   await recordAudit(transaction, actor, {
     action: version === 1 ? 'results.published' : 'results.republished',
     targetId: sessionId,

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMarkAllNoticesRead } from '../../hooks/queries/useNotices';
+import { getErrorMessage } from '../../i18n/errorMessage';
+import { showToast } from '../../store/toastStore';
+import { Button } from '../Button';
+
+export function MarkAllReadButton(): ReactElement {
+  const { t } = useTranslation();
+  const { mutate: markAllRead, isPending } = useMarkAllNoticesRead();
+  return (
+    <Button
+      label={t('notices.markAllRead')}
+      variant="secondary"
+      size="small"
+      isBusy={isPending}
+      onPress={() =>
+        markAllRead(undefined, {
+          onError: error => showToast(getErrorMessage(error), 'error'),
+        })
+      }
+    />
+  );
+}
