@@ -1,8 +1,10 @@
+import { API_PATH_PREFIX } from '../src/platform/httpClient';
 import type { TokenStorage } from '../src/platform/TokenStorage';
 
 const MARKER_NAME = 'padak_signed_in';
 const MARKER_COOKIE = `${MARKER_NAME}=1`;
 const COOKIE_ATTRIBUTES = 'Path=/; SameSite=Strict';
+const SESSION_ID_COOKIE = 'padak_session_id';
 
 /**
  * The server sets the refresh token as an HttpOnly cookie. A marker with the same
@@ -27,6 +29,8 @@ export const cookieTokenStorage: TokenStorage = {
   },
 
   async clearSession() {
+    // The HttpOnly cookie outlasts an offline sign-out, but the server refuses it without this one.
+    document.cookie = `${SESSION_ID_COOKIE}=; Max-Age=0; Path=${API_PATH_PREFIX}/auth`;
     document.cookie = `${MARKER_NAME}=; Max-Age=0; ${COOKIE_ATTRIBUTES}`;
     localStorage.removeItem(MARKER_NAME);
   },

@@ -82,6 +82,15 @@ export function createAccountStore({
       await fileSharer.removeSharedFiles();
     }
 
+    /** A browser's tabs share the cookie and the stored account, but not their state in memory. */
+    async function hasOtherTabEndedSession(): Promise<boolean> {
+      const stored = await records.readRecord<StoredAccount>(ACCOUNT_KEY);
+      return (
+        (stored !== undefined && stored.account.id !== get().account?.id) ||
+        !(await tokenStorage.hasSession())
+      );
+    }
+
     return {
       account: null,
       activeStudent: null,
@@ -92,6 +101,7 @@ export function createAccountStore({
         if (stored && (await tokenStorage.hasSession())) {
           authSession.resumeSession();
           saveAccount(stored.account, stored.activeStudentId);
+          set({ isSessionExpired: false });
         } else {
           await clearAccount();
         }
@@ -134,9 +144,8 @@ export function createAccountStore({
       },
 
       async reloadAccount() {
-        if (tokenStorage.usesCookie && !(await tokenStorage.hasSession())) {
-          // Another tab has signed out.
-          return clearAccount();
+        if (tokenStorage.usesCookie && (await hasOtherTabEndedSession())) {
+          return get().restoreAccount();
         }
         get().setAccount(await api.get('/account'));
       },

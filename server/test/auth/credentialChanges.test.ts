@@ -4,7 +4,8 @@ import { createAuthHelpers, sendInParallel } from '../support/authHelpers.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
 const server = await setUpServer();
-const { anonymousClient, fixtures, sentMessages, signInStudent } = server;
+const { anonymousClient, clock, fixtures, sentMessages, signInStudent } =
+  server;
 const { getCodeAnswer, refreshTokens, signIn } = createAuthHelpers(server);
 const identifier = 'lakshmi@example.com';
 let client;
@@ -79,6 +80,52 @@ describe('password reset', () => {
     expect((await resetPassword('nobody@example.com')).body.code).toBe(
       'account_not_found',
     );
+  });
+});
+
+describe('limit of password reset codes', () => {
+  function requestCode(deviceId) {
+    clock.advanceSeconds(30);
+    return anonymousClient.post('/auth/password/forgot', {
+      identifier,
+      deviceId,
+    });
+  }
+
+  async function exhaustCodes(deviceId) {
+    for (let requestCount = 0; requestCount < 6; requestCount += 1) {
+      await requestCode(deviceId);
+    }
+  }
+
+  beforeEach(async () => {
+    await signIn(identifier, { deviceId: 'family-phone' });
+  });
+
+  it.each([
+    ['other-phone', 'family-phone', 200],
+    ['other-phone', 'new-phone', 429],
+    ['family-phone', 'family-phone', 429],
+  ])(
+    'reached by %s gives %s status %i',
+    async (firstDeviceId, secondDeviceId, expectedStatus) => {
+      await exhaustCodes(firstDeviceId);
+
+      expect((await requestCode(secondDeviceId)).status).toBe(expectedStatus);
+    },
+  );
+
+  it('does not block a resend from a device that has signed in before', async () => {
+    const { challengeId } = (await requestCode('family-phone')).body;
+    await exhaustCodes('other-phone');
+    clock.advanceSeconds(30);
+
+    const response = await anonymousClient.post('/auth/otp/send', {
+      challengeId,
+      deviceId: 'family-phone',
+    });
+
+    expect(response.status).toBe(200);
   });
 });
 

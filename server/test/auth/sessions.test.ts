@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createAuthHelpers,
+  getCookieHeader,
   getCookiePair,
   getSetCookieHeader,
   sendInParallel,
@@ -27,7 +28,7 @@ async function rotateToken(refreshToken) {
 function refreshWithCookie(previousResponse) {
   return anonymousClient
     .post('/auth/refresh', {})
-    .set('Cookie', getCookiePair(previousResponse));
+    .set('Cookie', getCookieHeader(previousResponse));
 }
 
 beforeEach(async () => {
@@ -145,6 +146,20 @@ describe('browser session', () => {
 
     expect((await refreshWithCookie(signInResponse)).status).toBe(401);
   });
+
+  it.each(['', '; padak_session_id=wrong'])(
+    'ends when the refresh cookie is followed by "%s" instead of the session id',
+    async otherCookies => {
+      const signInResponse = await signIn(identifier, { useCookie: true });
+
+      const response = await anonymousClient
+        .post('/auth/refresh', {})
+        .set('Cookie', getCookiePair(signInResponse) + otherCookies);
+
+      expect(response.status).toBe(401);
+      expect((await refreshWithCookie(signInResponse)).status).toBe(401);
+    },
+  );
 
   it('is revoked by sign-out', async () => {
     const signInResponse = await signIn(identifier, { useCookie: true });

@@ -42,9 +42,15 @@ export function getSetCookieHeader(response: Response): string {
   return response.get('Set-Cookie')?.[0] ?? '';
 }
 
-/** The `name=value` pair that a browser would send back. */
+/** The `name=value` pair of the first cookie that `response` sets. */
 export function getCookiePair(response: Response): string {
   return getSetCookieHeader(response).replace(/;.*/, '');
+}
+
+/** The Cookie header that a browser would send back. */
+export function getCookieHeader(response: Response): string {
+  const headers = response.get('Set-Cookie') ?? [];
+  return headers.map(header => header.replace(/;.*/, '')).join('; ');
 }
 
 export function sendInParallel(

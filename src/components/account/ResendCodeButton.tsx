@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi, useServices } from '../../hooks/useRuntime';
+import { useApi, useRuntime } from '../../hooks/useRuntime';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import type { Schemas } from '../../services/api';
 import { showToast } from '../../store/toastStore';
@@ -21,13 +21,15 @@ export function ResendCodeButton({
 }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const { deviceId, services } = useRuntime();
   // The wall clock keeps running while the user reads the code in another app.
-  const { getWallTime } = useServices().deviceClock;
+  const { getWallTime } = services.deviceClock;
   const [now, setNow] = useState(getWallTime);
   const [sentAt, setSentAt] = useState(now);
   const remainingSec = resendAfterSeconds - (now - sentAt) / 1000;
   const resendMutation = useMutation({
-    mutationFn: () => api.post('/auth/otp/send', { body: { challengeId } }),
+    mutationFn: () =>
+      api.post('/auth/otp/send', { body: { challengeId, deviceId } }),
     onSuccess() {
       setSentAt(getWallTime());
       setNow(getWallTime());

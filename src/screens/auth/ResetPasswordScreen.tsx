@@ -19,7 +19,7 @@ import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/form/PasswordField';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useApi } from '../../hooks/useRuntime';
+import { useApi, useRuntime } from '../../hooks/useRuntime';
 import type { RootNavigation, RootScreenProps } from '../../navigation/types';
 import {
   identifierFormSchema,
@@ -57,13 +57,16 @@ function IdentifierStep({
 }: IdentifierStepProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const { deviceId } = useRuntime();
   const form = useForm({
     resolver: valibotResolver(identifierFormSchema),
     defaultValues: { identifier },
   });
-  const submission = useFormSubmission(form, async body => {
-    const challenge = await api.post('/auth/password/forgot', { body });
-    onCodeSent({ ...challenge, identifier: body.identifier });
+  const submission = useFormSubmission(form, async values => {
+    const challenge = await api.post('/auth/password/forgot', {
+      body: { ...values, deviceId },
+    });
+    onCodeSent({ ...challenge, ...values });
   });
   return (
     <>

@@ -27,6 +27,7 @@ const ROTATION_GRACE_SECONDS = 60;
 type RefreshTokenRow = typeof refreshTokens.$inferSelect;
 
 export interface AccountSession {
+  id: string;
   accountId: string;
   isPersistent: boolean;
   expiresAt: Date;

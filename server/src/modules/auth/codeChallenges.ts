@@ -12,6 +12,7 @@ import type { CodeAnswer, CodeChallenge } from './auth.schemas.ts';
 import type { AuthContext } from './authContext.ts';
 import { CODE_LIFETIME_MINUTES, sendCodeMessage } from './codeMessages.ts';
 import { calculateKeyedHash } from './keyedHash.ts';
+import { isKnownDevice } from './knownDevices.ts';
 import {
   assertBelowLimits,
   decrementCounters,
@@ -33,13 +34,13 @@ function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 }
 
-function getIdentifierCounters({
-  purpose,
-  identifier,
-}: ChallengeSubject): Counter[] {
+function getIdentifierCounters(
+  { purpose, identifier }: ChallengeSubject,
+  knownDeviceId?: string,
+): Counter[] {
   return [
-    ['codesPerHour', purpose, identifier],
-    ['codesPerDay', purpose, identifier],
+    ['codesPerHour', purpose, identifier, knownDeviceId],
+    ['codesPerDay', purpose, identifier, knownDeviceId],
   ];
 }
 
@@ -76,12 +77,14 @@ async function assertResendDelayElapsed(
 export async function sendChallenge(
   { dependencies, now, request }: AuthContext,
   subject: ChallengeSubject,
+  deviceId?: string,
 ): Promise<CodeChallenge> {
   const { config, database } = dependencies;
-  const counters: Counter[] = [
-    ...getIdentifierCounters(subject),
-    ['codesPerAddress', request.ip],
-  ];
+  // A known device shares no counter with other callers, so their requests cannot exhaust its codes.
+  const counters: Counter[] =
+    deviceId && (await isKnownDevice(database, subject.identifier, deviceId))
+      ? getIdentifierCounters(subject, deviceId)
+      : [...getIdentifierCounters(subject), ['codesPerAddress', request.ip]];
   await assertResendDelayElapsed(database, subject, now);
   await assertBelowLimits(dependencies, counters);
   await incrementCounters(dependencies, counters);
@@ -116,6 +119,7 @@ export async function sendChallenge(
 export async function resendChallenge(
   context: AuthContext,
   challengeId: string,
+  deviceId?: string,
 ): Promise<CodeChallenge> {
   const [challenge] = await context.dependencies.database
     .select()
@@ -132,7 +136,7 @@ export async function resendChallenge(
       'challenge_expired',
     );
   }
-  return sendChallenge(context, challenge);
+  return sendChallenge(context, challenge, deviceId);
 }
 
 function createExpiredCodeError(): ValidationError {
