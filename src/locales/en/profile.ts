@@ -29,7 +29,7 @@ export const profile = {
     },
     proctoring: {
       title: 'During a proctored exam',
-      text: 'We take a photo at the start and every minute. We note when no face or a second face is seen, when it is loud, and when your child leaves the app. No sound or video is saved.',
+      text: 'We take a photo at the start, every minute, and when no face or a second face is seen. We note when it is loud, the camera stops or your child leaves the app. No sound or video is saved.',
     },
     retention: {
       title: 'For how long',

@@ -3,8 +3,8 @@ import type { exams as en } from '../en/exams';
 export const exams: typeof en = {
   classRange: 'कक्षा {{minClass}}–{{maxClass}}',
   actions: {
-    upcoming: 'तैयारी करें',
-    open: 'परीक्षा पर जाएँ',
+    upcoming: 'तैयार हो जाएँ',
+    open: 'परीक्षा दें',
     running: 'परीक्षा जारी रखें',
   },
   catalogue: {
@@ -21,7 +21,7 @@ export const exams: typeof en = {
     empty: {
       all: 'अभी किसी परीक्षा की घोषणा नहीं हुई है। कुछ दिन बाद देखें।',
       eligible: 'कक्षा {{classLevel}} के लिए अभी कोई परीक्षा नहीं है',
-      enrolled: 'आपकी कोई आने वाली परीक्षा नहीं है',
+      enrolled: 'आगे आपकी कोई परीक्षा नहीं है',
     },
   },
   detail: {
@@ -52,7 +52,7 @@ export const exams: typeof en = {
     seeResults: 'मेरे नतीजे देखें',
     withdraw: 'नाम वापस लें',
     withdrawTitle: 'इस परीक्षा से नाम वापस लें?',
-    withdrawMessage: 'दोबारा नामांकन तभी होगा जब तक नामांकन खुला है।',
+    withdrawMessage: 'नामांकन बंद होने के बाद आप दोबारा नामांकन नहीं कर सकेंगे।',
     confirmWithdrawal: 'हाँ, नाम वापस लें',
     stayEnrolled: 'नामांकन रहने दें',
   },

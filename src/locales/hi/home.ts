@@ -6,8 +6,8 @@ export const home: typeof en = {
   myExams: 'मेरी परीक्षाएँ',
   practice: 'अभ्यास',
   remainingDays_one: 'कल',
-  remainingDays_other: '{{count}} दिन',
-  takenOn: '{{date}} को दी',
+  remainingDays_other: '{{count}} दिन बाद',
+  takenOn: '{{date}} को दी थी',
   empty: {
     title: 'आपने अभी किसी परीक्षा में नामांकन नहीं किया है',
     message_one:
@@ -22,17 +22,17 @@ export const home: typeof en = {
       detail: '{{dateTime}}',
     },
     open: {
-      label: 'परीक्षा खुल गई है',
+      label: 'परीक्षा का समय हो गया है',
       detail: 'शुरू करने के लिए बचा समय',
     },
     running: {
       label: 'आपकी परीक्षा चल रही है',
-      detail: 'समय रुकता नहीं है। अभी परीक्षा पर लौटें।',
+      detail: 'समय रुकता नहीं है। अभी परीक्षा में लौटें।',
     },
   },
   stages: {
     running: 'चल रही है',
-    open: 'अभी खुली है',
+    open: 'अभी दें',
     awaiting: 'नतीजा बाकी',
     published: 'नतीजा आ गया',
     missed: 'छूट गई',

@@ -2,7 +2,7 @@ import type { practice as en } from '../en/practice';
 
 export const practice: typeof en = {
   best: 'सबसे अच्छा {{score}}',
-  empty: 'कक्षा {{classLevel}} का अभ्यास जल्द आ रहा है',
+  empty: 'कक्षा {{classLevel}} के अभ्यास प्रश्न जल्द आएँगे',
   examLabel: 'किस परीक्षा का अभ्यास करें',
   learn: 'सीखें',
   mistakes: 'मेरी गलतियाँ',
