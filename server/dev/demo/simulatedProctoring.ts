@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addSeconds } from 'date-fns';
 import { inArray } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { attempts, type AttemptRow } from '../../src/db/schema/index.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
@@ -10,6 +11,8 @@ import { saveSnapshot } from '../../src/modules/proctoring/snapshots.service.ts'
 
 type ProctorEvent = ProctorEventBatch['events'][number];
 type EventType = ProctorEvent['type'];
+
+const UPLOAD_CONCURRENCY = 4;
 
 /** The flag of each of the first attempts, and how often it occurs. The other attempts are clean. */
 const FLAGS: [EventType, number][] = [
@@ -81,27 +84,30 @@ export async function simulateProctoring(
     .select()
     .from(attempts)
     .where(inArray(attempts.id, attemptIds));
-  for (const [index, attempt] of simulatedAttempts.entries()) {
-    const { id: attemptId, studentId, deviceId, deadline } = attempt;
-    if (!studentId || !deviceId) {
-      continue;
-    }
-    const events = createEvents(attempt, FLAGS[index]);
-    await saveProctorEvents(
-      database,
-      studentId,
-      { attemptId, deviceId, events },
-      deadline,
-    );
-    for (const { id: eventId, type } of events) {
-      const jpeg = jpegByType.get(type);
-      if (jpeg) {
-        await saveSnapshot(
-          dependencies,
-          { eventId, studentId, jpeg },
-          deadline,
-        );
+  await pLimit(UPLOAD_CONCURRENCY).map(
+    simulatedAttempts,
+    async (attempt, index) => {
+      const { id: attemptId, studentId, deviceId, deadline } = attempt;
+      if (!studentId || !deviceId) {
+        return;
       }
-    }
-  }
+      const events = createEvents(attempt, FLAGS[index]);
+      await saveProctorEvents(
+        database,
+        studentId,
+        { attemptId, deviceId, events },
+        deadline,
+      );
+      for (const { id: eventId, type } of events) {
+        const jpeg = jpegByType.get(type);
+        if (jpeg) {
+          await saveSnapshot(
+            dependencies,
+            { eventId, studentId, jpeg },
+            deadline,
+          );
+        }
+      }
+    },
+  );
 }

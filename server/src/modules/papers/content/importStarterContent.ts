@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import {
   runTransaction,
   type Database,
@@ -30,6 +31,9 @@ import {
   type ClassContent,
   type ExamDefinition,
 } from './contentFiles.ts';
+
+// Rasterizing the figures is most of an import's work, and runs on libuv's four threads.
+const IMPORT_CONCURRENCY = 4;
 
 const STARTER_PAPERS = [
   { kind: 'sample', title: 'Sample questions' },
@@ -64,6 +68,10 @@ async function importFigures(
       fileName,
       image: await createImageRow(bytes),
     })),
+  );
+  // In id order, so that concurrent imports that share figures cannot deadlock.
+  figures.sort((first, second) =>
+    first.image.id.localeCompare(second.image.id),
   );
   for (const { image } of figures) {
     await insertImage(transaction, image);
@@ -148,6 +156,7 @@ export async function importStarterContent(
     });
   }
 
+  const classImports: (() => Promise<void>)[] = [];
   for (const definition of await readExamDefinitions(contentDirectory)) {
     await importOnce(definition.code.toLowerCase(), transaction =>
       importExam(transaction, definition, now),
@@ -160,10 +169,13 @@ export async function importStarterContent(
       continue;
     }
     for (const content of listClassContent(contentDirectory, exam)) {
-      await importOnce(content.key, transaction =>
-        importClassContent(transaction, exam.id, content, now),
+      classImports.push(() =>
+        importOnce(content.key, transaction =>
+          importClassContent(transaction, exam.id, content, now),
+        ),
       );
     }
   }
-  return importedKeys;
+  await pLimit(IMPORT_CONCURRENCY).map(classImports, runImport => runImport());
+  return importedKeys.sort();
 }

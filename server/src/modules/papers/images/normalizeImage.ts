@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { renderAsync } from '@resvg/resvg-js';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { findElements, parseMarkup, removeNamespacePrefix } from '../markup.ts';
 import { UnreadableFileError } from '../UnreadableFileError.ts';
 
@@ -49,10 +49,12 @@ function validateSelfContainedSvg(svg: string): void {
 }
 
 /** sharp draws SVG text with system fonts only, which a server may not have. */
-async function rasterizeSvg(svg: string, size: Size): Promise<Buffer> {
+async function rasterizeSvg(svg: string, size: Size): Promise<Sharp> {
   validateSelfContainedSvg(svg);
   const longestSide = size.width >= size.height ? 'width' : 'height';
-  const image = await renderAsync(svg, {
+  const { pixels, width, height } = await renderAsync(svg, {
+    // resvg premultiplies alpha, which changes no pixel of an opaque image.
+    background: 'white',
     fitTo: {
       mode: longestSide,
       value: Math.min(size[longestSide] * SVG_PIXEL_RATIO, MAX_OUTPUT_SIDE),
@@ -64,12 +66,12 @@ async function rasterizeSvg(svg: string, size: Size): Promise<Buffer> {
     },
     logLevel: 'off',
   });
-  return image.asPng();
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
 }
 
 /** Encodes a diagram as a palette PNG, and a photograph as a JPEG. */
-async function encodeRaster(source: Buffer): Promise<NormalizedImage> {
-  const image = sharp(source, { limitInputPixels: MAX_INPUT_PIXELS })
+async function encodeRaster(source: Sharp): Promise<NormalizedImage> {
+  const image = source
     .autoOrient()
     .resize(MAX_OUTPUT_SIDE, MAX_OUTPUT_SIDE, {
       fit: 'inside',
@@ -98,7 +100,9 @@ export async function normalizeImage(source: Buffer): Promise<NormalizedImage> {
       );
     }
     if (format !== 'svg') {
-      return await encodeRaster(source);
+      return await encodeRaster(
+        sharp(source, { limitInputPixels: MAX_INPUT_PIXELS }),
+      );
     }
     const raster = await rasterizeSvg(source.toString(), { width, height });
     return { ...(await encodeRaster(raster)), width, height };
