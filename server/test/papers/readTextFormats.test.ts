@@ -39,6 +39,15 @@ describe('Aiken', () => {
     ]);
   });
 
+  it.each(['Ans. (b)', 'Ans:- b', 'Answer - B', 'Answer: B) y'])(
+    'reads the key line %s',
+    async keyLine => {
+      expect(await readText(['Which?', 'A) x', 'B) y', keyLine])).toMatchObject(
+        { keys: [1], errors: [] },
+      );
+    },
+  );
+
   it('does not take initials for an option', async () => {
     const { questions } = await readText([
       ...VALID_LINES,
@@ -65,6 +74,10 @@ describe('Aiken', () => {
       ['Which?', 'A) x', 'B) y', 'ANSWER: A', 'ANSWER: B'],
     ],
     ['lettered A, C', ['Which?', 'A) x', 'C) y', 'ANSWER: C']],
+    [
+      'option C on a line of its own',
+      ['Which?', 'A) x', 'B) y  C) z', 'ANSWER: A'],
+    ],
     ['No options follow', ['Class 6 quiz', '']],
   ])(
     'reports "%s" and reads the next question',

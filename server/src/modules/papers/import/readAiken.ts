@@ -1,12 +1,13 @@
 import { getOptionLetter } from '../questionRules.ts';
 import { acceptRow, rejectRow, truncateText } from './fileRows.ts';
 import type { FileRow } from './fileRows.ts';
+import { resolveKey } from './table/keyConvention.ts';
 
 const OPTION_LINE =
   /^(?:\(?(?<letter>[a-z])\)|(?<dottedLetter>[a-z])\.(?=\s|$))\s*(?<text>.*)$/i;
 const EXPLANATION_LINE = /^(?:explanation|feedback)\s*:\s*(?<text>.*)$/i;
 export const AIKEN_ANSWER_LINE =
-  /^[^\S\n]*(?:correct )?ans(?:wer)?[^\S\n]*:[^\S\n]*(?<key>.*)$/im;
+  /^[^\S\n]*(?:correct )?ans(?:wer)?[^\S\n]*[.:–-]+[^\S\n]*(?<key>.*)$/im;
 
 interface AikenBlock {
   row: number;
@@ -80,21 +81,33 @@ function readBlock(block: AikenBlock): FileRow {
       `The options are lettered ${truncateText(letters.join(', '))}. Letter them in order from A.`,
     );
   }
+  const options = block.options.map(option => option.text);
+  const nextLetter = getOptionLetter(options.length);
+  const inlineOption = new RegExp(
+    `(\\s\\(?${nextLetter}\\)|(\\s\\s|\\t)${nextLetter}\\.)\\s`,
+    'i',
+  );
+  if (inlineOption.test(options.at(-1) ?? '')) {
+    return reject(`Put option ${nextLetter} on a line of its own.`);
+  }
   if (!block.key) {
     return reject(
       'The options are not followed by a line such as "ANSWER: B".',
     );
   }
-  const keyLetter = block.key.replace(/^\(|[).]$/g, '').toUpperCase();
-  if (!letters.includes(keyLetter)) {
+  const correctIndex = resolveKey(
+    { row: block.row, key: block.key, options },
+    'letter',
+  );
+  if (correctIndex === null) {
     return reject(
       `The answer "${truncateText(block.key)}" is not exactly one of the letters ${letters.join(', ')}.`,
     );
   }
   return acceptRow(block.row, {
     text,
-    options: block.options.map(option => option.text),
-    correctIndex: letters.indexOf(keyLetter),
+    options,
+    correctIndex,
     explanation: block.explanation ?? '',
   });
 }

@@ -52,6 +52,8 @@ const HEADER_PATTERNS: [ColumnField, RegExp[]][] = [
 
 const OPTION_HEADER =
   /^(?:(?:answer)?(?:options?|opt|op|choice|alternative|विकल्प)0?(?<label>[a-j1-9])|(?<bareLabel>[a-f1-6]))(?:text)?(?<suffix>image|imagedescription)?$/;
+const UNSUPPORTED_OPTION_HEADER =
+  /^((option|opt|choice)0|(third|fourth|fifth|\d(rd|th)|last)(option|choice))$/;
 
 /** "Correct Answer (A-D)" becomes "correctanswer", "Option (A)" becomes "optiona" and "Q #" becomes "qno". */
 function normalizeHeader(header: string): string {
@@ -116,11 +118,18 @@ export function findHeaderRow(rows: SheetRow[]): SheetRow | undefined {
   return rows[scores.indexOf(Math.max(MIN_HEADER_SCORE, ...scores))];
 }
 
-/** Finds an unrecognized column that looks like the next option, such as "Optoin D". */
+/** Finds an unrecognized column that looks like an option, such as "Option 0", or "Optoin D" after option C. */
 export function findUnmappedOptionColumn(
   headers: string[],
   fields: (ColumnField | null)[],
 ): number | null {
+  const namedIndex = headers.findIndex(
+    (header, index) =>
+      !fields[index] && UNSUPPORTED_OPTION_HEADER.test(normalizeHeader(header)),
+  );
+  if (namedIndex >= 0) {
+    return namedIndex;
+  }
   const optionFields = OPTION_FIELDS.filter(field => fields.includes(field));
   const columnIndex = fields.indexOf(optionFields.at(-1) ?? 'optionA') + 1;
   const header = headers[columnIndex]?.toLowerCase();

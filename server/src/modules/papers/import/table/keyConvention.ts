@@ -97,10 +97,14 @@ export function decideKeyConvention(
 
   const [best = 'letter'] = conventions;
   const minFitCount = countFits(best) * MIN_RELATIVE_FIT;
-  const ambiguity = findAmbiguity(
-    rows,
+  const candidates = new Set(
     conventions.filter(convention => countFits(convention) >= minFitCount),
   );
+  // One mistyped 0 would shift every other key, so only the author selects zero-based numbers.
+  if (best === 'zeroBasedNumber') {
+    candidates.add('number');
+  }
+  const ambiguity = findAmbiguity(rows, [...candidates]);
   return ambiguity
     ? { convention: null, ambiguity }
     : { convention: best, ambiguity: null };

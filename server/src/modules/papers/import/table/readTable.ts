@@ -123,7 +123,7 @@ function findMappingError(
   const headers = columns.map(column => column.header);
   const columnIndex = findUnmappedOptionColumn(headers, fields);
   if (isDetected && columnIndex !== null && columns[columnIndex]?.sample) {
-    return `Column ${columnIndex + 1} ("${headers[columnIndex]}") follows the options, but its header is not recognized. Choose its field, or rename it.`;
+    return `Column ${columnIndex + 1} ("${headers[columnIndex]}") looks like an option, but its header is not recognized. Choose its field, or rename it.`;
   }
   return null;
 }

@@ -8,10 +8,21 @@ import { OPTION_FIELDS } from './columnMapping.ts';
 import type { KeyedRow } from './keyConvention.ts';
 import type { SheetRow } from './sheet.ts';
 
+const OPTION_LETTER = /^[a-e]$/i;
+
 /** A row whose key is not resolved yet, because the convention depends on every row. */
 export interface TableRow extends KeyedRow {
   question: Omit<FileQuestion, 'correctIndex'>;
   errors: string[];
+}
+
+/** Joins a letter and an option's text from two answer columns into one key, "B) Panaji", whose parts must agree. */
+function mergeKeys(keys: string[], options: string[]): string[] {
+  const letter = keys.find(key => OPTION_LETTER.test(key));
+  const text = keys.find(
+    key => !OPTION_LETTER.test(key) && options.includes(key),
+  );
+  return keys.length === 2 && letter && text ? [`${letter}) ${text}`] : keys;
 }
 
 export function readTableRow(
@@ -37,7 +48,7 @@ export function readTableRow(
   );
   const optionFields = OPTION_FIELDS.slice(0, lastOptionIndex + 1);
   const options = optionFields.map(getText);
-  const keys = [...new Set(getTexts('answer'))];
+  const keys = mergeKeys([...new Set(getTexts('answer'))], options);
   const skill = skillSchema.safeParse(getText('skill').toLowerCase());
 
   const errors = cells.flatMap(({ problem }, index) => {
