@@ -55,7 +55,7 @@ function defineReviews(scopes: ReviewScope[]): SQL {
     .map(({ paperId }) => paperId);
   return sql`
     with flags as (
-      select attempts.id as "attemptId", attempts.paper_id, attempts.student_id, attempts.score, snapshots.*,
+      select attempts.id as "attemptId", attempts.paper_id, attempts.student_id, attempts.score, attempts.submitted_at, snapshots.*,
         greatest(counters.last_flagged_at, attempts.late_upload_at) as last_flagged_at,
         coalesce(counters.multiple_faces_count, 0) as "multipleFaces",
         coalesce(counters.device_changed_count, 0) as "deviceChanged",
@@ -79,7 +79,7 @@ function defineReviews(scopes: ReviewScope[]): SQL {
       select flags.*, severity_index,
         case
           when verdict = 'disqualified' then 'disqualified'
-          when reviewed_at >= coalesce(last_flagged_at, reviewed_at) then 'cleared'
+          when reviewed_at >= greatest(reviewed_at, last_flagged_at, case when "silentClient" > 0 then submitted_at end) then 'cleared'
           when severity_index is not null then 'pending'
           else 'unflagged'
         end as "reviewStatus"
