@@ -112,6 +112,17 @@ it('moves the end of enrolment with a rescheduled start', async () => {
   expect(response.body.enrolmentClosesAt).toBe('2027-01-18T04:30:00.000Z');
 });
 
+it('refuses to move a start to a window that has already ended', async () => {
+  const session = await fixtures.createSession();
+  const administrator = await signInStaff();
+
+  expect(
+    await administrator.patch(`/admin/sessions/${session.id}`, {
+      startsAt: '2026-01-18T04:30:00Z',
+    }),
+  ).toMatchObject({ status: 400, body: { code: 'window_in_past' } });
+});
+
 it('returns absent students to enrolled when the window is widened', async () => {
   const { client, session } = await createExamCandidate(server);
   clock.setTime('2027-01-17T04:50:00Z');
