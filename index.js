@@ -1,4 +1,4 @@
-import 'react-native-get-random-values';
+import './src/platform/native/polyfills';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import Config from 'react-native-config';

@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, normalizePath, type Plugin } from 'vite';
 import {
@@ -26,42 +25,6 @@ const EXTENSIONS = [
 // Some React Native libraries publish JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
-/** Reanimated reads each worklet's dependencies from the closure that this Babel plugin records. */
-function compileWorklets(): Plugin {
-  return {
-    name: 'padak:worklets',
-    enforce: 'pre',
-    transform: {
-      filter: {
-        // In a browser, the internals of reanimated and worklets run without it.
-        id: {
-          include: /\.[jt]sx?$/,
-          exclude:
-            /node_modules\/(\.vite|react-native-(reanimated|worklets))\//,
-        },
-        code: /['"]worklet['"]|from ['"]react-native-(reanimated|worklets|gesture-handler)['"]/,
-      },
-      async handler(code, filename) {
-        const result = await transformAsync(code, {
-          filename,
-          babelrc: false,
-          configFile: false,
-          sourceMaps: true,
-          parserOpts: {
-            plugins: filename.endsWith('.ts')
-              ? ['typescript']
-              : ['typescript', 'jsx'],
-          },
-          plugins: [
-            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-          ],
-        });
-        return { code: result?.code ?? code, map: result?.map };
-      },
-    },
-  };
-}
-
 /** The development server starts from dev/web.tsx; builds start from web/main.tsx. */
 function serveDevEntry(): Plugin {
   return {
@@ -77,7 +40,6 @@ function serveDevEntry(): Plugin {
 
 export default defineConfig(({ mode }) => ({
   plugins: [
-    compileWorklets(),
     react(),
     serveDevEntry(),
     copyFaceDetectionAssets(),
@@ -97,7 +59,6 @@ export default defineConfig(({ mode }) => ({
     entries: [normalizePath(DEV_ENTRY_PATH), '**/*.worker.ts'],
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
-      plugins: [compileWorklets()],
       resolve: { extensions: EXTENSIONS },
     },
   },

@@ -1,9 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
+import { useReducedMotion } from './animation';
 import { KeyboardAvoidingView } from './KeyboardContainers';
 import {
   createModalQueue,
@@ -44,6 +47,7 @@ export function AppModal({
   const window = useWindowDimensions();
   // On Android the window's height can exclude the system bars.
   const height = Math.max(window.height, useSafeAreaFrame().height);
+  const paddingTop = useSafeAreaInsets().top;
   const durationMs = useReducedMotion()
     ? REDUCED_ANIMATION_DURATION_MS
     : ANIMATION_DURATION_MS;
@@ -80,7 +84,7 @@ export function AppModal({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, styles[position]]}
+        style={[styles.container, styles[position], { paddingTop }]}
       >
         <ModalQueueContext value={nestedQueue}>{children}</ModalQueueContext>
       </KeyboardAvoidingView>

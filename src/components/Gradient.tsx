@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import type { GradientProps } from './gradientProps';
 
@@ -10,15 +11,28 @@ const END_POINTS = {
   diagonal: { x: 1, y: 1 },
 };
 
+/** iOS draws this library's view inside its padding, so a plain view takes the style and the children. */
 export function Gradient({
+  colors,
+  locations,
   direction = 'vertical',
-  ...gradientProps
+  style,
+  children,
 }: GradientProps): ReactElement {
   return (
-    <LinearGradient
-      start={START_POINT}
-      end={END_POINTS[direction]}
-      {...gradientProps}
-    />
+    <View style={[styles.frame, style]}>
+      <LinearGradient
+        colors={colors}
+        locations={locations}
+        start={START_POINT}
+        end={END_POINTS[direction]}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+});

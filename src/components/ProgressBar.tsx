@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles, radius } from '../theme';
+import { AnimatedView, useReducedMotion } from './animation';
 
 const TRANSITION_DURATION_MS = 200;
 
@@ -17,11 +17,11 @@ export function ProgressBar({
   maximum,
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const transitionDuration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
+  const durationMs = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   const fillStyle = {
     width: `${(value / Math.max(maximum, 1)) * 100}%`,
     transitionProperty: 'width',
-    transitionDuration,
+    transitionDuration: `${durationMs}ms`,
   } as const;
   return (
     <View
@@ -33,7 +33,7 @@ export function ProgressBar({
       aria-valuenow={value}
       style={styles.track}
     >
-      <Animated.View style={[styles.fill, fillStyle]} />
+      <AnimatedView style={[styles.fill, fillStyle]} />
     </View>
   );
 }

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles, radius, spacing } from '../theme';
+import {
+  AnimatedView,
+  createAnimationStyle,
+  useReducedMotion,
+} from './animation';
 import { ListCard } from './ListCard';
 
-const PULSE_ANIMATION = {
+const PULSE_ANIMATION = createAnimationStyle({
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
-  animationDuration: 800,
+  animationDuration: '800ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-} as const;
+});
 
 interface SkeletonProps {
   height?: number;
@@ -25,7 +29,7 @@ export function Skeleton({
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View
+    <AnimatedView
       style={[
         styles.block,
         { height, width, borderRadius },

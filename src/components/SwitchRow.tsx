@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { createThemedStyles, radius } from '../theme';
+import { AnimatedView } from './animation';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
 
 const THUMB_TRANSITION = {
   transitionProperty: 'transform',
-  transitionDuration: 120,
+  transitionDuration: '120ms',
 } as const;
 
 export interface SwitchRowProps extends Pick<
@@ -46,7 +46,7 @@ export function SwitchRow({
               isDisabled && styles.disabled,
             ]}
           >
-            <Animated.View
+            <AnimatedView
               style={[styles.thumb, value && styles.thumbOn, THUMB_TRANSITION]}
             />
           </View>

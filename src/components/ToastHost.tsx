@@ -16,6 +16,7 @@ import {
 } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { KeyboardStickyView } from './KeyboardContainers';
 
 const TOAST_DURATION_MS = 5000;
 /** Clears the tab bar and a screen's footer. */
@@ -40,7 +41,10 @@ export function ToastHost(): ReactElement {
   useEffect(() => hideToast, []);
 
   return (
-    <View style={[styles.host, { bottom }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottom - spacing.lg }}
+      style={[styles.host, { bottom }]}
+    >
       {toast && (
         <View
           accessible
@@ -53,7 +57,7 @@ export function ToastHost(): ReactElement {
           </AppText>
         </View>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

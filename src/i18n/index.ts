@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '../locales/en';

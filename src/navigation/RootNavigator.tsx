@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../components/animation';
 import { useAccount } from '../hooks/useAccount';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { selectEntryRouteName } from './entryRoute';

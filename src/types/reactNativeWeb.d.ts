@@ -18,6 +18,7 @@ declare module 'react-native' {
   }
 
   interface ViewStyle {
+    animationKeyframes?: unknown[];
     backgroundImage?: string;
   }
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import {
   createThemedStyles,
   radius,
@@ -11,17 +10,22 @@ import {
 } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 import { calculateFillRatio } from '../../utils/formatResult';
+import {
+  AnimatedView,
+  createAnimationStyle,
+  useReducedMotion,
+} from '../animation';
 import { AppText } from '../AppText';
 import { Gradient } from '../Gradient';
 
 const BAR_HEIGHT = 10;
 const GOOD_FROM_RATIO = 0.7;
 
-const GROW_ANIMATION = {
+const GROW_ANIMATION = createAnimationStyle({
   animationName: { from: { width: '0%' }, to: { width: '100%' } },
-  animationDuration: 600,
+  animationDuration: '600ms',
   animationTimingFunction: 'ease-out',
-} as const;
+});
 
 type BarTone = keyof Colors['barGradients'];
 
@@ -73,13 +77,13 @@ export function ScoreBar({
       </View>
       <View style={styles.track}>
         <View style={{ width: toPercent(value) }}>
-          <Animated.View style={!isMotionReduced && GROW_ANIMATION}>
+          <AnimatedView style={!isMotionReduced && GROW_ANIMATION}>
             <Gradient
               colors={colors.barGradients[tone]}
               direction="horizontal"
               style={styles.fill}
             />
-          </Animated.View>
+          </AnimatedView>
         </View>
         {average !== null && (
           <View style={[styles.averageTick, { left: toPercent(average) }]} />

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -33,6 +34,7 @@ export function Field({
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const message = error ? t(error, { defaultValue: error }) : hint;
+  useAnnouncement(error ? message : undefined);
   return (
     <View style={styles.field}>
       {label ? <AppText variant="label">{label}</AppText> : null}

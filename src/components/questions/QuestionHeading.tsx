@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -19,11 +20,16 @@ export function QuestionHeading({
   children,
 }: QuestionHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const position = t('questions.position', {
+    number: index + 1,
+    total: questionCount,
+  });
+  useAnnouncement(position);
   return (
     <View style={styles.row}>
       <View style={styles.text}>
         <AppText variant="button" headingLevel={2} aria-live="polite">
-          {t('questions.position', { number: index + 1, total: questionCount })}
+          {position}
         </AppText>
         <AppText variant="caption" color="secondaryText">
           {section}

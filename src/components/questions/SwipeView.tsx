@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -12,17 +12,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { spacing } from '../../theme';
-
-const ACTIVATION_DISTANCE = 20;
-const SWIPE_DISTANCE = 64;
-/** The content moves this fraction of the finger's distance. */
-const DRAG_RATIO = 0.35;
-
-interface SwipeViewProps {
-  /** Receives 1 for a swipe to the next question, and -1 for the previous. */
-  onSwipe: (step: number) => void;
-  children: ReactNode;
-}
+import {
+  ACTIVATION_DISTANCE,
+  DRAG_RATIO,
+  RETURN_DURATION_MS,
+  SWIPE_DISTANCE,
+  type SwipeViewProps,
+} from './swipe';
 
 /** Goes inside a vertical scroll view, which keeps the vertical drags. */
 export function SwipeView({ onSwipe, children }: SwipeViewProps): ReactElement {
@@ -33,7 +29,7 @@ export function SwipeView({ onSwipe, children }: SwipeViewProps): ReactElement {
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: event => translateX.set(event.translationX * DRAG_RATIO),
     onDeactivate: event => {
-      translateX.set(withTiming(0, { duration: 120 }));
+      translateX.set(withTiming(0, { duration: RETURN_DURATION_MS }));
       if (!event.canceled && Math.abs(event.translationX) >= SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, -Math.sign(event.translationX));
       }
@@ -44,7 +40,7 @@ export function SwipeView({ onSwipe, children }: SwipeViewProps): ReactElement {
   }));
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.content, animatedStyle]}>
             {children}
