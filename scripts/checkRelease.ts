@@ -2,6 +2,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { isFaceDetectionAsset } from '../web/proctor/faceDetectionAssets.ts';
 
 const OUTPUT_DIRECTORIES = [
   'build/native/android',
@@ -47,16 +48,19 @@ function checkSources(outputDirectory: string): void {
   );
 }
 
-/** The gzipped size of the scripts that index.html loads or preloads. */
+/**
+ * The gzipped size of every script that a first visit requests: the page's chunks, the service
+ * worker and its precache. Only the face detector is left out, which loads with the camera.
+ */
 function measureFirstLoadBytes(): number {
-  const scriptUrls =
-    readFileSync('web/dist/index.html', 'utf8').match(/\/assets\/[^"]+\.js/g) ??
-    [];
-  return scriptUrls.reduce(
-    (totalBytes, url) =>
-      totalBytes + gzipSync(readFileSync(`web/dist${url}`)).length,
-    0,
-  );
+  return readdirSync('web/dist', { recursive: true, encoding: 'utf8' })
+    .map(fileName => `/${fileName.replaceAll(path.sep, '/')}`)
+    .filter(url => url.endsWith('.js') && !isFaceDetectionAsset(url))
+    .reduce(
+      (totalBytes, url) =>
+        totalBytes + gzipSync(readFileSync(`web/dist${url}`)).length,
+      0,
+    );
 }
 
 function checkSize(
