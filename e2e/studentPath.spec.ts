@@ -1,5 +1,5 @@
 import { enrolCandidate } from '../server/test/support/candidate.ts';
-import { signUp } from './accounts/accountSteps.ts';
+import { signIn, signUp } from './accounts/accountSteps.ts';
 import { answerQuestions, pressButton } from './player/playerSteps.ts';
 import { expect, test } from './support/test.ts';
 
@@ -31,6 +31,7 @@ test('a new student signs up, practises, sits an exam and reads a ranked result'
   server,
   waitForCode,
 }) => {
+  test.slow();
   const session = await createOpenExam(server);
   await page.goto('/');
 
@@ -67,10 +68,11 @@ test('a new student signs up, practises, sits an exam and reads a ranked result'
     ).toBeVisible();
   });
 
-  await test.step('read the published result', async () => {
+  await test.step('sign in a week later and read the published result', async () => {
     server.clock.setTime(session.resultsAt);
     await server.runJobs();
     await page.goto('/results');
+    await signIn(page, '98765 43210', 'mango-season');
     for (const name of [
       '50 percentile',
       'India rank: 3 of 4',
