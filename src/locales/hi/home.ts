@@ -7,7 +7,7 @@ export const home: typeof en = {
   practice: 'अभ्यास',
   remainingDays_one: 'कल',
   remainingDays_other: '{{count}} दिन बाद',
-  takenOn: '{{date}} को दी थी',
+  takenOn: '{{date}} को दी',
   empty: {
     title: 'आपने अभी किसी परीक्षा में नामांकन नहीं किया है',
     message_one:
