@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { isAxiosError, type AxiosResponse } from 'axios';
 import type { Schemas } from './types';
 
 interface ApiErrorDetails {
@@ -57,6 +57,18 @@ function isProblem(body: unknown): body is Schemas['Problem'] {
   );
 }
 
+/** A download receives its problem details as bytes. Their `code` is ASCII, so Latin-1 decoding suffices. */
+function decodeBody({ config, data }: AxiosResponse): unknown {
+  if (config.responseType !== 'arraybuffer') {
+    return data;
+  }
+  try {
+    return JSON.parse(String.fromCharCode(...new Uint8Array(data)));
+  } catch {
+    return data;
+  }
+}
+
 /** Converts an axios failure. Any other error is returned unchanged. */
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError(error)) {
@@ -65,7 +77,8 @@ export function toApiError(error: unknown): unknown {
   if (!error.response) {
     return new ApiError('network_error', error.message);
   }
-  const { status, data, headers } = error.response;
+  const { status, headers } = error.response;
+  const data = decodeBody(error.response);
   const retryAfterMs = Number(headers['retry-after']) * 1000 || undefined;
   return isProblem(data)
     ? new ApiError(data.code, data.detail ?? data.code, {

@@ -78,6 +78,15 @@ it('reads the code and Retry-After of a problem', async () => {
   });
 });
 
+it('reads the code of a refused download', async () => {
+  const data = new TextEncoder().encode('{"code":"rate_limited"}').buffer;
+  const { api } = createClient({ status: 429, data });
+
+  await expect(api.download('/account/export')).rejects.toMatchObject({
+    code: 'rate_limited',
+  });
+});
+
 it('rejects a Wi-Fi sign-in page', async () => {
   const error = await getError({
     data: '<html>',
