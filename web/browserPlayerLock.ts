@@ -10,16 +10,25 @@ export async function isPlayerOpen(): Promise<boolean> {
   return held.some(({ name }) => name?.startsWith(LOCK_NAME_PREFIX));
 }
 
+function requestLock(
+  attemptId: string,
+  options: LockOptions,
+): ReturnType<PlayerLock['acquireLock']> {
+  return new Promise(resolve => {
+    navigator.locks
+      .request(LOCK_NAME_PREFIX + attemptId, options, lock =>
+        // The browser holds the lock until this promise settles or the tab closes.
+        lock
+          ? new Promise<void>(releaseLock => resolve(releaseLock))
+          : resolve(null),
+      )
+      .catch(() => resolve(null));
+  });
+}
+
 export const browserPlayerLock: PlayerLock = {
-  acquireLock: attemptId =>
-    new Promise(resolve => {
-      navigator.locks
-        .request(
-          LOCK_NAME_PREFIX + attemptId,
-          { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) },
-          // The browser holds the lock until this promise settles or the tab closes.
-          () => new Promise<void>(releaseLock => resolve(releaseLock)),
-        )
-        .catch(() => resolve(null));
-    }),
+  // The first request has no timeout, because on a busy phone a timeout can overtake the grant of a free lock.
+  acquireLock: async attemptId =>
+    (await requestLock(attemptId, { ifAvailable: true })) ??
+    requestLock(attemptId, { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }),
 };
