@@ -1,5 +1,3 @@
-import { constants } from 'node:zlib';
-import compression from 'compression';
 import express, { type Express, type Request, type Router } from 'express';
 import type { Dependencies } from './dependencies.ts';
 import { NotFoundError } from './http/errors.ts';
@@ -11,11 +9,6 @@ import { createSecurityHeaders } from './http/securityHeaders.ts';
 import { serveSinglePageApp } from './http/singlePageApp.ts';
 import { routes } from './routes.ts';
 
-const FASTEST_COMPRESSION = {
-  level: constants.Z_BEST_SPEED,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-};
-
 function rejectUnknownRoute(request: Request): never {
   throw new NotFoundError(
     'route',
@@ -25,11 +18,8 @@ function rejectUnknownRoute(request: Request): never {
 
 function createApiRouter(dependencies: Dependencies): Router {
   const router = express.Router();
-  const compressResponse = compression(FASTEST_COMPRESSION);
   for (const route of routes) {
-    // Only reads are large. Compression uses libuv's threads, for which an answer must not wait.
-    const middleware = route.method === 'get' ? [compressResponse] : [];
-    router[route.method](route.path, ...middleware, (request, response) => {
+    router[route.method](route.path, (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       return route.handleRequest(dependencies, request, response);
     });

@@ -32,9 +32,11 @@ export type Caller<RouteAccess extends Access> = RouteAccess extends 'public'
 
 export const ALL_STAFF_ROLES = ['administrator', 'author', 'reviewer'] as const;
 
+const studentHeaderSchema = idSchema.optional();
+
 /** Null selects the account's first student. */
 export function getRequestedStudentId(request: Request): string | null {
-  const result = idSchema.optional().safeParse(request.get('X-Student-Id'));
+  const result = studentHeaderSchema.safeParse(request.get('X-Student-Id'));
   if (!result.success) {
     throw new ValidationError([
       { field: 'X-Student-Id', message: 'expected a UUID' },

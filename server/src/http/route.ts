@@ -9,6 +9,7 @@ import {
   type UploadedFile,
 } from './input.ts';
 import { assertCapacity, type Priority } from './overload.ts';
+import { sendJson } from './sendJson.ts';
 
 /** What the router and the OpenAPI document know about a route. */
 interface RouteContract {
@@ -133,9 +134,11 @@ export function defineRoute<
     }
     if (contract.response) {
       // Parsing strips every field that the schema does not declare.
-      response
-        .status(contract.status ?? 200)
-        .json(contract.response.parse(result));
+      sendJson(
+        request,
+        response.status(contract.status ?? 200),
+        contract.response.parse(result),
+      );
     } else {
       response.status(204).end();
     }

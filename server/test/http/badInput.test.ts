@@ -64,13 +64,16 @@ function listRequests(route, values) {
     body: Object.values(content)[0]?.schema,
   }).filter(([, schema]) => schema);
   const input = Object.fromEntries(
-    schemas.map(([part, schema]) => [part, createValidValue(schema, values)]),
+    schemas.map(([part, schema]) => [
+      part,
+      createValidValue(schema, values, part),
+    ]),
   );
   const validRequests = content['multipart/form-data']
     ? FILES.map(file => ({ ...input, file }))
     : [input];
   const mutations = schemas.flatMap(([part, schema]) =>
-    listMutations(schema, values)
+    listMutations(schema, values, part)
       .filter(
         value =>
           part === 'body' ||
@@ -109,10 +112,10 @@ function sendRequest(client, { method, path }, { params, query, body, file }) {
   return request.attach('file', file.bytes, file.name);
 }
 
-it.each(routes)(
-  'answers bad input to $name without a server error',
-  async route => {
-    const { client, values } = getScenario(route.name);
+it.each(routes.map(route => [route.name, route]))(
+  'answers bad input to %s without a server error',
+  async (routeName, route) => {
+    const { client, values } = getScenario(routeName);
     const failedRequests = [];
     let isHandlerReached = false;
     await restoreRows();

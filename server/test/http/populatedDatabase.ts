@@ -13,7 +13,7 @@ import type { ApiClient } from '../support/apiClient.ts';
 import type { TestServer } from '../support/testServer.ts';
 import type { KnownValues } from './schemaValues.ts';
 
-/** The caller and the values with which the routes that match `pattern` reach their handlers. */
+/** The caller and the values with which the routes that match `pattern` reach their handlers. Later values override earlier ones. */
 interface Scenario {
   pattern: RegExp;
   client?: ApiClient;
@@ -179,6 +179,7 @@ export async function populateDatabase(
     email: 'someone@example.com',
     password: FIXTURE_PASSWORD,
     code: 'MATH',
+    subscription: { channel: 'apns', token: 'a'.repeat(64) },
     dob: '2015-06-14',
     cursor: '1',
     consentNoticeVersion: CONSENT_NOTICE_VERSION,
@@ -190,6 +191,10 @@ export async function populateDatabase(
   };
   const scenarios: Scenario[] = [
     { pattern: /\/attempts\//, values: { id: attemptId } },
+    {
+      pattern: /^post \/attempts$/,
+      values: { body: { id: attemptId, enrolmentId, deviceId: 'phone' } },
+    },
     { pattern: /\/enrolments\//, values: { id: enrolmentId } },
     { pattern: /\/exams\//, values: { id: examId } },
     { pattern: /\/sessions\//, values: { id: exam.session.id } },
@@ -204,14 +209,18 @@ export async function populateDatabase(
   ];
   return {
     getScenario(routeName) {
-      const scenario = scenarios.findLast(({ pattern }) =>
+      const matches = scenarios.filter(({ pattern }) =>
         pattern.test(routeName),
       );
       return {
         client: routeName.includes('/admin/')
           ? administrator
-          : (scenario?.client ?? candidate.client),
-        values: { ...defaultValues, ...scenario?.values },
+          : (matches.at(-1)?.client ?? candidate.client),
+        values: Object.assign(
+          {},
+          defaultValues,
+          ...matches.map(({ values }) => values),
+        ),
       };
     },
     restoreRows: await copyRows(server),

@@ -1,17 +1,22 @@
+import pg from 'pg';
 import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { calculateSchoolKey } from '../enrolments/schoolKey.ts';
+import type { ActiveStudent } from '../students/activeStudent.ts';
 import type { StartInput } from './attempts.schemas.ts';
 import { shuffleQuestionIndexes } from './questionOrder.ts';
 
 interface NewAttempt {
-  studentId: string;
+  student: ActiveStudent;
   paperId: string;
+  /** Null for a mock. */
   enrolmentId: string | null;
   shuffleQuestions: boolean;
   startedAt: Date;
   deadline: Date;
 }
 
+// `absent` is included because the absence job can overtake a start that arrived in the window's last moment.
 const insertAttemptRow = definePreparedQuery<
   [
     id: string,
@@ -23,30 +28,43 @@ const insertAttemptRow = definePreparedQuery<
     deviceId: string,
     deviceModel: string | undefined,
     questionIndexes: number[] | null,
+    classLevel: number,
+    school: string,
+    city: string,
+    state: string,
+    schoolKey: string,
   ],
   { id: string }
 >(
   'insert_attempt',
-  `insert into attempts (id, student_id, paper_id, enrolment_id, started_at, last_seen_at, deadline, device_id, device_model, question_indexes)
-  values ($1, $2, $3, $4, $5, $5, $6, $7, $8, $9)
-  on conflict (id) do nothing
+  `with started_enrolment as (
+    update enrolments set status = 'started', class_level = $10, school = $11, city = $12, state = $13, school_key = $14
+    where id = $4 and status in ('enrolled', 'absent')
+    returning id
+  )
+  insert into attempts (id, student_id, paper_id, enrolment_id, started_at, last_seen_at, deadline, device_id, device_model, question_indexes)
+  select $1, $2, $3, $4, $5, $5, $6, $7, $8, $9
+  where $4 is null or exists (select from started_enrolment)
   returning id`,
 );
 
-/** Returns false when an attempt with the client's id already exists. The paper must be frozen. */
+/**
+ * Creates the attempt, and for an exam copies the student's profile onto the enrolment. The paper must be frozen.
+ * Returns false when a concurrent request has started or withdrawn the enrolment.
+ */
 export async function insertAttempt(
   database: Database,
   { id, deviceId, deviceModel }: StartInput,
   attempt: NewAttempt,
 ): Promise<boolean> {
-  const { studentId, paperId, enrolmentId, startedAt, deadline } = attempt;
+  const { student, paperId, enrolmentId, startedAt, deadline } = attempt;
   const questionIndexes = attempt.shuffleQuestions
     ? await shuffleQuestionIndexes(database, paperId)
     : null;
   const rows = await insertAttemptRow(
     database,
     id,
-    studentId,
+    student.id,
     paperId,
     enrolmentId,
     startedAt,
@@ -54,13 +72,19 @@ export async function insertAttempt(
     deviceId,
     deviceModel,
     questionIndexes,
-  );
+    student.classLevel,
+    student.school,
+    student.city,
+    student.state,
+    calculateSchoolKey(student),
+  ).catch((error: unknown) => {
+    throw error instanceof pg.DatabaseError &&
+      error.constraint === 'attempts_pkey'
+      ? new ConflictError(
+          'attempt_id_taken',
+          `id ${id} belongs to another attempt`,
+        )
+      : error;
+  });
   return rows.length > 0;
-}
-
-export function createIdTakenError(attemptId: string): ConflictError {
-  return new ConflictError(
-    'attempt_id_taken',
-    `id ${attemptId} belongs to another attempt`,
-  );
 }

@@ -9,7 +9,6 @@ import {
   ForbiddenError,
   NotFoundError,
 } from '../../http/errors.ts';
-import { calculateSchoolKey } from '../enrolments/schoolKey.ts';
 import {
   calculateDeadline,
   calculateWindowEnd,
@@ -21,7 +20,7 @@ import { lockAttempt } from './attempts.queries.ts';
 import type { StartInput } from './attempts.schemas.ts';
 import { isOverdue } from './autoSubmit.ts';
 import { isHeldByDevice, takeOverAttempt } from './devices.ts';
-import { createIdTakenError, insertAttempt } from './insertAttempt.ts';
+import { insertAttempt } from './insertAttempt.ts';
 
 interface ExamEntry extends Schedule {
   enrolmentId: string;
@@ -46,24 +45,6 @@ const selectExamEntry = definePreparedQuery<
   left join papers on papers.session_id = exam_sessions.id
   left join attempts on attempts.enrolment_id = enrolments.id
   where enrolments.student_id = $1 and enrolments.id = $2`,
-);
-
-// `absent` is included because the absence job can overtake a start that arrived in the window's last moment.
-const markEnrolmentStarted = definePreparedQuery<
-  [
-    enrolmentId: string,
-    classLevel: number,
-    school: string,
-    city: string,
-    state: string,
-    schoolKey: string,
-  ],
-  { id: string }
->(
-  'mark_enrolment_started',
-  `update enrolments set status = 'started', class_level = $2, school = $3, city = $4, state = $5, school_key = $6
-  where id = $1 and status in ('enrolled', 'absent')
-  returning id`,
 );
 
 async function loadExamEntry(
@@ -150,32 +131,13 @@ export async function startExam(
     return startExam(database, student, enrolmentId, input, now);
   }
 
-  const isCreated = await runTransaction(database, async transaction => {
-    const { classLevel, school, city, state } = student;
-    const [startedEnrolment] = await markEnrolmentStarted(
-      transaction,
-      enrolmentId,
-      classLevel,
-      school,
-      city,
-      state,
-      calculateSchoolKey(student),
-    );
-    if (!startedEnrolment) {
-      return false;
-    }
-    const attempt = {
-      studentId: student.id,
-      paperId,
-      enrolmentId,
-      shuffleQuestions,
-      startedAt: now,
-      deadline: calculateDeadline(entry, now),
-    };
-    if (!(await insertAttempt(transaction, input, attempt))) {
-      throw createIdTakenError(input.id);
-    }
-    return true;
+  const isCreated = await insertAttempt(database, input, {
+    student,
+    paperId,
+    enrolmentId,
+    shuffleQuestions,
+    startedAt: now,
+    deadline: calculateDeadline(entry, now),
   });
   // Otherwise a concurrent request has started or withdrawn the enrolment.
   return isCreated

@@ -15,7 +15,7 @@ import { NotFoundError } from '../../http/errors.ts';
 import { freezePaper } from '../papers/paperFreeze.ts';
 import type { ActiveStudent } from '../students/activeStudent.ts';
 import type { StartInput } from './attempts.schemas.ts';
-import { createIdTakenError, insertAttempt } from './insertAttempt.ts';
+import { insertAttempt } from './insertAttempt.ts';
 
 async function findLatestAttemptId(
   database: Database,
@@ -105,17 +105,14 @@ export function startMock(
       now,
     );
     const startedAt = min([input.startedAt ?? now, now]);
-    const attempt = {
-      studentId: student.id,
+    await insertAttempt(transaction, input, {
+      student,
       paperId,
       enrolmentId: null,
       shuffleQuestions,
       startedAt,
       deadline: addMinutes(startedAt, durationMinutes),
-    };
-    if (!(await insertAttempt(transaction, input, attempt))) {
-      throw createIdTakenError(input.id);
-    }
+    });
     return input.id;
   });
 }
