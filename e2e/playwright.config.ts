@@ -1,7 +1,10 @@
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { OUTPUT_DIRECTORY } from './support/buildApps.ts';
-import { createLaunchOptions } from './support/chromium.ts';
+import {
+  createHeadlessShellOptions,
+  createLaunchOptions,
+} from './support/chromium.ts';
 
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
@@ -29,7 +32,10 @@ export default defineConfig({
     {
       name: 'admin',
       testDir: 'admin',
-      use: { viewport: { width: 1280, height: 800 } },
+      use: {
+        launchOptions: createHeadlessShellOptions(),
+        viewport: { width: 1280, height: 800 },
+      },
     },
   ],
 });

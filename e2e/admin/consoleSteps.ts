@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 import {
   enrolCandidate,
@@ -62,15 +61,4 @@ export async function sitExam(
   );
   await candidate.submitAttempt({ responses }).expect(200);
   return candidate;
-}
-
-/** Each entry is a rule id and the markup that breaks it. */
-export async function listAxeViolations(page: Page): Promise<string[]> {
-  // The default mode opens an extra page per call to support iframes, and the console has none.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html}`),
-  );
 }

@@ -1,5 +1,5 @@
-import { expect, test } from '../support/test.ts';
 import { clickButton, openSection } from './consoleSteps.ts';
+import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());
 

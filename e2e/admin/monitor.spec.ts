@@ -1,11 +1,11 @@
 import { enrolCandidate } from '../../server/test/support/candidate.ts';
-import { expect, test } from '../support/test.ts';
 import {
   clickButton,
   getStatValue,
   sitExam,
   submitDialog,
 } from './consoleSteps.ts';
+import { expect, test } from './consoleTest.ts';
 
 let writingCandidates;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from '../support/test.ts';
+import { expect, test } from './consoleTest.ts';
 
 const CIRCLE_FILE = {
   name: 'circle.svg',

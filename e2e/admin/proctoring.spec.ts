@@ -4,8 +4,8 @@ import {
   startCandidate,
 } from '../../server/test/proctoring/proctoringHelpers.ts';
 import { startExamAttempt } from '../../server/test/support/candidate.ts';
-import { expect, test } from '../support/test.ts';
 import { clickButton, getStatValue, submitDialog } from './consoleSteps.ts';
+import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff('reviewer'));
 
@@ -54,6 +54,7 @@ test('holding C clears only one attempt', async ({ page, server }) => {
   await expect(getReviewedName(page)).toHaveText('Sara Joseph');
 
   await page.keyboard.down('c');
+  await page.keyboard.up('c');
   await page.keyboard.press('j');
 
   await expect(getReviewedName(page)).toHaveText('Dev Kumar');

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from '../support/test.ts';
+import { expect, test } from './consoleTest.ts';
 
 const HEADER = 'Question,A,B,C,Answer';
 const CAPITAL_ROW = 'Capital of Goa?,Margao,Panaji,Vasco,B';

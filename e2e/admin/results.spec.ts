@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from '../support/test.ts';
 import {
   clickButton,
   getStatValue,
   sitExam,
   submitDialog,
 } from './consoleSteps.ts';
+import { expect, test } from './consoleTest.ts';
 
 const AFTER_RESULTS_TIME = '2027-01-25T10:00:00+05:30';
 

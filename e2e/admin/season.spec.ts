@@ -2,7 +2,6 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { answerQuestions } from '../player/playerSteps.ts';
-import { expect, test } from '../support/test.ts';
 import {
   clickButton,
   getPageTitle,
@@ -10,6 +9,7 @@ import {
   openSection,
   submitDialog,
 } from './consoleSteps.ts';
+import { expect, test } from './consoleTest.ts';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../../server');
 

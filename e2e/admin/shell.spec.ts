@@ -1,10 +1,10 @@
-import { expect, test } from '../support/test.ts';
 import {
   clickButton,
   getPageTitle,
   getSideBar,
   openSection,
 } from './consoleSteps.ts';
+import { expect, test } from './consoleTest.ts';
 
 for (const [role, section] of [
   ['author', 'Papers'],

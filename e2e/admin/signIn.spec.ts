@@ -1,5 +1,5 @@
-import { expect, FIXTURE_PASSWORD, test } from '../support/test.ts';
 import { clickButton, getPageTitle, submitDialog } from './consoleSteps.ts';
+import { expect, FIXTURE_PASSWORD, test } from './consoleTest.ts';
 
 const EMAIL = 'kavita@example.com';
 
@@ -54,10 +54,11 @@ test('a wrong code is reported beside its field', async ({
 });
 
 test('a new code can be requested after 30 seconds', async ({
-  page,
+  openDevice,
   server,
   waitForCode,
 }) => {
+  const page = await openDevice();
   await page.clock.install();
   await page.goto('/admin/sign-in');
   await submitPassword(page);

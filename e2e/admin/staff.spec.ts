@@ -1,5 +1,5 @@
-import { expect, test } from '../support/test.ts';
 import { clickButton, getPageTitle, submitDialog } from './consoleSteps.ts';
+import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());
 
@@ -10,7 +10,6 @@ async function chooseMemberAction(page, memberName, actionName) {
 }
 
 test('an invited reviewer joins through the e-mailed link', async ({
-  openDevice,
   page,
   server,
 }) => {
@@ -22,12 +21,12 @@ test('an invited reviewer joins through the e-mailed link', async ({
     'E-mail address': 'deepa@example.com',
   });
 
-  const reviewerPage = await openDevice();
-  await reviewerPage.goto(server.sentMessages[0].text.match(/http\S+/)[0]);
-  await reviewerPage.getByLabel('New password').fill('a long enough password');
-  await clickButton(reviewerPage, 'Accept invitation');
+  await page.context().clearCookies();
+  await page.goto(server.sentMessages[0].text.match(/http\S+/)[0]);
+  await page.getByLabel('New password').fill('a long enough password');
+  await clickButton(page, 'Accept invitation');
 
-  await expect(getPageTitle(reviewerPage)).toHaveText('Proctoring');
+  await expect(getPageTitle(page)).toHaveText('Proctoring');
 });
 
 test('a colleague is deactivated', async ({ page, server }) => {

@@ -1,10 +1,10 @@
-import { expect, FIXTURE_PASSWORD, test } from '../support/test.ts';
 import {
   clickButton,
   getPageTitle,
   openSection,
   submitDialog,
 } from './consoleSteps.ts';
+import { expect, FIXTURE_PASSWORD, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());
 

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { sitExam } from '../../server/test/results/cohort.ts';
 import type { TestServer } from '../../server/test/support/testServer.ts';
-import { listAxeViolations } from '../admin/consoleSteps.ts';
+import { listAxeViolations } from '../support/axe.ts';
 import { answerQuestions, pressButton } from '../player/playerSteps.ts';
 import { expect, test } from '../support/test.ts';
 

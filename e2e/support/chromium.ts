@@ -14,18 +14,18 @@ const CHROMIUM_ARGUMENTS = [
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
 ];
 
-function findChromium(): string {
+function findChromium(executableNames: string[]): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const executablePath =
     CHROMIUM_PATH ||
     PATH.split(path.delimiter)
       .flatMap(directory =>
-        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+        executableNames.map(name => path.join(directory, name)),
       )
       .find(candidate => existsSync(candidate));
   if (!executablePath) {
     throw new Error(
-      `PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium, or set CHROMIUM_PATH to its executable.`,
+      `PATH has none of ${executableNames.join(', ')}. Install Chromium, or set CHROMIUM_PATH to its executable.`,
     );
   }
   return executablePath;
@@ -35,7 +35,18 @@ export function createLaunchOptions(
   extraArguments: string[] = [],
 ): LaunchOptions {
   return {
-    executablePath: findChromium(),
+    executablePath: findChromium(EXECUTABLE_NAMES),
     args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
+  };
+}
+
+/** Prefers the headless shell, which spends no CPU time on a browser window. */
+export function createHeadlessShellOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium([
+      'chromium-headless-shell',
+      ...EXECUTABLE_NAMES,
+    ]),
+    args: CHROMIUM_ARGUMENTS,
   };
 }
