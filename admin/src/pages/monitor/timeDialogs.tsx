@@ -72,10 +72,14 @@ export function ExtraTimeDialog({
     'post',
     '/admin/sessions/{id}/extensions',
     {
-      onSuccess: (_response, { body }) =>
+      onSuccess({ extendedAttemptCount }, { body }) {
+        const extraTime = formatCount(body.minutes, 'more minute');
         notifySuccess(
-          `${candidate?.name ?? 'Everyone'} has ${formatCount(body.minutes, 'more minute')}.`,
-        ),
+          candidate
+            ? `${candidate.name} has ${extraTime}.`
+            : `${formatCount(extendedAttemptCount, 'student')} in the exam got ${extraTime}. So will anyone who starts later.`,
+        );
+      },
     },
   );
   return (
