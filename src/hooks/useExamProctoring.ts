@@ -58,5 +58,9 @@ export function useExamProctoring(
     return started.stop;
   }, [attemptId, reopenedAt, services, records, clock, enqueueEvent]);
 
+  useEffect(() => {
+    proctoring?.mergeBackgroundCount(input.backgroundCount);
+  }, [proctoring, input.backgroundCount]);
+
   return { proctoring, backgroundCount, isCameraLost };
 }

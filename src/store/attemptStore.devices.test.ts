@@ -125,6 +125,41 @@ it('sends refused answers again after a reopening', async () => {
   expect(getServerAnswers(attempt)).toEqual({ 0: 2 });
 });
 
+describe.each([true, false])('a reopened exam (proctored: %s)', proctored => {
+  async function reopenAndResume(app, attempt) {
+    Object.assign(attempt, {
+      status: 'inProgress',
+      finalizedAt: null,
+      reopenedAt: '2027-01-17T04:30:05.000Z',
+      deadline: '2027-01-17T05:00:05.000Z',
+    });
+    await app.attemptState.switchStudent(attempt.studentId);
+    await app.openAttempt(attempt.id);
+  }
+
+  it('returns to the player on the device that submitted it', async () => {
+    const { app, attempt } = await startInExam({ proctored });
+    app.attemptState.submit('manual');
+    await advanceTime(5000);
+
+    await reopenAndResume(app, attempt);
+
+    expect(app.attemptState.phase).toBe('playing');
+  });
+
+  it('uploads the answers that were refused as finalized', async () => {
+    const { app, attempt } = await startInExam({ proctored });
+    attempt.finalizedAt = '2027-01-17T04:30:00.000Z';
+    app.answerQuestion(0, 2);
+    await advanceTime(5000);
+    expect(getServerAnswers(attempt)).toEqual({});
+
+    await reopenAndResume(app, attempt);
+
+    expect(getServerAnswers(attempt)).toEqual({ 0: 2 });
+  });
+});
+
 describe('with two browser tabs', () => {
   async function openSecondTab({ device }) {
     return (await startRuntime(createTestServices(device))).attemptStore;

@@ -220,6 +220,9 @@ export function createAttemptStore({
       const { attempt } = get();
       if (attempt?.id === attemptId) {
         updateProgress({ ...attempt, ...changes });
+        if (changes.reopenedAt && changes.reopenedAt !== attempt.reopenedAt) {
+          uploadQueue.retryRefusedUploads(getKey(attemptId));
+        }
       }
     });
 

@@ -6,7 +6,11 @@ import {
   startProctoredExam,
   waitForProctoring,
 } from './proctoringSteps';
-import { pressButton, runTimers } from '../player/playerSteps';
+import {
+  pressButton,
+  runTimers,
+  SYNC_INTERVAL_MS,
+} from '../player/playerSteps';
 
 jest.useFakeTimers();
 
@@ -123,6 +127,18 @@ describe('the background count', () => {
     await app.restart();
     await waitForProctoring(app);
     await leaveApp(app, 1);
+
+    expect(
+      await screen.findByText('You have left the exam 3 times'),
+    ).toBeOnTheScreen();
+  });
+
+  it('includes departures that a replaced device uploads after the takeover', async () => {
+    const app = await startProctoredExam();
+    app.server.state.attempts[0].backgroundCount = 2;
+
+    await leaveApp(app, 1);
+    await runTimers(SYNC_INTERVAL_MS);
 
     expect(
       await screen.findByText('You have left the exam 3 times'),

@@ -68,6 +68,25 @@ it('leaves departures from before a reopening out of the new count', async () =>
   expect(response.body).toEqual({ backgroundCount: 1 });
 });
 
+it("counts only a replaced device's departures from before the takeover", async () => {
+  const { client, attemptId, enrolmentId, sendEvents } =
+    await startProctoredCandidate(server);
+  clock.setTime('2027-01-17T04:40:00Z');
+  await client.post('/attempts', {
+    id: attemptId,
+    enrolmentId,
+    deviceId: 'laptop',
+    takeOver: true,
+  });
+
+  const response = await sendEvents([
+    { type: 'appBackgrounded', at: '2027-01-17T04:39:00Z' },
+    { type: 'appBackgrounded', at: '2027-01-17T04:41:00Z' },
+  ]);
+
+  expect(response.body).toEqual({ backgroundCount: 1 });
+});
+
 it("returns 404 for another student's attempt", async () => {
   const { attemptId } = await startProctoredCandidate(server);
   const otherClient = await server.signInStudent(

@@ -46,6 +46,8 @@ export interface ExamProctoring {
   /** Asks for the permissions again, and reopens the devices. */
   restoreCamera(): Promise<void>;
   excuseSettingsVisit(): void;
+  /** Raises the background count to `serverCount` if that is higher. */
+  mergeBackgroundCount(serverCount: number): Promise<void>;
   stop(): void;
 }
 
@@ -136,11 +138,15 @@ export function startExamProctoring(
     saveRecord();
   }
 
-  function logAbsence(): void {
-    backgroundCount += 1;
-    enqueueEvent(createEvent({ type: 'appBackgrounded' }));
+  function setBackgroundCount(count: number): void {
+    backgroundCount = count;
     saveRecord();
-    options.onBackgroundCount(backgroundCount);
+    options.onBackgroundCount(count);
+  }
+
+  function logAbsence(): void {
+    enqueueEvent(createEvent({ type: 'appBackgrounded' }));
+    setBackgroundCount(backgroundCount + 1);
   }
 
   async function logCaptureEvent(details: CaptureEvent): Promise<void> {
@@ -230,6 +236,12 @@ export function startExamProctoring(
       absenceRules.excuseSettingsVisit();
       // iOS kills the app when a permission changes.
       saveRecord();
+    },
+    async mergeBackgroundCount(serverCount) {
+      await restoration;
+      if (!isStopped && serverCount > backgroundCount) {
+        setBackgroundCount(serverCount);
+      }
     },
     stop() {
       isStopped = true;

@@ -74,10 +74,11 @@ export function createUploadSender({
       const reply = await clock.trackRequest(() =>
         api.post('/attempts/{id}/responses', { params, body }),
       );
-      // A new deadline may come from a reopening, which resets the background count.
+      // A reopening clears `finalizedAt`, sets a new deadline and resets the background count.
       const stored = await attemptStorage.readAttempt(key);
       const mayBeReopened =
-        stored?.proctored && stored.deadline !== reply.deadline;
+        stored?.finalizedAt ||
+        (stored?.proctored && stored.deadline !== reply.deadline);
       await (reply.finalized || mayBeReopened
         ? storeReply(key, () => api.get('/attempts/{id}', { params }))
         : attemptStorage.updateAttempt(key, {
@@ -85,6 +86,27 @@ export function createUploadSender({
             status: reply.status,
             deviceId: reply.deviceId,
           }));
+    }
+  }
+
+  /** The reply's `backgroundCount` includes departures that a replaced device uploaded late. */
+  async function sendProctorEvents(
+    key: AttemptKey,
+    events: ProctorEvent[],
+  ): Promise<void> {
+    const storedAtRequest = await attemptStorage.readAttempt(key);
+    const { backgroundCount } = await createApi(key.studentId).post(
+      '/proctor-events',
+      { body: { attemptId: key.attemptId, deviceId, events } },
+    );
+    const stored = await attemptStorage.readAttempt(key);
+    // A reopening during the request makes the reply's count obsolete.
+    if (
+      stored &&
+      stored.reopenedAt === storedAtRequest?.reopenedAt &&
+      backgroundCount > stored.backgroundCount
+    ) {
+      await attemptStorage.updateAttempt(key, { backgroundCount });
     }
   }
 
@@ -113,9 +135,7 @@ export function createUploadSender({
         await sendSnapshot(key, snapshot.event);
       } else if (eventUploads.length > 0) {
         const events = eventUploads.map(({ event }) => event);
-        await createApi(key.studentId).post('/proctor-events', {
-          body: { attemptId: key.attemptId, deviceId, events },
-        });
+        await sendProctorEvents(key, events);
       } else {
         await sendAnswers(key, batch);
       }

@@ -26,7 +26,10 @@ export const insertProctorEvents = definePreparedQuery<
       coalesce(proctor_counters.event_count, 0) as event_count,
       case when attempts.device_id = $3 then attempts.device_model
         else (select device_model from replaced_devices where attempt_id = $1 and device_id = $3)
-      end as device_model
+      end as device_model,
+      case when attempts.device_id <> $3
+        then (select replaced_at from replaced_devices where attempt_id = $1 and device_id = $3)
+      end as replaced_at
     from attempts
     left join enrolments on enrolments.id = attempts.enrolment_id
     left join exam_sessions on exam_sessions.id = enrolments.session_id
@@ -64,6 +67,7 @@ export const insertProctorEvents = definePreparedQuery<
     select count(*)::integer as count
     from inserted, attempt
     where inserted.type = 'appBackgrounded' and inserted.at >= coalesce(attempt.reopened_at, '-infinity')
+      and inserted.at < coalesce(attempt.replaced_at, 'infinity')
   ), updated as (
     update attempts set background_count = background_count + departures.count
     from departures
