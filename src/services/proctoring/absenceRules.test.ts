@@ -95,6 +95,15 @@ describe("the app's own permission dialog", () => {
     expect(absenceCount).toBe(0);
   });
 
+  it('excuses no departure after 60 seconds without an answer', () => {
+    rules.excusePermissionDialog(() => new Promise(() => {}));
+    timeMs += 60_000;
+
+    leaveApp('background', 0);
+
+    expect(absenceCount).toBe(1);
+  });
+
   it('does not excuse a later departure', async () => {
     await rules.excusePermissionDialog(async () => {});
     timeMs += 2_000;

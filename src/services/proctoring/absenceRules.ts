@@ -5,6 +5,8 @@ export const BACKGROUND_LIMIT = 5;
 const UNFOCUSED_GRACE_MS = 3_000;
 const RESTART_GRACE_MS = 10_000;
 const SETTINGS_GRACE_MS = 60_000;
+/** A browser's permission prompt is not modal, and can stay unanswered for the whole exam. */
+const DIALOG_GRACE_MS = 60_000;
 /** Android can deliver a dialog's `background` event after the dialog's result. */
 const LATE_DIALOG_EVENT_MS = 1_000;
 
@@ -89,7 +91,7 @@ export function createAbsenceRules({
       dialogOpenUntilMs = 0;
     },
     async excusePermissionDialog(showDialog) {
-      dialogOpenUntilMs = Infinity;
+      dialogOpenUntilMs = getTimeMs() + DIALOG_GRACE_MS;
       try {
         return await showDialog();
       } finally {
