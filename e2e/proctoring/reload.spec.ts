@@ -33,9 +33,6 @@ test('resumes the exam after a reload during an outage, and after it', async ({
 });
 
 test.describe('a reload under 10 seconds', () => {
-  // On a busy machine a reload can take longer, and then correctly counts as a departure.
-  test.describe.configure({ retries: 2 });
-
   test('leaves the background count unchanged', async ({
     page,
     startExam,
