@@ -95,6 +95,26 @@ describe('the PDF', () => {
     expect((await downloadPdf(candidates.Asha)).includes(fontName)).toBe(true);
   });
 
+  it('prints a school whose name has dotted Latin letters', async () => {
+    const cohort = await sitExam(server, 1, {
+      Asha: { answers: 'A', school: 'Ṭhuampui School' },
+    });
+    await cohort.publishResults();
+
+    const pdf = await downloadPdf(cohort.candidates.Asha);
+
+    expect(pdf.includes('PlayfairDisplay-Regular')).toBe(true);
+  });
+
+  it('has the same bytes after another certificate has used its fonts', async () => {
+    const { candidates } = await publishCohort('Zoë अनन्या');
+    const firstPdf = await downloadPdf(candidates.Bala);
+
+    await downloadPdf(candidates.Asha);
+
+    expect((await downloadPdf(candidates.Bala)).equals(firstPdf)).toBe(true);
+  });
+
   it('splits mixed text by script, keeping the words of one script together', () => {
     const runs = splitIntoRuns('DAV पब्लिक स्कूल, சென்னை 2', 'regular');
 

@@ -1,12 +1,15 @@
 import { createRequire } from 'node:module';
+import { openSync } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
 export type FontStyle = 'regular' | 'bold' | 'display' | 'displayItalic';
 
+type FontSource = PDFKit.Mixins.PDFFontSource;
+
 export interface TextRun {
   text: string;
-  fontPath: string;
+  fontSource: FontSource;
 }
 
 /** Every family is under the SIL Open Font License, whose text its package carries. */
@@ -22,6 +25,12 @@ const LATIN_FONT_PATHS: Record<FontStyle, string> = {
   bold: resolveFont('Poppins', '600SemiBold'),
   display: resolveFont('Playfair Display', '700Bold'),
   displayItalic: resolveFont('Playfair Display', '600SemiBold_Italic'),
+};
+
+/** Poppins lacks the dotted letters of Mizo and of transliterated Sanskrit, such as ṭ. */
+const LATIN_EXTENDED_FONT = {
+  pattern: /[\u1e00-\u1eff]/u,
+  regularPath: resolveFont('Playfair Display', '400Regular'),
 };
 
 /** The scripts of India's 22 scheduled languages, by Unicode script name. */
@@ -60,20 +69,34 @@ const SCRIPT_RUN_PATTERN = new RegExp(
   'u',
 );
 
+function selectFontPath(runText: string, style: FontStyle): string {
+  const matchesRun = ({ pattern }: { pattern: RegExp }): boolean =>
+    pattern.test(runText);
+  const fontPath =
+    style === 'regular'
+      ? [...SCRIPT_FONTS, LATIN_EXTENDED_FONT].find(matchesRun)?.regularPath
+      : SCRIPT_FONTS.find(matchesRun)?.boldPath;
+  return fontPath ?? LATIN_FONT_PATHS[style];
+}
+
+const fontsByPath = new Map<string, FontSource>();
+
+/** Documents share each parsed font, because decoding its layout tables costs more than drawing a certificate. */
+function loadFont(fontPath: string): FontSource {
+  // pdfkit accepts a fontkit font, which its types do not declare yet.
+  const font =
+    fontsByPath.get(fontPath) ?? (openSync(fontPath) as unknown as FontSource);
+  fontsByPath.set(fontPath, font);
+  return font;
+}
+
 /** pdfkit shapes a string as one script in one font, so mixed text is drawn run by run. */
 export function splitIntoRuns(text: string, style: FontStyle): TextRun[] {
   return text
     .split(SCRIPT_RUN_PATTERN)
     .filter(Boolean)
-    .map(runText => {
-      const scriptFont = SCRIPT_FONTS.find(({ pattern }) =>
-        pattern.test(runText),
-      );
-      const scriptFontPath =
-        style === 'regular' ? scriptFont?.regularPath : scriptFont?.boldPath;
-      return {
-        text: runText,
-        fontPath: scriptFontPath ?? LATIN_FONT_PATHS[style],
-      };
-    });
+    .map(runText => ({
+      text: runText,
+      fontSource: loadFont(selectFontPath(runText, style)),
+    }));
 }

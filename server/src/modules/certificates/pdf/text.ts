@@ -17,13 +17,15 @@ export interface TextStyle {
   letterSpacing?: number;
 }
 
-/** With `features` set, even to none, pdfkit shapes a run whole instead of word by word. */
-function getFeatures(text: string): Features {
-  // fontkit gives the vowel signs E and AI their word-initial form inside a word too, which breaks the headline.
-  // It takes an object of overrides, which pdfkit passes on although its types declare only the array.
-  return /\p{Script=Bengali}/u.test(text)
-    ? ({ init: false } as unknown as Features)
-    : [];
+/** Without `features`, pdfkit shapes word by word and caches each word. With any value, it shapes the run whole. */
+function getFeatures(text: string): Features | undefined {
+  if (/\p{Script=Bengali}/u.test(text)) {
+    // fontkit gives the vowel signs E and AI their word-initial form inside a word too, which breaks the headline.
+    // It takes an object of overrides, which pdfkit passes on although its types declare only the array.
+    return { init: false } as unknown as Features;
+  }
+  // Right-to-left words keep their order only when shaped together.
+  return /\p{Script=Arabic}/u.test(text) ? [] : undefined;
 }
 
 /** Draws one line in any mix of Latin and Indian scripts, with its baseline at `y`. */
@@ -45,7 +47,7 @@ export function drawText(
   const runs = splitIntoRuns(text, font).map(run => {
     const features = getFeatures(run.text);
     const width = document
-      .font(run.fontPath, size)
+      .font(run.fontSource, size)
       .widthOfString(run.text, { features, characterSpacing: letterSpacing });
     return { ...run, features, width };
   });
@@ -55,7 +57,7 @@ export function drawText(
   let runX = x - naturalWidth * scale * ALIGNMENT_RATIOS[align];
   for (const run of runs) {
     document
-      .font(run.fontPath, size * scale)
+      .font(run.fontSource, size * scale)
       .fillColor(color)
       .text(run.text, runX, y, {
         features: run.features,
