@@ -16,7 +16,10 @@ const SHOW_CONDITIONS: Record<CandidateFilter['show'], SQL> = {
   disqualified: sql`is_disqualified`,
 };
 
-/** In rank order. Profiles are joined after the limit, so that skipped rows cost no look-ups. */
+/**
+ * In rank order. Profiles are joined after the limit, so that skipped rows cost no look-ups.
+ * `limit 1` keeps that join a look-up per row, where the planner would scan all attempts for each batch of an export.
+ */
 export function selectCandidateResults(
   database: Database,
   versionId: string,
@@ -27,8 +30,7 @@ export function selectCandidateResults(
   return queryRows<CandidateResult>(
     database,
     sql`
-      select attempt_id as "attemptId", students.id as "studentId", students.name as "studentName",
-        enrolments.school, enrolments.city, page.state, page.score, correct, wrong, percentile, award,
+      select attempt_id as "attemptId", profile.*, page.state, page.score, correct, wrong, percentile, award,
         rank_national as "rankNational", rank_state as "rankState", rank_class as "rankClass",
         case when is_disqualified then 'disqualified' when is_under_review then 'underReview' else 'ranked' end as status,
         case when is_changed then previous_score end as "previousScore",
@@ -39,9 +41,14 @@ export function selectCandidateResults(
         order by position
         limit ${limit} offset ${offset}
       ) as page
-      join attempts on attempts.id = page.attempt_id
-      join enrolments on enrolments.id = attempts.enrolment_id
-      left join students on students.id = attempts.student_id
+      cross join lateral (
+        select students.id as "studentId", students.name as "studentName", enrolments.school, enrolments.city
+        from attempts
+        join enrolments on enrolments.id = attempts.enrolment_id
+        left join students on students.id = attempts.student_id
+        where attempts.id = page.attempt_id
+        limit 1
+      ) as profile
       order by position`,
   );
 }

@@ -58,10 +58,6 @@ async function* generateCsv(
         escape_formulas: true,
         // Quoted text stays one cell in a spreadsheet that also splits on semicolons or tabs.
         quoted_string: true,
-        // A negative score is a number, not a formula.
-        cast: {
-          number: value => ({ value: String(value), escape_formulas: false }),
-        },
       },
     );
   }
