@@ -270,6 +270,19 @@ it('updates the maximum, accuracy, average and ranks when a question is dropped'
   ).toMatchObject([{ status: 'revised', maxScore: 2, accuracy: 100 }]);
 });
 
+it.each(['dropped', 'marksToAll'] as const)(
+  'reports no share of correct answers for a question with the rule %s',
+  async rule => {
+    const cohort = await publishCohort();
+
+    await cohort.correctKey(0, { rule });
+    await cohort.republishResults();
+
+    const { questions } = await getStats(cohort.candidates.Bala);
+    expect(questions[0]?.correctPercent).toBeNull();
+  },
+);
+
 it('applies a correction made before the first publication to version 1', async () => {
   const cohort = await sitExam(server, 1, { Asha: 'A', Bala: 'B' });
   await cohort.correctKey(0, { acceptedIndexes: [1] });

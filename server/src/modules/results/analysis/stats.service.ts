@@ -18,7 +18,11 @@ import {
   type ComparedAnswer,
 } from './comparison.ts';
 import { buildFindings } from './findings.ts';
-import { countAnswers, loadMarkedAnswers } from './markedAnswers.ts';
+import {
+  countAnswers,
+  hasRightAnswer,
+  loadMarkedAnswers,
+} from './markedAnswers.ts';
 import { findMockPeers } from './mockCohort.ts';
 
 const selectUnreleasedAttempt = definePreparedQuery<
@@ -75,7 +79,8 @@ function toReviewQuestion(answer: ComparedAnswer): ReviewQuestion {
     timeSpentSec: answer.timeSpentSec,
     outcome: answer.outcome,
     marks: answer.marks,
-    correctPercent: averages?.correctPercent ?? null,
+    correctPercent:
+      averages && hasRightAnswer(answer) ? averages.correctPercent : null,
     averageTimeSec: averages?.timeSec ?? null,
     ...question,
   };
