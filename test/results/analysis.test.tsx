@@ -180,6 +180,33 @@ it('shares the certificate as a PDF', async () => {
   );
 });
 
+it('retries a certificate download that an overloaded server refused', async () => {
+  const { app } = await openExamAnalysis('AB');
+  const restoreRoute = app.server.refuseRoute(
+    'GET /attempts/{id}/certificate',
+    503,
+    'overloaded',
+    5,
+  );
+
+  await pressButton('Share certificate');
+  await runTimers(100);
+  restoreRoute();
+  await runTimers(6000);
+
+  expect(app.services.fileSharer.sharedFiles).toHaveLength(1);
+});
+
+it('downloads the stats once, although My mistakes stores them too', async () => {
+  const { app } = await openExamAnalysis('AB');
+
+  await runTimers(1000);
+
+  expect(
+    app.server.requests.filter(({ route }) => route.endsWith('/stats')),
+  ).toHaveLength(1);
+});
+
 it('says that the certificate needs the network', async () => {
   const { app } = await openExamAnalysis('AB');
   await app.setOnline(false);

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { chooseOption, pressButton, runTimers } from '../player/playerSteps';
 import { createStudentHistory } from './resultSteps';
 
@@ -60,6 +61,22 @@ it('practises offline after a restart, and remembers the correct answer through 
   expect(
     await screen.findByRole('heading', { name: '1 question to try again' }),
   ).toBeOnTheScreen();
+});
+
+it('practises offline the mistakes of a result that was only opened in Analysis', async () => {
+  const history = createStudentHistory();
+  const app = await history.openPath(`results/${history.addExam('BB').id}`);
+  await screen.findByText('Question review');
+  await runTimers(100);
+  await app.setOnline(false);
+
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValueOnce('padak://practice/mistakes');
+  await app.restart();
+  await pressButton('Start practising');
+
+  expect(await screen.findByText('Question 1 of 2')).toBeOnTheScreen();
 });
 
 it('sends an answer made offline on reconnecting', async () => {

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import type { Schemas } from '../../services/api';
+import { retryRequest } from '../../services/api/retry';
 import { showToast } from '../../store/toastStore';
 import { useApi, useServices } from '../useRuntime';
 
@@ -14,10 +15,13 @@ export function useShareCertificate({
   examCode,
 }: Schemas['ResultStats']): UseMutationResult<void, Error, void> {
   const api = useApi();
-  const { fileSharer } = useServices();
+  const { connectivity, fileSharer } = useServices();
   return useMutation({
     async mutationFn() {
-      const base64 = await api.download(`/attempts/${attemptId}/certificate`);
+      const base64 = await retryRequest(
+        () => api.download(`/attempts/${attemptId}/certificate`),
+        () => connectivity.isOnline(),
+      );
       await fileSharer.shareFile({
         fileName: `padak-certificate-${examCode.toLowerCase()}.pdf`,
         mimeType: 'application/pdf',

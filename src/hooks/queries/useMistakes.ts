@@ -29,22 +29,27 @@ function usePrefetchMistakes(mistakeSets: MistakeSet[] = []): void {
   const studentId = useActiveStudent().id;
   const api = useApi();
 
+  // An update of the app empties the query cache.
+  const buildMarker = (resultVersion: number | null): string =>
+    `${services.device.appVersion}/${resultVersion}`;
+
   async function storeQuestions(): Promise<true> {
     const downloads = mistakeSets.map(({ attemptId, resultVersion }) => ({
       markerKey: `storedResult/${attemptId}`,
-      // An update of the app empties the query cache.
-      marker: `${services.device.appVersion}/${resultVersion}`,
+      marker: buildMarker(resultVersion),
       // Resolving the options now fixes the Student, who may be switched during the downloads.
       options: queryClient.defaultQueryOptions({
         ...defineStatsQuery(api, attemptId),
-        staleTime: 0,
+        staleTime: ({ state }) =>
+          state.data?.resultVersion === resultVersion ? Infinity : 0,
       }),
     }));
     for (const { markerKey, marker, options } of downloads) {
       if ((await records.readRecord(markerKey)) !== marker) {
-        const { questions } = await queryClient.fetchQuery(options);
-        await paperImages.downloadImages(studentId, questions);
-        records.writeRecord(markerKey, marker);
+        const stats = await queryClient.fetchQuery(options);
+        await paperImages.downloadImages(studentId, stats.questions);
+        // The persister can return an earlier version, which must not be marked as the current one.
+        records.writeRecord(markerKey, buildMarker(stats.resultVersion));
       }
     }
     return true;

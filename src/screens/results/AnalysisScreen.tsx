@@ -20,6 +20,7 @@ import { ResultGate } from '../../components/results/ResultGate';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useShareCertificate } from '../../hooks/queries/useCertificate';
+import { useMistakeSets } from '../../hooks/queries/useMistakes';
 import { useResultStats } from '../../hooks/queries/useResults';
 import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
@@ -33,6 +34,9 @@ interface AnalysisProps {
 function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
   const { t } = useTranslation();
   const sharing = useShareCertificate(stats);
+  const hasAnswers = stats.findings.summary !== 'blank';
+  // Stores this result's mistakes on the device, for a student who next opens them offline.
+  useMistakeSets();
 
   function shareCertificate(): void {
     if (!sharing.isPending) {
@@ -77,14 +81,10 @@ function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
         </>
         <>
           <ReviewCard stats={stats} />
-          {stats.findings.summary !== 'blank' && (
-            <>
-              <TimeCard stats={stats} />
-              <TopicsCard stats={stats} />
-              <SkillsCard stats={stats} />
-            </>
-          )}
+          {hasAnswers && <TimeCard stats={stats} />}
         </>
+        {hasAnswers && <TopicsCard stats={stats} />}
+        {hasAnswers && <SkillsCard stats={stats} />}
       </Columns>
     </Screen>
   );
