@@ -5,7 +5,7 @@ import {
   setUpAccountTests,
 } from '../accounts/accountSteps';
 import { createFakeNotifier } from '../fakeNotifier';
-import { openLink, pressStart, runTimers } from '../player/playerSteps';
+import { openLink, runTimers } from '../player/playerSteps';
 import { createTestDevice } from '../testDevice';
 
 setUpAccountTests();
@@ -113,9 +113,12 @@ it("omits a sibling's reminder that falls in a running exam", async () => {
   await openWithReminders(`get-ready/${id}`);
   expect(listReminderTimes()).toEqual(['2027-01-17T05:00', '2027-01-18T04:45']);
 
-  await pressStart();
+  await pressControl('button', 'Start');
+  await pressControl('button', 'Yes, start');
 
-  expect(listReminderTimes()).toEqual(['2027-01-18T04:45']);
+  await waitFor(() =>
+    expect(listReminderTimes()).toEqual(['2027-01-18T04:45']),
+  );
 });
 
 it("opens the named child's pre-exam check on a tap", async () => {

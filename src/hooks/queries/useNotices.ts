@@ -48,7 +48,7 @@ export function useNotice(id: string): UseQueryResult<Schemas['Notice']> {
 
 function useReadMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<unknown>,
-): UseMutationResult<unknown, Error, Variables> {
+): UseMutationResult<unknown, unknown, Variables> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
@@ -57,7 +57,11 @@ function useReadMutation<Variables>(
   });
 }
 
-export function useMarkNoticeRead(): UseMutationResult<unknown, Error, string> {
+export function useMarkNoticeRead(): UseMutationResult<
+  unknown,
+  unknown,
+  string
+> {
   const api = useApi();
   return useReadMutation(id =>
     api.post('/notices/{id}/read', { params: { id } }),
@@ -66,7 +70,7 @@ export function useMarkNoticeRead(): UseMutationResult<unknown, Error, string> {
 
 export function useMarkAllNoticesRead(): UseMutationResult<
   unknown,
-  Error,
+  unknown,
   void
 > {
   const api = useApi();
