@@ -25,6 +25,7 @@ it('selects plural forms on an engine without Intl.PluralRules', () => {
   delete Intl.PluralRules;
 
   jest.isolateModules(() => {
+    require('../platform/native/polyfills');
     const { i18n } = require('./index');
     // Hindi uses the singular for 0, which i18next's own fallback rule does not.
     const text = i18n.t('dates.units.hours', { count: 0, lng: 'hi' });
