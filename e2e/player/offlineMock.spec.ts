@@ -1,12 +1,5 @@
-import {
-  createImageRow,
-  insertImage,
-} from '../../server/src/modules/papers/images/images.service.ts';
 import { expect, test } from '../support/test.ts';
-import { answerQuestions, pressButton } from './playerSteps.ts';
-
-const FIGURE_SVG =
-  '<svg xmlns="http://www.w3.org/2000/svg" width="120" height="80"><circle cx="60" cy="40" r="30"/></svg>';
+import { answerQuestions, createFigure, pressButton } from './playerSteps.ts';
 
 test('takes a cached mock with a figure offline, and scores it on reconnect', async ({
   context,
@@ -14,14 +7,7 @@ test('takes a cached mock with a figure offline, and scores it on reconnect', as
   server,
   signInStudent,
 }) => {
-  const imageRow = await createImageRow(Buffer.from(FIGURE_SVG));
-  await insertImage(server.dependencies.database, imageRow);
-  const image = {
-    id: imageRow.id,
-    width: 120,
-    height: 80,
-    description: 'A circle',
-  };
+  const image = await createFigure(server);
   const paper = await server.fixtures.createPaper({
     sections: [{ questions: [{ image }, {}, {}] }],
   });

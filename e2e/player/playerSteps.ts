@@ -1,6 +1,15 @@
 import { expect, type Page } from '@playwright/test';
+import type { QuestionRow } from '../../server/src/db/schema/index.ts';
 import type { Attempt } from '../../server/src/modules/attempts/attempts.schemas.ts';
+import {
+  createImageRow,
+  insertImage,
+} from '../../server/src/modules/papers/images/images.service.ts';
+import type { TestServer } from '../../server/test/support/testServer.ts';
 import { test as baseTest } from '../support/test.ts';
+
+const FIGURE_SVG =
+  '<svg xmlns="http://www.w3.org/2000/svg" width="120" height="80"><circle cx="60" cy="40" r="30"/></svg>';
 
 interface RunningExam {
   student: { id: string; identifier: string };
@@ -8,6 +17,14 @@ interface RunningExam {
   getAttempt(): Promise<Attempt>;
   /** The chosen indexes that the server holds, in question order. */
   getStoredChoices(): Promise<number[]>;
+}
+
+export async function createFigure(
+  server: TestServer,
+): Promise<NonNullable<QuestionRow['image']>> {
+  const imageRow = await createImageRow(Buffer.from(FIGURE_SVG));
+  await insertImage(server.dependencies.database, imageRow);
+  return { id: imageRow.id, width: 120, height: 80, description: 'A circle' };
 }
 
 export function pressButton(page: Page, name: string): Promise<void> {
