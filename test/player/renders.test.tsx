@@ -1,7 +1,7 @@
 import { recordRenders } from './renderRecorder';
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { chooseOption, runTimers, startExam } from './playerSteps';
+import { chooseOption, pressButton, runTimers, startExam } from './playerSteps';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -44,4 +44,17 @@ it('renders as many components for a choice with 200 questions as with 10', asyn
     componentCount: shortPaperCounts.componentCount,
     paletteCellCount: 1,
   });
+});
+
+it('opens the palette without rendering the question again', async () => {
+  Dimensions.set({
+    window: { width: 390, height: 844, scale: 1, fontScale: 1 },
+  });
+  await startExam();
+  await runTimers(2000);
+
+  const paths = await recordRenders(() => pressButton('All questions'));
+
+  expect(paths.filter(path => path.at(-1) === 'PaletteCell')).toHaveLength(10);
+  expect(paths.filter(path => path.includes('CurrentQuestion'))).toEqual([]);
 });

@@ -92,11 +92,7 @@ export function CurrentQuestion({
             />
           )}
         </QuestionHeading>
-        <AnswerableQuestion
-          key={question.id}
-          paper={paper}
-          question={question}
-        />
+        <AnswerableQuestion paper={paper} question={question} />
       </SwipeView>
     </ScrollView>
   );

@@ -1,16 +1,25 @@
-import { memo, useState, type ReactElement } from 'react';
+import type { TFunction } from 'i18next';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { Schemas } from '../../services/api';
 import { radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { useSelectionRef } from '../SelectionScrollView';
 import { Touchable } from '../Touchable';
 import { selectQuestionStatus } from './questionStatus';
 import { StatusShape } from './StatusShape';
 
 const CELL_SIZE = sizes.touchTarget;
 const MIN_GAP = 10;
+const BATCH_CELL_COUNT = 10;
 
 interface PaletteGridProps {
   onSelect: (index: number) => void;
@@ -21,17 +30,24 @@ interface PaletteEntry {
   index: number;
 }
 
+interface PaletteCellProps extends PaletteEntry, PaletteGridProps {
+  /** A prop, because mounting `useTranslation` in each of 200 cells is slow. */
+  t: TFunction;
+}
+
 /** Subscribes to its own question, so that an answer re-renders one cell. */
 function PaletteCell({
   questionId,
   index,
   onSelect,
-}: PaletteEntry & PaletteGridProps): ReactElement {
-  const { t } = useTranslation();
+  t,
+}: PaletteCellProps): ReactElement {
   const status = useAttempt(state => selectQuestionStatus(state, questionId));
   const isCurrent = useAttempt(state => state.currentIndex === index);
+  const selectionRef = useSelectionRef(isCurrent);
   return (
     <Touchable
+      ref={selectionRef}
       aria-label={t('attempt.palette.cell', {
         number: index + 1,
         status: t(`attempt.palette.statuses.${status}`),
@@ -76,8 +92,21 @@ function calculateColumnGap(width: number): number {
     : MIN_GAP;
 }
 
+/** Grows by a batch in each background render, so that a long paper's palette opens as fast as a short one's. */
+function useRenderedCellCount(questionCount: number): number {
+  const [cellCount, setCellCount] = useState(BATCH_CELL_COUNT);
+  useEffect(() => {
+    if (cellCount < questionCount) {
+      startTransition(() => setCellCount(cellCount + BATCH_CELL_COUNT));
+    }
+  }, [cellCount, questionCount]);
+  return cellCount;
+}
+
 export function PaletteGrid({ onSelect }: PaletteGridProps): ReactElement {
+  const { t } = useTranslation();
   const questions = useAttempt(state => state.questions);
+  const cellCount = useRenderedCellCount(questions.length);
   const [columnGap, setColumnGap] = useState(MIN_GAP);
   return (
     <View
@@ -86,22 +115,25 @@ export function PaletteGrid({ onSelect }: PaletteGridProps): ReactElement {
       }
       style={styles.sections}
     >
-      {groupBySection(questions).map(([section, entries]) => (
-        <View key={section} style={styles.section}>
-          <AppText variant="label" headingLevel={3}>
-            {section}
-          </AppText>
-          <View style={[styles.cells, { columnGap }]}>
-            {entries.map(entry => (
-              <MemoizedPaletteCell
-                key={entry.questionId}
-                {...entry}
-                onSelect={onSelect}
-              />
-            ))}
+      {groupBySection(questions.slice(0, cellCount)).map(
+        ([section, entries]) => (
+          <View key={section} style={styles.section}>
+            <AppText variant="label" headingLevel={3}>
+              {section}
+            </AppText>
+            <View style={[styles.cells, { columnGap }]}>
+              {entries.map(entry => (
+                <MemoizedPaletteCell
+                  key={entry.questionId}
+                  {...entry}
+                  onSelect={onSelect}
+                  t={t}
+                />
+              ))}
+            </View>
           </View>
-        </View>
-      ))}
+        ),
+      )}
     </View>
   );
 }

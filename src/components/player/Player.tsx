@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -22,30 +22,28 @@ interface PlayerProps {
   paper: Schemas['Paper'];
 }
 
-/** Subscribes to neither the time nor the answers: each part reads what it shows. */
-export function Player({ attempt, paper }: PlayerProps): ReactElement {
+interface PlayerContentProps extends PlayerProps {
+  onOpenPalette: () => void;
+  onSubmit: () => void;
+}
+
+function PlayerContent({
+  attempt,
+  paper,
+  onOpenPalette,
+  onSubmit,
+}: PlayerContentProps): ReactElement {
   const styles = useStyles();
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { isWide } = useBreakpoint();
-  const submit = useAttempt(state => state.submit);
-  const [overlay, setOverlay] = useState<'palette' | 'submit' | null>(null);
-  const closeOverlay = useCallback(() => setOverlay(null), []);
-  const requestSubmit = (): void => setOverlay('submit');
   const columnStyle = [styles.column, isWide && styles.wideColumn];
-  useScreenProtection(attempt.kind === 'exam' && !attempt.proctored);
 
   return (
-    <View
-      role="main"
-      style={[
-        styles.screen,
-        { paddingTop: top, paddingRight: right, paddingLeft: left },
-      ]}
-    >
+    <>
       <PlayerHeader
         attempt={attempt}
         classLevel={paper.classLevel}
-        onSubmit={requestSubmit}
+        onSubmit={onSubmit}
       />
       <View style={styles.body}>
         <View style={styles.fill}>
@@ -60,15 +58,45 @@ export function Player({ attempt, paper }: PlayerProps): ReactElement {
               { paddingBottom: bottom + spacing.md },
             ]}
           >
-            <PlayerShortcuts onSubmit={requestSubmit} />
-            <PlayerControls
-              onOpenPalette={() => setOverlay('palette')}
-              onFinish={requestSubmit}
-            />
+            <PlayerShortcuts onSubmit={onSubmit} />
+            <PlayerControls onOpenPalette={onOpenPalette} onFinish={onSubmit} />
           </View>
         </View>
         {isWide && <PalettePanel hasCamera={attempt.proctored} />}
       </View>
+    </>
+  );
+}
+
+// Opening the palette or a dialog must not wait for a render of the question.
+const MemoizedPlayerContent = memo(PlayerContent);
+
+/** Subscribes to neither the time nor the answers: each part reads what it shows. */
+export function Player({ attempt, paper }: PlayerProps): ReactElement {
+  const styles = useStyles();
+  const { top, right, left } = useSafeAreaInsets();
+  const { isWide } = useBreakpoint();
+  const submit = useAttempt(state => state.submit);
+  const [overlay, setOverlay] = useState<'palette' | 'submit' | null>(null);
+  const closeOverlay = useCallback(() => setOverlay(null), []);
+  const openPalette = useCallback(() => setOverlay('palette'), []);
+  const requestSubmit = useCallback(() => setOverlay('submit'), []);
+  useScreenProtection(attempt.kind === 'exam' && !attempt.proctored);
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingRight: right, paddingLeft: left },
+      ]}
+    >
+      <MemoizedPlayerContent
+        attempt={attempt}
+        paper={paper}
+        onOpenPalette={openPalette}
+        onSubmit={requestSubmit}
+      />
       <PaletteSheet
         isVisible={overlay === 'palette' && !isWide}
         onClose={closeOverlay}

@@ -42,6 +42,8 @@ export function PaperImage({
       <View style={{ aspectRatio }}>
         {uri ? (
           <Image
+            // A reused view would show the previous question's image until this one loads.
+            key={uri}
             accessible
             role="img"
             aria-label={image.description || t('questions.image')}
