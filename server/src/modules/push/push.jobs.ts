@@ -1,6 +1,6 @@
 import { and, inArray, isNull, lte } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import type { Database } from '../../db/database.ts';
+import type { Database, PooledDatabase } from '../../db/database.ts';
 import {
   notices,
   pushDeliveries,
@@ -37,7 +37,7 @@ function createExcerpt(body: string): string {
 }
 
 async function queuePublishedNotices(
-  database: Database,
+  database: PooledDatabase,
   now: Date,
 ): Promise<void> {
   const dueNotices = await database

@@ -1,5 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { queryRows, type Database } from '../../db/database.ts';
+import {
+  queryRows,
+  runTransaction,
+  type Database,
+  type PooledDatabase,
+} from '../../db/database.ts';
 import type { PushSubscriptionRow } from '../../db/schema/index.ts';
 import { IS_IN_AUDIENCE_SQL } from '../notices/audience.ts';
 
@@ -28,13 +33,16 @@ export interface Delivery {
 
 /** Creates a delivery per device of the notice's audience. One statement, so that it happens exactly once. */
 export async function insertDeliveries(
-  database: Database,
+  database: PooledDatabase,
   noticeId: string,
   now: Date,
 ): Promise<void> {
-  await queryRows(
-    database,
-    sql`
+  await runTransaction(database, async transaction => {
+    // The estimate includes every audience rule, and triggers a compilation that takes longer than the insert.
+    await queryRows(transaction, sql`set local jit = off`);
+    await queryRows(
+      transaction,
+      sql`
       with queued_notice as (
         update notices set push_queued_at = ${now}
         where id = ${noticeId} and push_queued_at is null
@@ -44,12 +52,14 @@ export async function insertDeliveries(
       select distinct notices.id, push_subscriptions.account_session_id, ${now}::timestamptz
       from queued_notice as notices, students, push_subscriptions
       where ${isPushRecipient}`,
-  );
+    );
+  });
 }
 
 /**
  * Returns due deliveries, and moves each `due_at` to its retry time: 1, 2, 4, ... minutes later, or the deadline of
  * a running exam. A delivery is therefore repeated unless the sender deletes it, even after a crash.
+ * The redundant `any` conditions select index scans; without them each batch reads both tables whole.
  */
 export function claimDeliveries(
   database: Database,
@@ -74,13 +84,14 @@ export function claimDeliveries(
           ) as exam_deadline
         from batch
         left join notices on notices.id = batch.notice_id
-        left join push_subscriptions using (account_session_id)
+        left join push_subscriptions on push_subscriptions.account_session_id = batch.account_session_id
+          and push_subscriptions.account_session_id = any(array(select account_session_id from batch))
       )
       update push_deliveries
       set due_at = coalesce(exam_deadline, ${now}::timestamptz + interval '1 minute' * 2 ^ try_count),
         try_count = try_count + (exam_deadline is null)::integer
       from details
-      where push_deliveries.id = details.id
+      where push_deliveries.id = details.id and push_deliveries.id = any(array(select id from batch))
       returning push_deliveries.id, notice_id as "noticeId", try_count as "tryCount", target,
         student_ids as "studentIds", exam_deadline is not null as "isPostponed"`,
   );
