@@ -15,7 +15,10 @@ const message = {
   body: 'Is 2 <b>?',
 };
 
-afterEach(() => jest.clearAllMocks());
+afterEach(() => {
+  jest.clearAllMocks();
+  jest.useRealTimers();
+});
 
 // The library's JavaScript runs. Each event has the shape that its Objective-C code sends.
 describe('the APNs gateway', () => {
@@ -83,7 +86,7 @@ describe('the APNs gateway', () => {
 });
 
 describe('the UnifiedPush gateway', () => {
-  function createGateway(openedJson?) {
+  function createGateway(openedJson?, overrides?) {
     const nativeModule = {
       registerDevice: async () => ({
         endpoint: 'https://push.example/a',
@@ -94,6 +97,7 @@ describe('the UnifiedPush gateway', () => {
       onOpen: jest.fn(),
       startEvents: () =>
         openedJson && nativeModule.onOpen.mock.calls[0][0](openedJson),
+      ...overrides,
     };
     return createUnifiedPushGateway(nativeModule);
   }
@@ -104,6 +108,18 @@ describe('the UnifiedPush gateway', () => {
       token: 'https://push.example/a',
       keys: { p256dh: 'key', auth: 'secret' },
     });
+  });
+
+  it('rejects when Play services does not answer within the timeout', async () => {
+    jest.useFakeTimers();
+    const gateway = createGateway(undefined, {
+      registerDevice: () => new Promise(() => {}),
+    });
+
+    const subscription = gateway.register('vapid');
+    jest.advanceTimersByTime(30_000);
+
+    await expect(subscription).rejects.toThrow('timed out after 30000 ms');
   });
 
   it('does not register without a VAPID key', async () => {
