@@ -8,8 +8,10 @@ import { isPlayerOpen } from '../browserPlayerLock';
 import { areNotificationsSupported, receiveWorkerEvents } from './workerEvents';
 import { showNotification } from './workerProtocol';
 
-// A longer delay overflows, and the timer fires at once.
-const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+// A timer does not count the time that the device sleeps, so reminders poll the wall clock.
+const POLL_INTERVAL_MS = 15_000;
+// The shortest lead time: with a longer delay, a reminder could announce an exam that has started.
+const MAX_REMINDER_DELAY_MS = 15 * 60_000;
 
 async function getPermission(): Promise<NotificationPermission> {
   const status = areNotificationsSupported()
@@ -33,16 +35,25 @@ async function showReminder(reminder: Reminder): Promise<void> {
 
 /** Browsers cannot schedule a notification, so a reminder appears only while a tab of the app is open. */
 export function createBrowserNotifier(): Notifier {
-  let timerIds: number[] = [];
+  let timerId: ReturnType<typeof setTimeout> | undefined;
 
   async function replaceReminders(reminders: Reminder[]): Promise<void> {
-    timerIds.forEach(timerId => window.clearTimeout(timerId));
-    timerIds = reminders.flatMap(reminder => {
-      const delayMs = reminder.showAtMs - Date.now();
-      return delayMs <= MAX_TIMER_DELAY_MS
-        ? window.setTimeout(showReminder, delayMs, reminder)
-        : [];
-    });
+    clearTimeout(timerId);
+    const nowMs = Date.now();
+    const futureReminders = reminders.filter(
+      ({ showAtMs }) => showAtMs > nowMs,
+    );
+    if (futureReminders.length > 0) {
+      timerId = setTimeout(
+        () => replaceReminders(futureReminders),
+        POLL_INTERVAL_MS,
+      );
+    }
+    const dueReminders = reminders.filter(
+      ({ showAtMs }) =>
+        showAtMs <= nowMs && nowMs - showAtMs < MAX_REMINDER_DELAY_MS,
+    );
+    await Promise.all(dueReminders.map(showReminder));
   }
 
   return {
