@@ -102,6 +102,22 @@ describe('a message', () => {
     ).toBeOnTheScreen();
   });
 
+  it("is not shown when it is another account's", async () => {
+    const app = await renderApp(createFamily());
+    const { fixtures } = app.server;
+    await screen.findByRole('button', { name: 'Browse exams' });
+
+    await receivePush(
+      app,
+      buildPushMessage(
+        fixtures.createNotice(),
+        fixtures.createAccount().students,
+      ),
+    );
+
+    expect(app.services.notifier.shownMessages).toEqual([]);
+  });
+
   it('is neither shown nor opened during an exam', async () => {
     const app = await startExam();
     const message = buildPushMessage(

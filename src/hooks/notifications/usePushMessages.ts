@@ -1,21 +1,27 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { invalidateNoticeQueries } from '../../services/query/queryClient';
+import { useAccount } from '../useAccount';
 import { useRuntime } from '../useRuntime';
 import { logNotificationFailure } from './logNotificationFailure';
 import { useRunningExamDeadline } from './useRunningExamDeadline';
 
-/** Shows each message that arrives while the app is open, except during an exam. */
+/** Shows the account's messages that arrive while the app is open, except during an exam. */
 export function usePushMessages(): void {
   const { t } = useTranslation();
   const { services, queryClient } = useRuntime();
+  const students = useAccount(state => state.account?.students);
   const isExamRunning = useRunningExamDeadline() !== null;
 
   useEffect(
     () =>
       services.pushGateway.onMessage(({ title, body, ...target }) => {
         invalidateNoticeQueries(queryClient);
-        if (!isExamRunning) {
+        // The gateway buffers a message that arrives after a sign-out, so it may be the previous account's.
+        const isRecipient = students?.some(({ id }) =>
+          target.studentIds.includes(id),
+        );
+        if (isRecipient && !isExamRunning) {
           services.notifier
             .showMessage({
               id: target.noticeId,
@@ -27,6 +33,6 @@ export function usePushMessages(): void {
             .catch(logNotificationFailure);
         }
       }),
-    [services, queryClient, isExamRunning, t],
+    [services, queryClient, students, isExamRunning, t],
   );
 }
