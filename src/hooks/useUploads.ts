@@ -1,9 +1,5 @@
 import { useStore } from 'zustand';
-import {
-  countAnswers,
-  hasUnsentAnswers,
-  type Upload,
-} from '../services/sync/uploads';
+import { hasUnsentAnswers, type Upload } from '../services/sync/uploads';
 import { useAccount } from './useAccount';
 import { useRuntime } from './useRuntime';
 
@@ -27,13 +23,6 @@ export function useStudentUploads<Selection>(
   const activeStudentId = useAccount(state => state.activeStudent?.id);
   return useAccountUploads(uploads =>
     selector(uploads.filter(({ studentId }) => studentId === activeStudentId)),
-  );
-}
-
-/** Counts the answers that wait for upload, over all of the account's Students. */
-export function useUnsentAnswerCount(): number {
-  return useAccountUploads(uploads =>
-    countAnswers(uploads.filter(({ refusal }) => !refusal)),
   );
 }
 

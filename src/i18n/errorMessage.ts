@@ -6,7 +6,7 @@ function isKnownCode(code: string): code is keyof typeof errors.codes {
   return Object.keys(errors.codes).includes(code);
 }
 
-/** Words a failure for the student. The server's own `detail` is never shown. */
+/** Returns the localized message for `error`. The server's own `detail` is never shown. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError && isKnownCode(error.code)
     ? i18n.t(`errors.codes.${error.code}`)

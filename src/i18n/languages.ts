@@ -5,7 +5,7 @@ export const LANGUAGES = ['en', 'hi'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** Each language's name in that language, so it is not translated. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
+const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   hi: 'हिन्दी',
 };
@@ -14,12 +14,12 @@ function isLanguage(languageCode: string): languageCode is Language {
   return languageCode in LANGUAGE_NAMES;
 }
 
-/** Returns the first supported language among the device's preferred ones. */
 export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
   value,
   label: LANGUAGE_NAMES[value],
 }));
 
+/** Returns the first supported language among the device's preferred ones. */
 export function getDeviceLanguage(): Language {
   return (
     getLocales()

@@ -9,7 +9,7 @@ export function createBufferedEvent<Value>(): BufferedEvent<Value> {
   const listeners = new Set<(value: Value) => void>();
   let bufferedValue: Value | null = null;
 
-  function emit(value: Value | null): void {
+  function emitValue(value: Value | null): void {
     if (value !== null) {
       bufferedValue = listeners.size === 0 ? value : null;
       listeners.forEach(listener => listener(value));
@@ -17,10 +17,10 @@ export function createBufferedEvent<Value>(): BufferedEvent<Value> {
   }
 
   return {
-    emit,
+    emit: emitValue,
     subscribe(listener) {
       listeners.add(listener);
-      emit(bufferedValue);
+      emitValue(bufferedValue);
       return () => {
         listeners.delete(listener);
       };

@@ -110,7 +110,7 @@ it('ignores the wall clock when a request fails in the foreground', async () => 
   await receiveTime(50_000);
   device.wallTime += 7_200_000;
 
-  await clock.resynchronize();
+  await clock.synchronizeTime();
 
   expect(clock.getTime()).toBe(50_000);
 });

@@ -25,7 +25,7 @@ export interface ServerClock {
   /** The monotonic clock may stop in the background, so a return estimates the time and resynchronizes. */
   setForeground(isForeground: boolean): void;
   /** Asks the server for the time. Never rejects. */
-  resynchronize(): Promise<void>;
+  synchronizeTime(): Promise<void>;
   /** True while the server's reply may still replace an estimate. */
   isSynchronizing(): boolean;
   /** Calls `listener` when the time jumps by a second or more. */
@@ -92,7 +92,7 @@ export function createServerClock(
     return reply;
   }
 
-  async function resynchronize(): Promise<void> {
+  async function synchronizeTime(): Promise<void> {
     pendingRequestCount += 1;
     // On failure the current time stands until the next reply.
     await trackRequest(() => api.get('/time')).catch(() => {});
@@ -103,14 +103,14 @@ export function createServerClock(
     getTime,
     trackRequest,
     saveTick,
-    resynchronize,
+    synchronizeTime,
     isSynchronizing: () => pendingRequestCount > 0,
     setForeground(value) {
       isForeground = value;
       if (isForeground) {
         returnCount += 1;
         setTime(Math.max(getTime(), estimateTime()));
-        resynchronize();
+        synchronizeTime();
       }
     },
     subscribeToCorrection(listener) {
@@ -120,7 +120,7 @@ export function createServerClock(
     async restoreTime() {
       lastTick = (await records.readRecord<Tick>(TICK_KEY)) ?? lastTick;
       setTime(estimateTime());
-      resynchronize();
+      synchronizeTime();
     },
   };
 }

@@ -61,7 +61,7 @@ it("keeps the first device's offline answer to a question that the second only v
   app.answerQuestion(0, 2);
   const second = await takeOverOnNewDevice(app, attempt);
   second.answerQuestion(1, 3);
-  second.attemptState.submit('manual');
+  second.attemptState.submitAttempt('manual');
   await advanceTime(0);
 
   app.device.setOnline(true);
@@ -139,7 +139,7 @@ describe.each([true, false])('a reopened exam (proctored: %s)', proctored => {
 
   it('returns to the player on the device that submitted it', async () => {
     const { app, attempt } = await startInExam({ proctored });
-    app.attemptState.submit('manual');
+    app.attemptState.submitAttempt('manual');
     await advanceTime(5000);
 
     await reopenAndResume(app, attempt);

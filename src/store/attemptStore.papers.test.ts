@@ -41,7 +41,7 @@ it('scores a mock that was taken offline once it reconnects', async () => {
   app.answerQuestion(0, 0);
   app.answerQuestion(1, 0);
   app.answerQuestion(2, 1);
-  app.attemptState.submit('manual');
+  app.attemptState.submitAttempt('manual');
   await app.restart(3_600_000);
 
   app.device.setOnline(true);

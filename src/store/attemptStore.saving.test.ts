@@ -73,7 +73,7 @@ it('sends the last answer with the submit', async () => {
   const { app, attempt } = await startInExam();
 
   app.answerQuestion(9, 3);
-  app.attemptState.submit('manual');
+  app.attemptState.submitAttempt('manual');
   await advanceTime(0);
 
   expect(attempt.status).toBe('submitted');
@@ -83,7 +83,7 @@ it('sends the last answer with the submit', async () => {
 it('ignores an answer after the submit', async () => {
   const { app, attempt } = await startInExam();
 
-  app.attemptState.submit('manual');
+  app.attemptState.submitAttempt('manual');
   app.answerQuestion(0, 1);
   await advanceTime(5000);
 
@@ -129,7 +129,7 @@ it('confirms the submit after the storage was erased during the exam', async () 
   const { app } = await startInExam();
   app.device.storedItems.clear();
 
-  app.attemptState.submit('manual');
+  app.attemptState.submitAttempt('manual');
   await advanceTime(0);
 
   expect(app.attemptState.submission).toMatchObject({ isConfirmed: true });
@@ -182,7 +182,7 @@ describe('after a kill', () => {
     const { app, attempt } = await startInExam();
     app.device.setOnline(false);
     app.answerQuestion(0, 2);
-    app.attemptState.submit('manual');
+    app.attemptState.submitAttempt('manual');
     await app.restart(2 * 3_600_000);
     await app.openAttempt(attempt.id);
     expect(app.attemptState).toMatchObject({
@@ -204,7 +204,7 @@ describe('after a kill', () => {
   it('removes an attempt that was finalized over a day ago', async () => {
     const { app, attempt } = await startInExam();
     app.answerQuestion(1, 2);
-    app.attemptState.submit('manual');
+    app.attemptState.submitAttempt('manual');
 
     await app.restart(25 * 3_600_000);
 
@@ -232,7 +232,7 @@ describe('with full storage', () => {
     app.device.isStorageFull = true;
 
     app.answerQuestion(0, 2);
-    app.attemptState.submit('manual');
+    app.attemptState.submitAttempt('manual');
     await advanceTime(0);
 
     expect(getServerAnswers(attempt)).toEqual({ 0: 2 });

@@ -218,7 +218,7 @@ describe('returns to the player after a stale submit', () => {
   it('that was stamped before a reopening', async () => {
     const { app, attempt } = await startInExam();
     app.device.setOnline(false);
-    app.attemptState.submit('manual');
+    app.attemptState.submitAttempt('manual');
     await advanceTime(10_000);
     attempt.reopenedAt = '2027-01-17T04:30:10.000Z';
 

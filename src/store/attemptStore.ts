@@ -60,7 +60,7 @@ export interface AttemptState extends OpenAttemptState {
   clearAnswer(): void;
   toggleMarkForReview(): void;
   goToQuestion(index: number): void;
-  submit(reason: SubmitReason): void;
+  submitAttempt(reason: SubmitReason): void;
   enqueueProctorEvent(
     event: ProctorEvent & { attemptId: string },
     jpegBase64?: string,
@@ -169,7 +169,7 @@ export function createAttemptStore({
         checkDeadline() {
           const running = getRunningAttempt();
           if (running && isOverdue(running) && !clock.isSynchronizing()) {
-            get().submit('deadline');
+            get().submitAttempt('deadline');
           }
         },
         sendHeartbeat() {
@@ -208,7 +208,7 @@ export function createAttemptStore({
         : addTimeSpent(previous, elapsedSec);
       const key = getKey(attempt.id);
       attemptStorage.saveResponse(key, response);
-      uploadQueue.enqueue(key, {
+      uploadQueue.enqueueUpload(key, {
         kind: change ? 'answer' : 'timeSpent',
         response,
       });
@@ -273,11 +273,11 @@ export function createAttemptStore({
         }
       },
 
-      submit(reason) {
+      submitAttempt(reason) {
         const attempt = getRunningAttempt();
         if (attempt) {
           saveCurrentResponse();
-          uploadQueue.enqueue(
+          uploadQueue.enqueueUpload(
             getKey(attempt.id),
             isOverdue(attempt)
               ? {
@@ -299,7 +299,11 @@ export function createAttemptStore({
         const hasSnapshot =
           jpegBase64 !== undefined &&
           (await saveSnapshotFile(fileStorage, event, jpegBase64));
-        uploadQueue.enqueue(key, { kind: 'proctorEvent', event, hasSnapshot });
+        uploadQueue.enqueueUpload(key, {
+          kind: 'proctorEvent',
+          event,
+          hasSnapshot,
+        });
       },
     };
   });

@@ -8,7 +8,7 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 /** Preferences belong to the device, so sign-out keeps this key. */
-export const PREFERENCES_STORAGE_KEY = 'preferences';
+const PREFERENCES_STORAGE_KEY = 'preferences';
 
 interface PreferencesState {
   language: Language;

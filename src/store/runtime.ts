@@ -156,7 +156,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     services.connectivity.subscribe(isOnline => {
       onlineManager.setOnline(isOnline);
       if (isOnline) {
-        clock.resynchronize();
+        clock.synchronizeTime();
         authSession.revokeEndedSession();
         synchronizeAccount(parts);
       }

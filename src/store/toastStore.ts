@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { getErrorMessage } from '../i18n/errorMessage';
 
 export interface Toast {
   message: string;
@@ -15,6 +16,10 @@ export function showToast(
   tone: Toast['tone'] = 'success',
 ): void {
   useToastStore.setState({ toast: { message, tone } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
 }
 
 export function hideToast(): void {

@@ -61,7 +61,7 @@ function describeStructures(tex: string): string {
   return described === tex ? tex : describeStructures(described);
 }
 
-/** Words `tex` for a screen reader. A command with no translation is read by its name. */
+/** Converts `tex` to text for a screen reader. A command with no translation is read by its name. */
 export function describeFormula(tex: string): string {
   const symbols: Partial<Record<string, string>> = i18n.t(
     'questions.math.symbols',

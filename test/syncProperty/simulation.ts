@@ -224,7 +224,7 @@ export async function runScenario(
         return;
       case 'submit':
         history.wasSubmitted = true;
-        return getPlayer().submit('manual');
+        return getPlayer().submitAttempt('manual');
     }
   }
 
@@ -241,7 +241,7 @@ export async function runScenario(
     expect(runtime.accountStore.getState().isSessionExpired).toBe(false);
     await signIn();
     await openPlayer();
-    getPlayer().submit('manual');
+    getPlayer().submitAttempt('manual');
     await advanceTime(5000);
   }
 

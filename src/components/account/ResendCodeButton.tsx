@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useRuntime } from '../../hooks/useRuntime';
-import { getErrorMessage } from '../../i18n/errorMessage';
 import type { Schemas } from '../../services/api';
-import { showToast } from '../../store/toastStore';
+import { showErrorToast, showToast } from '../../store/toastStore';
 import { formatCountdown } from '../../utils/formatDuration';
 import { Button } from '../Button';
 
@@ -36,7 +35,7 @@ export function ResendCodeButton({
       showToast(t('auth.code.resent'));
       onResent();
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   useEffect(() => {

@@ -6,20 +6,20 @@ import { Sheet } from '../Sheet';
 import { SignInForm } from './SignInForm';
 
 interface SessionExpiredSheetProps {
-  visible: boolean;
+  isVisible: boolean;
   onClose: () => void;
 }
 
 /** The sign-in form over a running test. */
 export function SessionExpiredSheet({
-  visible,
+  isVisible,
   onClose,
 }: SessionExpiredSheetProps): ReactElement {
   const { t } = useTranslation();
   const isSessionExpired = useAccount(state => state.isSessionExpired);
   return (
     <Sheet
-      isVisible={visible && isSessionExpired}
+      isVisible={isVisible && isSessionExpired}
       onClose={onClose}
       title={t('auth.expired.title')}
     >

@@ -10,7 +10,7 @@ import { numberQuestions } from '../review/numberedQuestions';
 import { FeedbackCard } from './FeedbackCard';
 import { WeakSectionCard } from './WeakSectionCard';
 
-/** Words the server's findings: praise first, then what to practise. */
+/** Renders the server's findings: praise first, then what to practise. */
 export function Feedback({
   stats,
 }: {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, visuallyHidden } from '../../theme';
 import { StudentSwitcher } from '../account/StudentSwitcher';
 import { AppText } from '../AppText';
 import { NoticeBell } from '../notices/NoticeBell';
@@ -10,7 +10,7 @@ export function StudentBar(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <AppText headingLevel={1} style={styles.screenReaderOnly}>
+      <AppText headingLevel={1} style={visuallyHidden}>
         {t('navigation.titles.Home')}
       </AppText>
       <StudentSwitcher />
@@ -25,11 +25,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.md,
-  },
-  screenReaderOnly: {
-    position: 'absolute',
-    width: 1,
-    height: 1,
-    overflow: 'hidden',
   },
 });

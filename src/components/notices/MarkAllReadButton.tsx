@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkAllNoticesRead } from '../../hooks/queries/useNotices';
-import { getErrorMessage } from '../../i18n/errorMessage';
-import { showToast } from '../../store/toastStore';
+import { showErrorToast } from '../../store/toastStore';
 import { Button } from '../Button';
 
 export function MarkAllReadButton(): ReactElement {
@@ -16,7 +15,7 @@ export function MarkAllReadButton(): ReactElement {
       isBusy={isPending}
       onPress={() =>
         markAllRead(undefined, {
-          onError: error => showToast(getErrorMessage(error), 'error'),
+          onError: showErrorToast,
         })
       }
     />

@@ -18,9 +18,9 @@ export function KeyboardShortcuts({
 
   useEffect(() => {
     // The capture phase runs before a focused control can stop the event.
-    const listener = (event: KeyboardEvent): void => handleKeyDown(event);
-    document.addEventListener('keydown', listener, true);
-    return () => document.removeEventListener('keydown', listener, true);
+    const forwardKeyDown = (event: KeyboardEvent): void => handleKeyDown(event);
+    document.addEventListener('keydown', forwardKeyDown, true);
+    return () => document.removeEventListener('keydown', forwardKeyDown, true);
   }, []);
 
   return hint ? (

@@ -76,7 +76,7 @@ export function Player({ attempt, paper }: PlayerProps): ReactElement {
   const styles = useStyles();
   const { top, right, left } = useSafeAreaInsets();
   const { isWide } = useBreakpoint();
-  const submit = useAttempt(state => state.submit);
+  const submitAttempt = useAttempt(state => state.submitAttempt);
   const [overlay, setOverlay] = useState<'palette' | 'submit' | null>(null);
   const closeOverlay = useCallback(() => setOverlay(null), []);
   const openPalette = useCallback(() => setOverlay('palette'), []);
@@ -117,7 +117,7 @@ export function Player({ attempt, paper }: PlayerProps): ReactElement {
         <ExamProctoring
           attemptId={attempt.id}
           backgroundCount={attempt.backgroundCount}
-          onBackgroundLimit={() => submit('backgroundLimit')}
+          onBackgroundLimit={() => submitAttempt('backgroundLimit')}
         />
       )}
     </View>

@@ -22,7 +22,7 @@ export function SignInPrompt(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
       />
       <SessionExpiredSheet
-        visible={isSheetOpen}
+        isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       />
     </Callout>

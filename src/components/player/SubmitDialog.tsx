@@ -16,7 +16,7 @@ export function SubmitDialog({
   ...controls
 }: ModalControls & Pick<LocalAttempt, 'kind'>): ReactElement {
   const { t } = useTranslation();
-  const submit = useAttempt(state => state.submit);
+  const submitAttempt = useAttempt(state => state.submitAttempt);
   const { answeredCount, unansweredCount, markedCount } = useAnswerCounts();
   const isComplete = unansweredCount === 0;
   const summary = isComplete
@@ -31,7 +31,7 @@ export function SubmitDialog({
       message={`${summary} ${t('attempt.submit.isFinal')}`}
       confirmLabel={t(`attempt.submit.confirm.${kind}`)}
       cancelLabel={t('attempt.submit.cancel')}
-      onConfirm={() => submit('manual')}
+      onConfirm={() => submitAttempt('manual')}
     >
       <Card>
         <StatRow

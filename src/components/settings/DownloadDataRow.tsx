@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDataDownload } from '../../hooks/queries/useDataDownload';
-import { getErrorMessage } from '../../i18n/errorMessage';
-import { showToast } from '../../store/toastStore';
+import { showErrorToast } from '../../store/toastStore';
 import { useTheme } from '../../theme';
 import { ListRow } from '../ListRow';
 
@@ -16,7 +15,7 @@ export function DownloadDataRow(): ReactElement {
   function startDownload(): void {
     if (!isPending) {
       downloadData(undefined, {
-        onError: error => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
       });
     }
   }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useUpdateStudent } from '../../hooks/queries/useStudents';
 import { useActiveStudent } from '../../hooks/useAccount';
-import { getErrorMessage } from '../../i18n/errorMessage';
-import { showToast } from '../../store/toastStore';
+import { showErrorToast } from '../../store/toastStore';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 
 interface StudentPreferenceRowProps extends Pick<
@@ -22,10 +21,7 @@ export function StudentPreferenceRow({
 
   function savePreference(isEnabled: boolean): void {
     if (!isPending) {
-      updateStudent(
-        { [preference]: isEnabled },
-        { onError: error => showToast(getErrorMessage(error), 'error') },
-      );
+      updateStudent({ [preference]: isEnabled }, { onError: showErrorToast });
     }
   }
 

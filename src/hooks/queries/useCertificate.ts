@@ -4,10 +4,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { getErrorMessage } from '../../i18n/errorMessage';
 import type { Schemas } from '../../services/api';
 import { retryRequest } from '../../services/api/retry';
-import { showToast } from '../../store/toastStore';
+import { showErrorToast } from '../../store/toastStore';
 import { useApi, useServices } from '../useRuntime';
 
 export function useShareCertificate({
@@ -28,7 +27,7 @@ export function useShareCertificate({
         base64,
       });
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 }
 

@@ -16,7 +16,7 @@ import { getErrorMessage } from '../../i18n/errorMessage';
 export function PendingDeletionScreen(): ReactElement | null {
   const { t } = useTranslation();
   const { account, activeStudent, selectStudent } = useAccount(state => state);
-  const withdrawal = useWithdrawDeletion();
+  const withdrawMutation = useWithdrawDeletion();
   const request = account?.pendingDeletion ?? activeStudent?.pendingDeletion;
   if (!account || !request) {
     return null;
@@ -28,13 +28,16 @@ export function PendingDeletionScreen(): ReactElement | null {
       width="form"
       footer={
         <>
-          {withdrawal.isError && (
-            <Callout tone="error" message={getErrorMessage(withdrawal.error)} />
+          {withdrawMutation.isError && (
+            <Callout
+              tone="error"
+              message={getErrorMessage(withdrawMutation.error)}
+            />
           )}
           <Button
             label={t('deletion.withdraw')}
-            isBusy={withdrawal.isPending}
-            onPress={() => withdrawal.mutate(request)}
+            isBusy={withdrawMutation.isPending}
+            onPress={() => withdrawMutation.mutate(request)}
           />
         </>
       }

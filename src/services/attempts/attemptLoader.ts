@@ -84,11 +84,11 @@ export function createAttemptLoader({
           isNewer(response, serverResponses[response.questionId]),
         )
         .forEach(response =>
-          uploadQueue.enqueue(key, { kind: 'answer', response }),
+          uploadQueue.enqueueUpload(key, { kind: 'answer', response }),
         );
       // Likewise, the reply may predate a submit that was acknowledged meanwhile.
       filterByKind(queued, 'submit').forEach(({ submittedAt, reason }) =>
-        uploadQueue.enqueue(key, { kind: 'submit', submittedAt, reason }),
+        uploadQueue.enqueueUpload(key, { kind: 'submit', submittedAt, reason }),
       );
       uploadQueue.retryRefusedUploads(key);
     }
@@ -129,7 +129,7 @@ export function createAttemptLoader({
       clock.getTime(),
     );
     attemptStorage.saveAttempt(key.studentId, attempt);
-    uploadQueue.enqueue(key, {
+    uploadQueue.enqueueUpload(key, {
       kind: 'start',
       paperId,
       startedAt: attempt.startedAt,

@@ -23,7 +23,7 @@ export function toLocalAttempt({
 }
 
 /**
- * Derives the phase from the server's last word and the queue. A stale submit leaves
+ * Derives the phase from the server's last reply and the queue. A stale submit leaves
  * the queue without finalizing the attempt, which returns the phase to `playing`.
  */
 export function getProgress(

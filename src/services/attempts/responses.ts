@@ -18,7 +18,7 @@ export function createBlankResponse(
 }
 
 /** The server keeps the newest `updatedAt`, so it must increase even if the clock went back. */
-function createStamp(previous: QuestionResponse, time: number): string {
+function createTimestamp(previous: QuestionResponse, time: number): string {
   return new Date(
     Math.max(time, Date.parse(previous.updatedAt) + 1),
   ).toISOString();
@@ -34,12 +34,12 @@ export function applyAnswer(
     ...previous,
     ...change,
     timeSpentSec: previous.timeSpentSec + elapsedSec,
-    updatedAt: createStamp(previous, time),
+    updatedAt: createTimestamp(previous, time),
   };
 }
 
 /**
- * Uses the smallest possible stamp. After a takeover, viewing a question must not
+ * Uses the smallest possible timestamp. After a takeover, viewing a question must not
  * replace an answer that the first device has yet to upload.
  */
 export function addTimeSpent(

@@ -44,7 +44,7 @@ it('uploads answers with the submit, then events, then snapshots', async () => {
   await enqueueSnapshot(app);
   await enqueueSnapshot(app);
   app.answerQuestion(0, 1);
-  app.attemptState.submit('manual');
+  app.attemptState.submitAttempt('manual');
   await app.restart();
 
   app.device.setOnline(true);
@@ -69,7 +69,7 @@ it('sends the submit only with the last batch of a long queue', async () => {
     app.answerQuestion(index, 1),
   );
 
-  app.attemptState.submit('manual');
+  app.attemptState.submitAttempt('manual');
   await advanceTime(0);
 
   expect(Object.keys(getServerAnswers(attempt))).toHaveLength(250);
@@ -91,7 +91,7 @@ it('repeats a submit whose reply was lost', async () => {
   const { app } = await startInExam();
   const restoreReplies = app.server.dropReplies(SUBMIT_ROUTE);
   app.answerQuestion(0, 1);
-  app.attemptState.submit('manual');
+  app.attemptState.submitAttempt('manual');
   await advanceTime(0);
 
   restoreReplies();
@@ -150,13 +150,13 @@ it('sends answers while snapshots are being shed', async () => {
 it('delivers the rest of a batch that holds one invalid response', async () => {
   const { app, attempt } = await startInExam();
   const response = createBlankResponse(createId(), attempt.startedAt);
-  app.runtime.uploadQueue.enqueue(
+  app.runtime.uploadQueue.enqueueUpload(
     { studentId: attempt.studentId, attemptId: attempt.id },
     { kind: 'answer', response },
   );
 
   app.answerQuestion(0, 1);
-  app.attemptState.submit('manual');
+  app.attemptState.submitAttempt('manual');
   await advanceTime(0);
 
   expect(getServerAnswers(attempt)).toEqual({ 0: 1 });

@@ -33,7 +33,7 @@ export interface UploadQueue {
   store: StoreApi<UploadQueueState>;
   /** Adds the stored uploads: at start-up, and when another tab may have queued some. */
   loadUploads(): Promise<void>;
-  enqueue(attemptKey: AttemptKey, payload: UploadPayload): void;
+  enqueueUpload(attemptKey: AttemptKey, payload: UploadPayload): void;
   /** Sends a request even with nothing queued, to learn of a new deadline or a takeover. */
   requestHeartbeat(attemptKey: AttemptKey): void;
   /** Only the uploads of these Students are sent; the others wait for their sign-in. */
@@ -96,7 +96,7 @@ export function createUploadQueue(
   ): Promise<'accepted' | 'refused' | 'needsSplit'> {
     try {
       const followUps = await sender.sendBatch(attemptKey, batch);
-      followUps.forEach(payload => enqueue(attemptKey, payload));
+      followUps.forEach(payload => enqueueUpload(attemptKey, payload));
       removeUploads(batch);
       return 'accepted';
     } catch (error) {
@@ -184,7 +184,7 @@ export function createUploadQueue(
     }
   }
 
-  function enqueue(attemptKey: AttemptKey, payload: UploadPayload): void {
+  function enqueueUpload(attemptKey: AttemptKey, payload: UploadPayload): void {
     persistUploads([{ ...attemptKey, ...payload, queuedAt: clock.getTime() }]);
     if (payload.kind !== 'timeSpent') {
       scheduleAttempt(
@@ -204,7 +204,7 @@ export function createUploadQueue(
 
   return {
     store,
-    enqueue,
+    enqueueUpload,
     sendPendingUploads,
 
     async loadUploads() {

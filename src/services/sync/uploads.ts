@@ -73,15 +73,6 @@ export function getUploadKey(upload: Upload): string {
   }
 }
 
-/** Counts each question of each attempt once, however often its answer changed. */
-export function countAnswers(uploads: Upload[]): number {
-  return new Set(
-    filterByKind(uploads, 'answer').map(
-      ({ attemptId, response }) => `${attemptId}/${response.questionId}`,
-    ),
-  ).size;
-}
-
 export function hasUnsentAnswers(uploads: Upload[]): boolean {
   return filterByKind(uploads, 'start', 'answer', 'submit').some(
     upload => !upload.refusal,

@@ -7,6 +7,7 @@ import { openSettings } from 'react-native-permissions';
 import { combineCaptureSources } from '../../captureSources';
 import type { AppPresence, Proctor } from '../../Proctor';
 import { systemAppState } from '../../systemAppState';
+import { createSerialQueue } from '../serialQueue';
 import { createNativeCamera } from './nativeCamera';
 import { createNativeMicrophone } from './nativeMicrophone';
 import { checkPermissions, requestPermissions } from './nativePermissions';
@@ -22,10 +23,7 @@ function subscribeToPresence(
 
 function createScreenProtector(): Proctor['protectScreen'] {
   // On iOS each change is several native calls in turn, so the next change waits for it.
-  let lastChange = Promise.resolve();
-  const enqueueChange = (applyChange: () => Promise<void>): void => {
-    lastChange = lastChange.then(applyChange, applyChange);
-  };
+  const enqueueChange = createSerialQueue();
 
   return () => {
     activateKeepAwake();

@@ -20,6 +20,7 @@ import {
   type Notifier,
   type Reminder,
 } from '../../Notifier';
+import { createSerialQueue } from '../serialQueue';
 
 const PERMISSION_STATUSES = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
@@ -110,13 +111,8 @@ function openSettings(page: 'notifications' | 'alarms'): Promise<void> {
 
 export function createNativeNotifier(): Notifier {
   const openEvent = createBufferedEvent<NotificationTarget>();
-  let lastChange = Promise.resolve();
-
-  /** Without this order, a slow replacement would restore reminders after a sign-out. */
-  function runInOrder(applyChange: () => Promise<void>): Promise<void> {
-    lastChange = lastChange.then(applyChange, applyChange);
-    return lastChange;
-  }
+  // Without this order, a slow replacement would restore reminders after a sign-out.
+  const enqueueChange = createSerialQueue();
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) {
@@ -144,9 +140,9 @@ export function createNativeNotifier(): Notifier {
       );
     },
     replaceReminders: reminders =>
-      runInOrder(() => replaceReminders(reminders)),
+      enqueueChange(() => replaceReminders(reminders)),
     clearNotifications: () =>
-      runInOrder(() => notifee.cancelAllNotifications()),
+      enqueueChange(() => notifee.cancelAllNotifications()),
     onOpen: openEvent.subscribe,
   };
 }
