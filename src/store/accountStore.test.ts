@@ -22,11 +22,6 @@ function selectStudent({ accountState, account }, index) {
   return advanceTime(0);
 }
 
-function revokeSession({ server }) {
-  server.state.accessTokens.clear();
-  server.state.refreshTokens.clear();
-}
-
 it('restores the account and the active student offline', async () => {
   const app = await startSignedIn();
   await selectStudent(app, 1);
@@ -86,7 +81,7 @@ it('ignores an account reply that arrives after sign-out', async () => {
 describe('an expired session', () => {
   it('leaves the exam running', async () => {
     const { app } = await startInExam();
-    revokeSession(app);
+    app.server.revokeSessions();
 
     app.answerQuestion(0, 1);
     await advanceTime(5000);
@@ -97,7 +92,7 @@ describe('an expired session', () => {
 
   it('uploads the local answers after a new sign-in', async () => {
     const { app, attempt } = await startInExam();
-    revokeSession(app);
+    app.server.revokeSessions();
     app.answerQuestion(0, 1);
     await advanceTime(5000);
     app.answerQuestion(1, 2);

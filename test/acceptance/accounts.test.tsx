@@ -3,15 +3,17 @@ import {
   giveConsent,
   requestDeletion,
   selectBirthDate,
-  selectOption,
-  setUpAccountTests,
-  typeText,
 } from '../accounts/accountSteps';
+import {
+  pressButton,
+  selectOption,
+  setUpAppTests,
+  typeText,
+} from '../appSteps';
 import { FAKE_CODE } from '../fakeServer/accountRoutes';
-import { pressButton } from '../player/playerSteps';
 import { renderApp } from '../renderApp';
 
-setUpAccountTests();
+setUpAppTests();
 
 it('acceptance 1: shows the empty Home after sign-up with a Class 4 profile', async () => {
   const app = await renderApp();

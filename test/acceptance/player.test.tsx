@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, runTimers, SYNC_INTERVAL_MS } from '../appSteps';
 import {
   answerQuestions,
   getStoredChoices,
-  pressButton,
-  runTimers,
   startExam,
-  SYNC_INTERVAL_MS,
 } from '../player/playerSteps';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../appSteps';
 import {
   expectUploadedEvents,
   leaveApp,
   openPreExam,
   startProctoredExam,
 } from '../proctoring/proctoringSteps';
-import { pressButton } from '../player/playerSteps';
 
 jest.useFakeTimers();
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { answerQuestions, pressButton, startMock } from '../player/playerSteps';
+import { pressButton } from '../appSteps';
+import { answerQuestions, startMock } from '../player/playerSteps';
 import { createStudentHistory } from '../results/resultSteps';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,23 +1,13 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { usePreferencesStore } from '../../src/store/preferencesStore';
+import { pressButton, pressControl, typeText } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 import { FIXTURE_PASSWORD } from '../fakeServer/fixtures';
 import type { FakeAccount } from '../fakeServer/state';
-import { pressButton, runTimers } from '../player/playerSteps';
 import type { RenderOptions } from '../renderWithRuntime';
 
 export const IDENTIFIER = 'lakshmi@example.com';
-const MODAL_ANIMATION_MS = 500;
-
-/** The steps below need fake timers. Preferences outlive a rendered app, so each test resets them. */
-export function setUpAccountTests(): void {
-  beforeEach(() => {
-    jest.useFakeTimers();
-    usePreferencesStore.setState(usePreferencesStore.getInitialState());
-  });
-}
 
 /** A server with one account: Ananya in Class 6, then Kabir in Class 4. */
 export function createFamily(): Required<Pick<RenderOptions, 'server'>> & {
@@ -29,32 +19,6 @@ export function createFamily(): Required<Pick<RenderOptions, 'server'>> & {
     students: [{}, { name: 'Kabir Rao', classLevel: 4 }],
   });
   return { server, signedInAs };
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
-/** Presses a control, and lets a sheet or dialog finish its animation. */
-export async function pressControl(
-  role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  // The handler's promise is not awaited: it can be waiting for a dialog's answer.
-  await act(async () => {
-    fireEvent.press(control);
-  });
-  await runTimers(MODAL_ANIMATION_MS);
-}
-
-export async function selectOption(
-  label: string,
-  option: string,
-): Promise<void> {
-  await pressControl('button', label);
-  await pressControl('radio', option);
 }
 
 export async function selectBirthDate(date: Date): Promise<void> {

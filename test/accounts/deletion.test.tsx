@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl, setUpAppTests, typeText } from '../appSteps';
 import { renderApp } from '../renderApp';
 import {
   createFamily,
   openSetting,
-  pressControl,
   requestDeletion,
-  setUpAccountTests,
   signIn,
-  typeText,
 } from './accountSteps';
 
-setUpAccountTests();
+setUpAppTests();
 
 it('shows a wrong password under its field and creates no request', async () => {
   const app = await renderApp(createFamily());

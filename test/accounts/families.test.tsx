@@ -1,21 +1,23 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../player/playerSteps';
+import {
+  pressButton,
+  pressControl,
+  selectOption,
+  setUpAppTests,
+  typeText,
+} from '../appSteps';
 import { renderApp } from '../renderApp';
 import {
   createFamily,
   giveConsent,
   openSetting,
-  pressControl,
   selectBirthDate,
-  selectOption,
-  setUpAccountTests,
   signIn,
   signOut,
   switchStudent,
-  typeText,
 } from './accountSteps';
 
-setUpAccountTests();
+setUpAppTests();
 
 /** Ananya has submitted the Science Olympiad, and has loaded it on Home and on Results. */
 async function renderWithCachedExam() {

@@ -1,25 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import {
+  pressButton,
+  pressControl,
+  runTimers,
+  selectOption,
+  setUpAppTests,
+  typeText,
+} from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 import { FAKE_CODE } from '../fakeServer/accountRoutes';
 import { FIXTURE_PASSWORD } from '../fakeServer/fixtures';
-import {
-  answerQuestions,
-  pressButton,
-  runTimers,
-  startExam,
-} from '../player/playerSteps';
+import { answerQuestions, startExam } from '../player/playerSteps';
 import { renderApp } from '../renderApp';
-import {
-  createFamily,
-  openSetting,
-  pressControl,
-  selectOption,
-  setUpAccountTests,
-  signOut,
-  typeText,
-} from './accountSteps';
+import { createFamily, openSetting, signOut } from './accountSteps';
 
-setUpAccountTests();
+setUpAppTests();
 
 let family;
 let student;

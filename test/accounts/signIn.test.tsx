@@ -1,26 +1,24 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import {
+  pressButton,
+  pressControl,
+  runTimers,
+  setUpAppTests,
+  SYNC_INTERVAL_MS,
+  typeText,
+} from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 import { FAKE_CODE } from '../fakeServer/accountRoutes';
 import { FIXTURE_PASSWORD } from '../fakeServer/fixtures';
 import {
   answerQuestions,
   getStoredChoices,
-  pressButton,
-  runTimers,
   startExam,
-  SYNC_INTERVAL_MS,
 } from '../player/playerSteps';
 import { renderApp } from '../renderApp';
-import {
-  createFamily,
-  IDENTIFIER,
-  pressControl,
-  setUpAccountTests,
-  signIn,
-  typeText,
-} from './accountSteps';
+import { createFamily, IDENTIFIER, signIn } from './accountSteps';
 
-setUpAccountTests();
+setUpAppTests();
 
 function renderSignedOut() {
   return renderApp({ server: createFamily().server });
@@ -31,11 +29,6 @@ async function startSignUp(identifier) {
   await typeText('Mobile number or e-mail', identifier);
   await typeText('Password', 'mango-season');
   await pressButton('Send code');
-}
-
-function expireSession({ state }) {
-  state.accessTokens.clear();
-  state.refreshTokens.clear();
 }
 
 describe('sign-in', () => {
@@ -160,7 +153,7 @@ it('resets a forgotten password and signs in', async () => {
 describe('expired session', () => {
   it('asks for the password outside a test, until sign-in', async () => {
     const app = await renderApp(createFamily());
-    expireSession(app.server);
+    app.server.revokeSessions();
     await app.setAppState('active');
     await screen.findByRole('heading', { name: 'Sign in again' });
 
@@ -175,7 +168,7 @@ describe('expired session', () => {
 
   it('uploads the answers of a running exam after sign-in over it', async () => {
     const app = await startExam();
-    expireSession(app.server);
+    app.server.revokeSessions();
     await answerQuestions(['C']);
     await runTimers(SYNC_INTERVAL_MS);
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openLink, runTimers } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
-import { openLink, runTimers } from '../player/playerSteps';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, runTimers } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
-import { pressButton, runTimers } from '../player/playerSteps';
 import { renderApp } from '../renderApp';
 
 beforeEach(() => jest.useFakeTimers());
@@ -64,14 +64,14 @@ it.each([
 
 it('loads after Retry when the server has failed', async () => {
   const server = createFakeServer();
-  const stopRefusing = server.refuseRoute(
+  const restoreRoute = server.refuseRoute(
     'GET /enrolments',
     500,
     'internal_error',
   );
   await renderApp({ server, signedIn: true });
   await runTimers(30_000);
-  stopRefusing();
+  restoreRoute();
 
   await pressButton('Retry');
 

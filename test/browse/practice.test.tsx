@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openLink, pressButton, runTimers } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
-import { openLink, pressButton, runTimers } from '../player/playerSteps';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -2,10 +2,24 @@ import { FIXTURE_PASSWORD } from '../fakeServer/fixtures';
 import { describeContract } from './describeContract';
 
 const IDENTIFIER = 'lakshmi@example.com';
+const PROFILE = {
+  name: 'Kabir Rao',
+  classLevel: 4,
+  school: 'Green Valley School',
+  state: 'Karnataka',
+  city: 'Mysuru',
+  dob: '2017-03-02',
+  guardianName: 'Lakshmi Rao',
+  consentNoticeVersion: '1',
+};
 
 describeContract('accounts and deletion', backend => {
   function postPublicly(path, body) {
     return backend.createApi().post(path, { body });
+  }
+
+  function signIn(identifier, password = FIXTURE_PASSWORD) {
+    return postPublicly('/auth/login', { identifier, password });
   }
 
   async function answerChallenge({ challengeId }) {
@@ -70,6 +84,84 @@ describeContract('accounts and deletion', backend => {
     await expect(
       postPublicly('/auth/otp/verify', await startSignUp()),
     ).rejects.toMatchObject({ status: 409, code: 'account_exists' });
+  });
+
+  it('signs in with any spelling of a mobile number', async () => {
+    await backend.createStudent({ identifier: '+919876543210' });
+
+    expect(await signIn('098765 43210')).toMatchObject({
+      account: {
+        identifier: '+919876543210',
+        students: [{ name: 'Ananya Rao', classLevel: 6 }],
+      },
+    });
+  });
+
+  it('refuses a wrong password', async () => {
+    const { identifier } = await backend.createStudent();
+
+    await expect(signIn(identifier, 'wrong-password')).rejects.toMatchObject({
+      status: 401,
+      code: 'invalid_credentials',
+    });
+  });
+
+  it('refuses a request without a token', async () => {
+    await expect(backend.createApi().get('/account')).rejects.toMatchObject({
+      status: 401,
+      code: 'unauthenticated',
+    });
+  });
+
+  it('accepts a refresh token again after a lost reply', async () => {
+    const { refreshToken } = await signIn(
+      (await backend.createStudent()).identifier,
+    );
+    const api = backend.createApi();
+    await api.post('/auth/refresh', { body: { refreshToken } });
+
+    const tokens = await api.post('/auth/refresh', { body: { refreshToken } });
+
+    expect(tokens).toEqual({
+      accessToken: expect.any(String),
+      refreshToken: expect.not.stringContaining(refreshToken),
+    });
+  });
+
+  it('refuses a refresh token after sign-out', async () => {
+    const { refreshToken } = await signIn(
+      (await backend.createStudent()).identifier,
+    );
+    const api = backend.createApi();
+    await api.post('/auth/logout', { body: { refreshToken } });
+
+    await expect(
+      api.post('/auth/refresh', { body: { refreshToken } }),
+    ).rejects.toMatchObject({ status: 401, code: 'invalid_refresh_token' });
+  });
+
+  it("refuses another account's student", async () => {
+    const otherStudent = await backend.createStudent();
+    const { api } = await backend.signInStudent({
+      ...(await backend.createStudent()),
+      id: otherStudent.id,
+    });
+
+    await expect(api.get('/enrolments')).rejects.toMatchObject({
+      status: 403,
+      code: 'student_not_owned',
+    });
+  });
+
+  it('adds a sibling to the account', async () => {
+    const { api } = await backend.signInStudent();
+
+    await api.post('/students', { body: PROFILE });
+
+    expect((await api.get('/account')).students).toMatchObject([
+      { name: 'Ananya Rao' },
+      { name: 'Kabir Rao', classLevel: 4 },
+    ]);
   });
 
   it('signs in at a password reset', async () => {

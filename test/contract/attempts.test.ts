@@ -41,15 +41,11 @@ describeContract('attempts', backend => {
   /** The window closes at 04:35, and an attempt started now ends at 04:35. */
   async function createExamClient() {
     const { api, student } = await backend.signInStudent();
-    const { session, paper } = await backend.createScheduledExam({
+    const { enrolmentId, paper } = await backend.enrolInExam(student, {
       windowMinutes: 5,
       durationMinutes: 5,
     });
-    const { id } = await backend.createEnrolment({
-      studentId: student.id,
-      sessionId: session.id,
-    });
-    return createAttemptClient(api, paper, { enrolmentId: id });
+    return createAttemptClient(api, paper, { enrolmentId });
   }
 
   async function startExam() {

@@ -1,118 +1,17 @@
-import { FIXTURE_PASSWORD } from '../fakeServer/fixtures';
 import { describeContract } from './describeContract';
 
-const PROFILE = {
-  name: 'Kabir Rao',
-  classLevel: 4,
-  school: 'Green Valley School',
-  state: 'Karnataka',
-  city: 'Mysuru',
-  dob: '2017-03-02',
-  guardianName: 'Lakshmi Rao',
-  consentNoticeVersion: '1',
-};
 const TOMORROW = '2027-01-18T04:30:00.000Z';
 
-describeContract('sign-in and the catalogue', backend => {
-  async function logIn(identifier, password = FIXTURE_PASSWORD) {
-    return backend
-      .createApi()
-      .post('/auth/login', { body: { identifier, password } });
-  }
-
+describeContract('the catalogue', backend => {
   it('returns the server time', async () => {
     expect(await backend.createApi().get('/time')).toEqual({
       serverTime: '2027-01-17T04:30:00.000Z',
     });
   });
 
-  it('signs in with any spelling of a mobile number', async () => {
-    await backend.createStudent({ identifier: '+919876543210' });
-
-    expect(await logIn('098765 43210')).toMatchObject({
-      account: {
-        identifier: '+919876543210',
-        students: [{ name: 'Ananya Rao', classLevel: 6 }],
-      },
-    });
-  });
-
-  it('refuses a wrong password', async () => {
-    const { identifier } = await backend.createStudent();
-
-    await expect(logIn(identifier, 'wrong-password')).rejects.toMatchObject({
-      status: 401,
-      code: 'invalid_credentials',
-    });
-  });
-
-  it('refuses a request without a token', async () => {
-    await expect(backend.createApi().get('/account')).rejects.toMatchObject({
-      status: 401,
-      code: 'unauthenticated',
-    });
-  });
-
-  it('accepts a refresh token again after a lost reply', async () => {
-    const { refreshToken } = await logIn(
-      (await backend.createStudent()).identifier,
-    );
-    const api = backend.createApi();
-    await api.post('/auth/refresh', { body: { refreshToken } });
-
-    const tokens = await api.post('/auth/refresh', { body: { refreshToken } });
-
-    expect(tokens).toEqual({
-      accessToken: expect.any(String),
-      refreshToken: expect.not.stringContaining(refreshToken),
-    });
-  });
-
-  it('refuses a refresh token after sign-out', async () => {
-    const { refreshToken } = await logIn(
-      (await backend.createStudent()).identifier,
-    );
-    const api = backend.createApi();
-    await api.post('/auth/logout', { body: { refreshToken } });
-
-    await expect(
-      api.post('/auth/refresh', { body: { refreshToken } }),
-    ).rejects.toMatchObject({ status: 401, code: 'invalid_refresh_token' });
-  });
-
-  it("refuses another account's student", async () => {
-    const stranger = await backend.createStudent();
-    const { api } = await backend.signInStudent({
-      ...(await backend.createStudent()),
-      id: stranger.id,
-    });
-
-    await expect(api.get('/enrolments')).rejects.toMatchObject({
-      status: 403,
-      code: 'student_not_owned',
-    });
-  });
-
-  it('adds a sibling to the account', async () => {
-    const { api } = await backend.signInStudent();
-
-    await api.post('/students', { body: PROFILE });
-
-    expect((await api.get('/account')).students).toMatchObject([
-      { name: 'Ananya Rao' },
-      { name: 'Kabir Rao', classLevel: 4 },
-    ]);
-  });
-
   it('asks for confirmation before a class change withdraws enrolments', async () => {
     const { api, student } = await backend.signInStudent();
-    const { session } = await backend.createScheduledExam({
-      startsAt: TOMORROW,
-    });
-    await backend.createEnrolment({
-      studentId: student.id,
-      sessionId: session.id,
-    });
+    await backend.enrolInExam(student, { startsAt: TOMORROW });
 
     await expect(
       api.patch('/students/{id}', {
@@ -146,17 +45,25 @@ describeContract('sign-in and the catalogue', backend => {
     ]);
   });
 
-  it('enrols once per session', async () => {
+  it('enrols in a session', async () => {
+    const { api } = await backend.signInStudent();
+    const { session } = await backend.createScheduledExam({
+      startsAt: TOMORROW,
+    });
+
+    expect(
+      await api.post('/enrolments', { body: { sessionId: session.id } }),
+    ).toMatchObject({ status: 'enrolled', attemptId: null });
+  });
+
+  it('refuses a second enrolment in a session', async () => {
     const { api } = await backend.signInStudent();
     const { session } = await backend.createScheduledExam({
       startsAt: TOMORROW,
     });
     const body = { sessionId: session.id };
+    await api.post('/enrolments', { body });
 
-    expect(await api.post('/enrolments', { body })).toMatchObject({
-      status: 'enrolled',
-      attemptId: null,
-    });
     await expect(api.post('/enrolments', { body })).rejects.toMatchObject({
       status: 409,
       code: 'already_enrolled',
@@ -177,26 +84,18 @@ describeContract('sign-in and the catalogue', backend => {
 
   it('withdraws an enrolment', async () => {
     const { api, student } = await backend.signInStudent();
-    const { session } = await backend.createScheduledExam({
+    const { enrolmentId } = await backend.enrolInExam(student, {
       startsAt: TOMORROW,
     });
-    const { id } = await backend.createEnrolment({
-      studentId: student.id,
-      sessionId: session.id,
-    });
 
-    await api.delete('/enrolments/{id}', { params: { id } });
+    await api.delete('/enrolments/{id}', { params: { id: enrolmentId } });
 
     expect((await api.get('/enrolments')).items).toEqual([]);
   });
 
   it('marks an enrolment absent when its window ends', async () => {
     const student = await backend.createStudent();
-    const { session } = await backend.createScheduledExam();
-    await backend.createEnrolment({
-      studentId: student.id,
-      sessionId: session.id,
-    });
+    await backend.enrolInExam(student);
     await backend.setTime('2027-01-17T04:45:00.000Z');
     const { api } = await backend.signInStudent(student);
 

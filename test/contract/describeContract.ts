@@ -52,6 +52,11 @@ export interface ContractBackend extends Backend {
   signInStudent(
     student?: SeededStudent,
   ): Promise<{ api: ApiClient; student: SeededStudent }>;
+  /** Schedules a new exam with its paper, and enrols `student` in it. */
+  enrolInExam(
+    student: SeededStudent,
+    values?: Values<'createScheduledExam'>,
+  ): Promise<{ enrolmentId: string; paper: SeededPaper }>;
 }
 
 function createFakeBackend({ adapter, clock, fixtures }: FakeServer): Backend {
@@ -124,6 +129,14 @@ function addClients(backend: Backend): ContractBackend {
         'X-Student-Id': student.id,
       };
       return { student, api: createApi(headers) };
+    },
+    async enrolInExam(student, values) {
+      const { session, paper } = await backend.createScheduledExam(values);
+      const enrolment = await backend.createEnrolment({
+        studentId: student.id,
+        sessionId: session.id,
+      });
+      return { enrolmentId: enrolment.id, paper };
     },
   };
 }

@@ -59,15 +59,11 @@ describeContract('notices', backend => {
   it('lists upcoming exams for reminders', async () => {
     const { api, student } = await backend.signInStudent();
     const startsAt = '2027-01-24T04:30:00.000Z';
-    const { session } = await backend.createScheduledExam({ startsAt });
-    const { id } = await backend.createEnrolment({
-      studentId: student.id,
-      sessionId: session.id,
-    });
+    const { enrolmentId } = await backend.enrolInExam(student, { startsAt });
 
     expect((await api.get('/account/upcoming-exams')).items).toEqual([
       {
-        enrolmentId: id,
+        enrolmentId,
         studentId: student.id,
         examTitle: 'Mathematics Olympiad',
         startsAt,

@@ -4,13 +4,9 @@ import { describeContract } from './describeContract';
 describeContract('proctor events', backend => {
   async function startAttempt(proctored) {
     const { api, student } = await backend.signInStudent();
-    const { session } = await backend.createScheduledExam({ proctored });
-    const enrolment = await backend.createEnrolment({
-      studentId: student.id,
-      sessionId: session.id,
-    });
+    const { enrolmentId } = await backend.enrolInExam(student, { proctored });
     const { id } = await api.post('/attempts', {
-      body: { id: createId(), enrolmentId: enrolment.id, deviceId: 'phone' },
+      body: { id: createId(), enrolmentId, deviceId: 'phone' },
     });
     const events = [
       {

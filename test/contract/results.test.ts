@@ -41,17 +41,11 @@ describeContract('results', backend => {
 
   async function submitExam(sessionValues) {
     const { api, student } = await backend.signInStudent();
-    const { session, paper } = await backend.createScheduledExam({
+    const { enrolmentId, paper } = await backend.enrolInExam(student, {
       paper: paperValues,
       ...sessionValues,
     });
-    const enrolment = await backend.createEnrolment({
-      studentId: student.id,
-      sessionId: session.id,
-    });
-    const attempt = await submitAttempt(api, paper, {
-      enrolmentId: enrolment.id,
-    });
+    const attempt = await submitAttempt(api, paper, { enrolmentId });
     await backend.runJobs();
     return attempt;
   }

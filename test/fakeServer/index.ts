@@ -31,6 +31,8 @@ export interface FakeServer {
   requests: FakeRequest[];
   setDelay(delayMs: number): void;
   setOffline(isOffline: boolean): void;
+  /** Invalidates every access and refresh token. */
+  revokeSessions(): void;
   /** Answers `route` with a problem until the returned function is called. */
   refuseRoute(
     route: string,
@@ -176,6 +178,10 @@ export function createFakeServer(
     },
     setOffline(isOffline) {
       switches.isOffline = isOffline;
+    },
+    revokeSessions() {
+      state.accessTokens.clear();
+      state.refreshTokens.clear();
     },
     refuseRoute(route, ...problem) {
       refusals.set(route, new FakeProblem(...problem));

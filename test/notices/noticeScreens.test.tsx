@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
+import { createFamily } from '../accounts/accountSteps';
 import {
-  createFamily,
+  openLink,
+  pressButton,
   pressControl,
-  setUpAccountTests,
-} from '../accounts/accountSteps';
-import { openLink, pressButton } from '../player/playerSteps';
+  setUpAppTests,
+} from '../appSteps';
 import { renderApp } from '../renderApp';
 
-setUpAccountTests();
+setUpAppTests();
 
 function createFamilyWithNotices(...noticeValues) {
   const family = createFamily();

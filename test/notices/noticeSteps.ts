@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import type { PushMessage } from '../../src/platform/PushGateway';
+import { runTimers } from '../appSteps';
 import type { FakeNotice } from '../fakeServer/state';
-import { runTimers } from '../player/playerSteps';
 import type { RenderedApp } from '../renderWithRuntime';
 
 // These steps need `jest.useFakeTimers()`.

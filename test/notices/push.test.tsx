@@ -1,22 +1,20 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakePushGateway } from '../../dev/fakePushGateway';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
-import {
-  createFamily,
-  pressControl,
-  setUpAccountTests,
-} from '../accounts/accountSteps';
-import { createFakeNotifier } from '../fakeNotifier';
+import { createFamily } from '../accounts/accountSteps';
 import {
   openLink,
   pressButton,
+  pressControl,
   runTimers,
-  startExam,
-} from '../player/playerSteps';
+  setUpAppTests,
+} from '../appSteps';
+import { createFakeNotifier } from '../fakeNotifier';
+import { startExam } from '../player/playerSteps';
 import { renderApp } from '../renderApp';
 import { buildPushMessage, receivePush, tapPush } from './noticeSteps';
 
-setUpAccountTests();
+setUpAppTests();
 
 function findNoticeHeading() {
   return screen.findByRole('heading', { name: 'Exam day tips' });
@@ -154,17 +152,29 @@ describe('the permission', () => {
     expect(listRegistrations(app)).toHaveLength(1);
   });
 
-  it('has a Settings row while it is blocked', async () => {
-    const notifier = createFakeNotifier('denied');
-    const app = await openLink('settings', {
+  function openSettingsWhileBlocked() {
+    return openLink('settings', {
       signedIn: true,
-      services: { notifier },
+      services: { notifier: createFakeNotifier('denied') },
     });
+  }
+
+  it('has a Settings row that opens the system settings while it is blocked', async () => {
+    const app = await openSettingsWhileBlocked();
 
     await pressControl('button', /^Allow notifications/);
-    expect(notifier.openedSettingsPages).toEqual(['notifications']);
+
+    expect(app.services.notifier.openedSettingsPages).toEqual([
+      'notifications',
+    ]);
+  });
+
+  it('takes effect on a return from the system settings', async () => {
+    const app = await openSettingsWhileBlocked();
+    await pressControl('button', /^Allow notifications/);
+
     await app.setAppState('background');
-    notifier.permission.status = 'granted';
+    app.services.notifier.permission.status = 'granted';
     await app.setAppState('active');
 
     await waitFor(() => expect(listRegistrations(app)).toHaveLength(1));
@@ -189,7 +199,7 @@ describe('the registration', () => {
     ]);
   });
 
-  it('leaves pushToken null when it fails, and is repeated on reconnecting', async () => {
+  async function renderWithFailedRegistration() {
     const pushGateway = createFakePushGateway();
     const register = jest
       .spyOn(pushGateway, 'register')
@@ -198,12 +208,19 @@ describe('the registration', () => {
       signedIn: true,
       services: { pushGateway, notifier: createFakeNotifier('granted') },
     });
-    const [student] = app.server.state.accounts[0].students;
     await waitFor(() => expect(register).toHaveBeenCalled());
-    expect(
-      await screen.findByRole('button', { name: 'Browse exams' }),
-    ).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Browse exams' });
+    return { app, student: app.server.state.accounts[0].students[0] };
+  }
+
+  it('leaves pushToken null when it fails', async () => {
+    const { student } = await renderWithFailedRegistration();
+
     expect(student.pushToken).toBeNull();
+  });
+
+  it('is repeated on reconnecting after a failure', async () => {
+    const { app, student } = await renderWithFailedRegistration();
 
     await app.setOnline(false);
     await app.setOnline(true);

@@ -1,14 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  createFamily,
-  pressControl,
-  setUpAccountTests,
-} from '../accounts/accountSteps';
+import { createFamily } from '../accounts/accountSteps';
+import { openLink, pressControl, runTimers, setUpAppTests } from '../appSteps';
 import { createFakeNotifier } from '../fakeNotifier';
-import { openLink, runTimers } from '../player/playerSteps';
 import { createTestDevice } from '../testDevice';
 
-setUpAccountTests();
+setUpAppTests();
 
 let family;
 let notifier;

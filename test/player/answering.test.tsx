@@ -3,14 +3,12 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import { pressButton, runTimers, SYNC_INTERVAL_MS } from '../appSteps';
 import {
   answerQuestions,
   chooseOption,
   getStoredChoices,
-  pressButton,
-  runTimers,
   startMock,
-  SYNC_INTERVAL_MS,
 } from './playerSteps';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,15 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
 import { HEARTBEAT_INTERVAL_MS } from '../../src/services/attempts/attemptMonitor';
+import { pressButton, runTimers, SYNC_INTERVAL_MS } from '../appSteps';
 import { FIXTURE_PASSWORD } from '../fakeServer/fixtures';
 import {
   chooseOption,
   getStoredChoices,
-  pressButton,
-  runTimers,
   startExam,
   startMock,
-  SYNC_INTERVAL_MS,
 } from './playerSteps';
 
 const backListeners = new Set();
@@ -67,8 +65,7 @@ it('leaves a mock only after confirmation', async () => {
 
 it('uploads the waiting answers after a sign-in over the running exam', async () => {
   const app = await startExam();
-  app.server.state.accessTokens.clear();
-  app.server.state.refreshTokens.clear();
+  app.server.revokeSessions();
   await chooseOption('C');
   await runTimers(SYNC_INTERVAL_MS);
 

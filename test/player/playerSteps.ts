@@ -1,28 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { createId } from '../../src/services/createId';
+import { openLink, pressButton } from '../appSteps';
 import { createFakeServer, type FakeServer } from '../fakeServer';
 import type { Fixtures } from '../fakeServer/fixtures';
 import type { PaperValues } from '../fakeServer/paperFixtures';
-import { renderApp } from '../renderApp';
 import type { RenderedApp, RenderOptions } from '../renderWithRuntime';
 
 // These steps need `jest.useFakeTimers()`.
-
-/** The longest time between an answer and its upload. */
-export const SYNC_INTERVAL_MS = 5000;
-
-export function runTimers(durationMs: number): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  // The handler's promise is not awaited: it can be waiting for a dialog's answer.
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
 
 export async function chooseOption(letter: string): Promise<void> {
   const option = screen.getByRole('radio', {
@@ -39,15 +23,6 @@ export async function answerQuestions(letters: string[]): Promise<void> {
     }
     await chooseOption(letter);
   }
-}
-
-/** Launches the app from the deep link to `path`. */
-export function openLink(
-  path: string,
-  options: RenderOptions,
-): Promise<RenderedApp> {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`padak://${path}`);
-  return renderApp(options);
 }
 
 interface ExamOptions extends RenderOptions {
@@ -74,7 +49,8 @@ export function openPreExamCheck({
 
 export async function pressStart(): Promise<void> {
   await pressButton('Start');
-  await screen.findByRole('timer');
+  // The pre-exam screen has a timer too, so only Submit identifies the player.
+  await screen.findByRole('button', { name: 'Submit' });
 }
 
 export async function startExam(options?: ExamOptions): Promise<RenderedApp> {

@@ -1,7 +1,8 @@
 import { recordRenders } from './renderRecorder';
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { chooseOption, pressButton, runTimers, startExam } from './playerSteps';
+import { pressButton, runTimers } from '../appSteps';
+import { chooseOption, startExam } from './playerSteps';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { openLink, pressButton, runTimers } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 import { buildImage } from '../fakeServer/paperFixtures';
-import { chooseOption, openLink, pressButton, runTimers } from './playerSteps';
+import { chooseOption } from './playerSteps';
 
 const HALF = {
   svg: '<svg viewBox="0 0 10 20"><path d="M0 0h10v20z"/></svg>',
@@ -113,14 +114,14 @@ it('opens a picture in the zoom viewer', async () => {
 
 it('loads a picture again after a failure', async () => {
   const server = createFakeServer();
-  const acceptRoute = server.refuseRoute(
+  const restoreRoute = server.refuseRoute(
     'GET /papers/{id}/images/{imageId}',
     404,
     'not_found',
   );
   await openSamples([{ image: buildImage() }], {}, server);
   await screen.findByText('The picture did not load');
-  acceptRoute();
+  restoreRoute();
 
   await pressButton('Load the picture again');
 
@@ -131,13 +132,13 @@ it('loads a picture again after a failure', async () => {
 
 it('loads the set again after a failure', async () => {
   const server = createFakeServer();
-  const acceptRoute = server.refuseRoute(
+  const restoreRoute = server.refuseRoute(
     'GET /papers/{id}/solutions',
     404,
     'not_found',
   );
   await openSamples(1, {}, server);
-  acceptRoute();
+  restoreRoute();
 
   await pressButton('Retry');
 

@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, runTimers, SYNC_INTERVAL_MS } from '../appSteps';
 import {
   answerQuestions,
   chooseOption,
   getStoredChoices,
   openMockInstructions,
-  pressButton,
-  runTimers,
   startExam,
   startMock,
-  SYNC_INTERVAL_MS,
 } from './playerSteps';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { runTimers } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 import { createTestDevice } from '../testDevice';
-import {
-  pressStart,
-  openPreExamCheck,
-  runTimers,
-  startExam,
-} from './playerSteps';
+import { pressStart, openPreExamCheck, startExam } from './playerSteps';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, runTimers, SYNC_INTERVAL_MS } from '../appSteps';
 import { FAKE_SNAPSHOT_BASE64 } from '../fakeProctor';
 import {
   expectUploadedEvents,
@@ -6,11 +7,6 @@ import {
   startProctoredExam,
   waitForProctoring,
 } from './proctoringSteps';
-import {
-  pressButton,
-  runTimers,
-  SYNC_INTERVAL_MS,
-} from '../player/playerSteps';
 
 jest.useFakeTimers();
 
@@ -59,9 +55,14 @@ it('uploads the level of loud audio and no file', async () => {
   });
 });
 
-it('protects the screen during the exam, and releases it and the devices at submit', async () => {
+it('protects the screen during the exam', async () => {
   const { proctor } = await startProctoredExam();
+
   expect(proctor.isScreenProtected).toBe(true);
+});
+
+it('releases the screen and the devices at submit', async () => {
+  const { proctor } = await startProctoredExam();
 
   await submitExam();
 

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { openLink, pressButton, runTimers } from '../appSteps';
 import {
   expectUploadedEvents,
   leaveApp,
@@ -6,7 +7,6 @@ import {
   THIS_DEVICE_ID,
   waitForProctoring,
 } from './proctoringSteps';
-import { openLink, pressButton, runTimers } from '../player/playerSteps';
 
 jest.useFakeTimers();
 
@@ -51,7 +51,7 @@ describe('a proctored session', () => {
 
   it('keeps the photo for a retry when the start is refused', async () => {
     const app = await openPreExam();
-    const stopRefusing = app.server.refuseRoute(
+    const restoreRoute = app.server.refuseRoute(
       'POST /attempts',
       409,
       'paper_not_ready',
@@ -62,7 +62,7 @@ describe('a proctored session', () => {
       'The question paper is not ready yet. Try again in a moment.',
     );
 
-    stopRefusing();
+    restoreRoute();
     await pressButton('Start');
 
     await expectUploadedEvents(app, {

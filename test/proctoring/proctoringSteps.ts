@@ -1,15 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { DevicePermissions } from '../../src/platform/Proctor';
 import type { Schemas } from '../../src/services/api';
-import { createFakeProctor, type FakeProctor } from '../fakeProctor';
-import { createFakeServer } from '../fakeServer';
-import type { FakeAttempt } from '../fakeServer/state';
 import {
   openLink,
   pressButton,
   runTimers,
   SYNC_INTERVAL_MS,
-} from '../player/playerSteps';
+} from '../appSteps';
+import { createFakeProctor, type FakeProctor } from '../fakeProctor';
+import { createFakeServer } from '../fakeServer';
+import type { FakeAttempt } from '../fakeServer/state';
 import type { RenderedApp } from '../renderWithRuntime';
 import { createTestDevice } from '../testDevice';
 

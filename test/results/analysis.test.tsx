@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton, runTimers } from '../appSteps';
 import { FAKE_PDF_BASE64 } from '../fakeServer/resultRoutes';
 import { buildStats } from '../fakeServer/resultRules';
-import { pressButton, runTimers } from '../player/playerSteps';
 import { createStudentHistory } from './resultSteps';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { openLink } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
-import { openLink } from '../player/playerSteps';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { selectPodiumEntries } from '../../src/components/leaderboard/entryPresentation';
-import { pressButton } from '../player/playerSteps';
+import { pressButton } from '../appSteps';
 import { createStudentHistory } from './resultSteps';
 
 beforeEach(() => jest.useFakeTimers());

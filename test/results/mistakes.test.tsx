@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { chooseOption, pressButton, runTimers } from '../player/playerSteps';
+import { pressButton, runTimers } from '../appSteps';
+import { chooseOption } from '../player/playerSteps';
 import { createStudentHistory } from './resultSteps';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, runTimers } from '../player/playerSteps';
+import { pressButton, runTimers } from '../appSteps';
 import { createStudentHistory } from './resultSteps';
 
 beforeEach(() => jest.useFakeTimers());
@@ -54,23 +54,33 @@ it('shows a result that is published while the list is open', async () => {
   expect(await screen.findByText('Published')).toBeOnTheScreen();
 });
 
-it('charts score and accuracy over time', async () => {
-  const history = createStudentHistory();
-  const paper = history.server.fixtures.createPaper({
-    sections: [{ questions: 4 }],
+describe('the progress chart', () => {
+  async function openWithTwoMocks() {
+    const history = createStudentHistory();
+    const paper = history.server.fixtures.createPaper({
+      sections: [{ questions: 4 }],
+    });
+    history.addMock('AB--', paper);
+    history.addMock('AAA-', paper);
+    await history.openPath('results');
+  }
+
+  it('shows the score over time', async () => {
+    await openWithTwoMocks();
+
+    expect(
+      await screen.findByLabelText('3 Jan: 25%, 3 Jan: 75%'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Up 50 points')).toBeOnTheScreen();
   });
-  history.addMock('AB--', paper);
-  history.addMock('AAA-', paper);
-  await history.openPath('results');
 
-  expect(
-    await screen.findByLabelText('3 Jan: 25%, 3 Jan: 75%'),
-  ).toBeOnTheScreen();
-  expect(screen.getByText('Up 50 points')).toBeOnTheScreen();
+  it('switches to accuracy', async () => {
+    await openWithTwoMocks();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Accuracy' }));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Accuracy' }));
 
-  expect(screen.getByLabelText('3 Jan: 50%, 3 Jan: 100%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('3 Jan: 50%, 3 Jan: 100%')).toBeOnTheScreen();
+  });
 });
 
 it('stays readable after a restart without the network', async () => {

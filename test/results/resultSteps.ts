@@ -1,9 +1,9 @@
 import type { Schemas } from '../../src/services/api';
 import { createId } from '../../src/services/createId';
+import { openLink } from '../appSteps';
 import { createFakeServer, type FakeServer } from '../fakeServer';
 import type { Fixtures } from '../fakeServer/fixtures';
 import type { FakeAttempt, FakePaper } from '../fakeServer/state';
-import { openLink } from '../player/playerSteps';
 import type { RenderedApp } from '../renderWithRuntime';
 
 const TAKEN_AT = '2027-01-03T04:30:00.000Z';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../appSteps';
 import { buildStats } from '../fakeServer/resultRules';
-import { pressButton } from '../player/playerSteps';
 import { createStudentHistory } from './resultSteps';
 
 beforeEach(() => jest.useFakeTimers());
