@@ -1,6 +1,7 @@
 import { enrolCandidate } from '../server/test/support/candidate.ts';
 import { signIn, signUp } from './accounts/accountSteps.ts';
-import { answerQuestions, pressButton } from './player/playerSteps.ts';
+import { answerQuestions } from './player/playerSteps.ts';
+import { clickButton } from './support/pageSteps.ts';
 import { expect, test } from './support/test.ts';
 
 /** An open exam of 4 questions with a mock, already submitted by students who scored 4, 3 and 1. */
@@ -37,20 +38,20 @@ test('a new student signs up, practises, sits an exam and reads a ranked result'
 
   await test.step('sign up and enrol', async () => {
     await signUp(page, 6, waitForCode);
-    await pressButton(page, 'Browse exams');
+    await clickButton(page, 'Browse exams');
     await page.getByRole('button', { name: 'Mathematics Olympiad' }).click();
-    await pressButton(page, 'Enrol');
+    await clickButton(page, 'Enrol');
     await expect(page.getByText('You are enrolled')).toBeVisible();
   });
 
   await test.step('take a mock and read its analysis', async () => {
-    await pressButton(page, 'Mock tests');
-    await pressButton(page, 'Start: Mock test 1');
-    await pressButton(page, 'Start test');
+    await clickButton(page, 'Mock tests');
+    await clickButton(page, 'Start: Mock test 1');
+    await clickButton(page, 'Start test');
     await answerQuestions(page, ['A', 'A', 'A', 'B']);
-    await pressButton(page, 'Submit');
-    await pressButton(page, 'Submit test');
-    await pressButton(page, 'See my analysis');
+    await clickButton(page, 'Submit');
+    await clickButton(page, 'Submit test');
+    await clickButton(page, 'See my analysis');
     await expect(
       page.getByRole('group', { name: '75% accuracy' }),
     ).toBeVisible();
@@ -58,11 +59,11 @@ test('a new student signs up, practises, sits an exam and reads a ranked result'
 
   await test.step('sit the exam', async () => {
     await page.goto('/');
-    await pressButton(page, 'Go to exam');
-    await pressButton(page, 'Start');
+    await clickButton(page, 'Go to exam');
+    await clickButton(page, 'Start');
     await answerQuestions(page, ['A', 'A', 'C']);
-    await pressButton(page, 'Submit');
-    await pressButton(page, 'Submit exam');
+    await clickButton(page, 'Submit');
+    await clickButton(page, 'Submit exam');
     await expect(
       page.getByRole('heading', { name: 'Well done, Kabir!' }),
     ).toBeVisible();

@@ -1,12 +1,13 @@
-import AxeBuilder from '@axe-core/playwright';
+import { listAxeViolations } from '../support/axe.ts';
+import { clickButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
-import { fillField, getButton } from './accountSteps.ts';
+import { fillField } from './accountSteps.ts';
 
 async function listViolations(page, heading) {
   await expect(
     page.getByRole('heading', { name: heading, exact: true }),
   ).toBeVisible();
-  return (await new AxeBuilder({ page }).analyze()).violations;
+  return listAxeViolations(page);
 }
 
 test('finds no accessibility violation at sign-in', async ({ page }) => {
@@ -19,7 +20,7 @@ test('finds no accessibility violation at code entry', async ({ page }) => {
   await page.goto('/sign-up');
   await fillField(page, 'Mobile number or e-mail', '98765 43210');
   await fillField(page, 'Password', 'mango-season');
-  await getButton(page, 'Send code').click();
+  await clickButton(page, 'Send code');
 
   expect(await listViolations(page, 'Enter your code')).toEqual([]);
 });

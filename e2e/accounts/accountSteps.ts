@@ -1,9 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { clickButton } from '../support/pageSteps.ts';
 import { expect, FIXTURE_PASSWORD } from '../support/test.ts';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Screens below the top one stay in the document, so only visible fields count. */
 export function fillField(
@@ -22,7 +19,7 @@ export async function selectOption(
   label: string,
   option: string,
 ): Promise<void> {
-  await getButton(page, label).click();
+  await clickButton(page, label);
   await page.getByRole('radio', { name: option, exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
@@ -34,7 +31,7 @@ export async function signIn(
 ): Promise<void> {
   await fillField(page, 'Mobile number or e-mail', identifier);
   await fillField(page, 'Password', password);
-  await getButton(page, 'Sign in').click();
+  await clickButton(page, 'Sign in');
 }
 
 export async function openSetting(
@@ -42,12 +39,12 @@ export async function openSetting(
   name: string | RegExp,
 ): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await getButton(page, name).click();
+  await clickButton(page, name);
 }
 
 export async function signOut(page: Page): Promise<void> {
   await openSetting(page, 'Sign out');
-  await getButton(page, 'Yes, sign out').click();
+  await clickButton(page, 'Yes, sign out');
 }
 
 /** From the sign-in screen, creates an account and the profile of Kabir Rao of Green Valley School, Mysuru. */
@@ -56,14 +53,14 @@ export async function signUp(
   classLevel: number,
   waitForCode: (recipient: string) => Promise<string>,
 ): Promise<void> {
-  await getButton(page, 'Create an account').click();
+  await clickButton(page, 'Create an account');
   await fillField(page, 'Mobile number or e-mail', '98765 43210');
   await fillField(page, 'Password', 'mango-season');
-  await getButton(page, 'Send code').click();
+  await clickButton(page, 'Send code');
   await fillField(page, '6-digit code', await waitForCode('+919876543210'));
-  await getButton(page, 'Verify').click();
+  await clickButton(page, 'Verify');
   await page.getByRole('checkbox', { name: 'and I agree' }).click();
-  await getButton(page, 'Continue').click();
+  await clickButton(page, 'Continue');
   await fillField(page, "Student's name", 'Kabir Rao');
   await selectOption(page, 'Class', `Class ${classLevel}`);
   await fillField(
@@ -75,5 +72,5 @@ export async function signUp(
   await selectOption(page, 'State or union territory', 'Karnataka');
   await fillField(page, 'School name', 'Green Valley School');
   await fillField(page, 'City or village', 'Mysuru');
-  await getButton(page, 'Save profile').click();
+  await clickButton(page, 'Save profile');
 }

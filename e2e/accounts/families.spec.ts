@@ -1,5 +1,6 @@
+import { clickButton, getButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
-import { getButton, signIn, signOut } from './accountSteps.ts';
+import { signIn, signOut } from './accountSteps.ts';
 
 test.beforeEach(async ({ page, server: { fixtures } }) => {
   const student = await fixtures.createStudent();
@@ -19,7 +20,7 @@ test.beforeEach(async ({ page, server: { fixtures } }) => {
 });
 
 async function switchToSibling(page) {
-  await getButton(page, /Switch child/).click();
+  await clickButton(page, /Switch child/);
   await page.getByRole('radio', { name: 'Kabir Rao' }).click();
   await expect(getButton(page, 'Kabir, Class 6. Switch child')).toBeVisible();
 }
@@ -51,10 +52,12 @@ test("shows a second account none of the first one's data", async ({
   page,
   server,
 }) => {
-  const stranger = await server.fixtures.createStudent({ name: 'Zoya Khan' });
+  const otherStudent = await server.fixtures.createStudent({
+    name: 'Zoya Khan',
+  });
 
   await signOut(page);
-  await signIn(page, stranger.identifier);
+  await signIn(page, otherStudent.identifier);
 
   await expect(
     page.getByText('You are not enrolled in any exam yet'),

@@ -1,11 +1,12 @@
 import { json } from 'node:stream/consumers';
+import { clickButton, getButton } from '../support/pageSteps.ts';
 import { expect, FIXTURE_PASSWORD, test } from '../support/test.ts';
-import { fillField, getButton, openSetting } from './accountSteps.ts';
+import { fillField, openSetting } from './accountSteps.ts';
 
 async function confirmDeletion(page) {
   await fillField(page, 'Password', FIXTURE_PASSWORD);
-  await getButton(page, 'Request deletion').click();
-  await getButton(page, 'Yes, delete').click();
+  await clickButton(page, 'Request deletion');
+  await clickButton(page, 'Yes, delete');
 }
 
 test('acceptance 12: signs the student out and leaves a pending deletion request', async ({
@@ -51,7 +52,7 @@ test('starts a deletion on the public page and shows its completion on another d
   const otherPage = await openDevice();
   await otherPage.goto('/deletion-status');
   await fillField(otherPage, 'Receipt code', receiptCode);
-  await getButton(otherPage, 'Check status').click();
+  await clickButton(otherPage, 'Check status');
 
   await expect(otherPage.getByText('Completed', { exact: true })).toBeVisible();
 });

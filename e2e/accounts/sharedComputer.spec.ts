@@ -1,5 +1,6 @@
+import { getButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
-import { getButton, signIn, signOut } from './accountSteps.ts';
+import { signIn, signOut } from './accountSteps.ts';
 
 test('leaves no usable cookie after an offline sign-out', async ({
   page,

@@ -1,11 +1,6 @@
+import { clickButton, getButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
-import {
-  fillField,
-  getButton,
-  signIn,
-  signOut,
-  signUp,
-} from './accountSteps.ts';
+import { fillField, signIn, signOut, signUp } from './accountSteps.ts';
 
 test('acceptance 1: shows the empty Home after sign-up with a Class 4 profile', async ({
   page,
@@ -30,11 +25,11 @@ test('resets a forgotten password with an e-mailed code', async ({
   await page.goto('/');
   await fillField(page, 'Mobile number or e-mail', identifier);
 
-  await getButton(page, 'Forgot password?').click();
-  await getButton(page, 'Send code').click();
+  await clickButton(page, 'Forgot password?');
+  await clickButton(page, 'Send code');
   await fillField(page, '6-digit code', await waitForCode(identifier));
   await fillField(page, 'New password', 'mango-season');
-  await getButton(page, 'Save and sign in').click();
+  await clickButton(page, 'Save and sign in');
   await signOut(page);
   await signIn(page, identifier, 'mango-season');
 

@@ -3,7 +3,8 @@ import {
   startCandidate,
 } from '../../server/test/proctoring/proctoringHelpers.ts';
 import { listAxeViolations } from '../support/axe.ts';
-import { clickButton, getPageTitle } from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { getPageTitle } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());

@@ -4,13 +4,7 @@ import {
   type ExamCandidate,
 } from '../../server/test/support/candidate.ts';
 import type { TestServer } from '../../server/test/support/testServer.ts';
-
-export function clickButton(
-  scope: Page | Locator,
-  name: string,
-): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
+import { clickButton } from '../support/pageSteps.ts';
 
 export function getSideBar(page: Page): Locator {
   return page.getByRole('navigation', { name: 'Console' });

@@ -1,4 +1,5 @@
-import { clickButton, openSection } from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { openSection } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());

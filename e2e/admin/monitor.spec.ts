@@ -1,10 +1,6 @@
 import { enrolCandidate } from '../../server/test/support/candidate.ts';
-import {
-  clickButton,
-  getStatValue,
-  sitExam,
-  submitDialog,
-} from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { getStatValue, sitExam, submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 let writingCandidates;

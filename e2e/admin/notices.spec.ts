@@ -1,4 +1,5 @@
-import { clickButton, submitDialog } from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());
@@ -53,19 +54,26 @@ test('shows each error beside its field', async ({ page }) => {
   );
 });
 
-test('corrects and then deletes a published notice', async ({
-  page,
-  server,
-}) => {
-  await server.fixtures.createNotice();
-  await page.goto('/admin/notices');
+test.describe('a published notice', () => {
+  test.beforeEach(async ({ page, server }) => {
+    await server.fixtures.createNotice();
+    await page.goto('/admin/notices');
+    await page.getByRole('link', { name: 'Exam day tips' }).click();
+  });
 
-  await page.getByRole('link', { name: 'Exam day tips' }).click();
-  await page.getByLabel('Title', { exact: true }).fill('Exam day checklist');
-  await clickButton(page, 'Save changes');
-  await page.getByRole('link', { name: 'Exam day checklist' }).click();
-  await clickButton(page, 'Delete notice…');
-  await submitDialog(page, 'Delete notice');
+  test('can be corrected', async ({ page }) => {
+    await page.getByLabel('Title', { exact: true }).fill('Exam day checklist');
+    await clickButton(page, 'Save changes');
 
-  await expect(page.getByText('No notices yet')).toBeVisible();
+    await expect(
+      page.getByRole('link', { name: 'Exam day checklist' }),
+    ).toBeVisible();
+  });
+
+  test('can be deleted', async ({ page }) => {
+    await clickButton(page, 'Delete notice…');
+    await submitDialog(page, 'Delete notice');
+
+    await expect(page.getByText('No notices yet')).toBeVisible();
+  });
 });

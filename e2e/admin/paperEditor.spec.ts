@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { clickButton, getButton } from '../support/pageSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 const CIRCLE_FILE = {
@@ -28,10 +29,6 @@ async function openPaper(page, server, values = {}) {
   return paper;
 }
 
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 function getTextbox(scope, name) {
   return scope.getByRole('textbox', { name, exact: true });
 }
@@ -43,7 +40,7 @@ function getOutline(page) {
 }
 
 async function saveQuestion(page) {
-  await getButton(page, 'Save question').click();
+  await clickButton(page, 'Save question');
   await expect(page.getByText('Question saved.')).toBeVisible();
 }
 
@@ -59,7 +56,7 @@ test('an author writes and publishes a mock that a student receives', async ({
   await server.fixtures.createExam();
   await page.goto('/admin/papers');
 
-  await getButton(page, 'Write the first paper').click();
+  await clickButton(page, 'Write the first paper');
   await getTextbox(page, 'Title').fill('Fractions');
   await page
     .getByLabel('Exam', { exact: true })
@@ -67,8 +64,8 @@ test('an author writes and publishes a mock that a student receives', async ({
   await page.getByLabel('Class', { exact: true }).selectOption('6');
   await page.getByLabel('Type', { exact: true }).selectOption('Mock test');
   await page.getByLabel('Marks lost for a wrong answer').fill('0.25');
-  await getButton(page, 'Create draft').click();
-  await getButton(page, 'Write a question').click();
+  await clickButton(page, 'Create draft');
+  await clickButton(page, 'Write a question');
   await getTextbox(page, 'Question').fill('What is $\\frac{1}{2}$ of 8?');
   for (const [letter, text] of Object.entries({
     A: '2',
@@ -81,8 +78,8 @@ test('an author writes and publishes a mock that a student receives', async ({
   await expect(page.getByRole('img', { name: '\\frac{1}{2}' })).toBeVisible();
   await page.getByLabel('Option B is correct').check();
   await saveQuestion(page);
-  await getButton(page, 'Publish…').click();
-  await getButton(page, 'Publish').click();
+  await clickButton(page, 'Publish…');
+  await clickButton(page, 'Publish');
   await expect(page.getByText('Published', { exact: true })).toBeVisible();
 
   const student = await server.signInStudent(
@@ -112,11 +109,11 @@ test('a new question has no key until the author selects one', async ({
 }) => {
   await openPaper(page, server);
 
-  await getButton(page, 'Add question to Shapes').click();
+  await clickButton(page, 'Add question to Shapes');
   await expect(
     page.getByRole('heading', { name: 'New question' }),
   ).toBeVisible();
-  await getButton(page, 'Save question').click();
+  await clickButton(page, 'Save question');
 
   await expect(page.getByText('Select the correct option.')).toBeVisible();
 });
@@ -127,7 +124,7 @@ test('removing an earlier option keeps the key on its option', async ({
 }) => {
   const paper = await openPaper(page, server);
 
-  await getButton(page, 'Remove option A').click();
+  await clickButton(page, 'Remove option A');
   await saveQuestion(page);
 
   expect((await readPaper(server, paper)).questions[0]).toMatchObject({
@@ -143,13 +140,13 @@ test('an option image without a description prevents publishing', async ({
   await openPaper(page, server);
 
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Add an image to option B').click();
+  await clickButton(page, 'Add an image to option B');
   await (await fileChooser).setFiles(CIRCLE_FILE);
   await expect(
     page.getByLabel('Description of the image of option B'),
   ).toBeVisible();
   await saveQuestion(page);
-  await getButton(page, 'Publish…').click();
+  await clickButton(page, 'Publish…');
 
   await expect(
     page.getByRole('dialog', { name: 'Not ready to publish' }),
@@ -161,7 +158,7 @@ test('a question moves by button and by dragging', async ({ page, server }) => {
   await openPaper(page, server);
   const outline = getOutline(page);
 
-  await getButton(page, 'Move question down').click();
+  await clickButton(page, 'Move question down');
   await expect(outline).toHaveText(['1Two', '2One', '3Three']);
   await outline.last().dragTo(outline.first());
 
@@ -175,17 +172,17 @@ test('section marks change the total, and a new section is saved once', async ({
   const paper = await openPaper(page, server);
   await page.getByRole('tab', { name: 'Settings' }).click();
 
-  await getButton(page, 'Add section').click();
+  await clickButton(page, 'Add section');
   await getTextbox(page.getByRole('group', { name: 'Section 3' }), 'Name').fill(
     'Challenge',
   );
-  await getButton(page, 'Save settings').click();
+  await clickButton(page, 'Save settings');
   await expect(page.getByText('Settings saved.')).toBeVisible();
   await page
     .getByRole('group', { name: 'Section 2' })
     .getByLabel('Marks if correct')
     .fill('4');
-  await getButton(page, 'Save settings').click();
+  await clickButton(page, 'Save settings');
 
   await expect(page.getByText('3 questions · 6 marks')).toBeVisible();
   expect((await readPaper(server, paper)).sections).toMatchObject([
@@ -203,10 +200,10 @@ test('selecting another question asks before it discards edits', async ({
   await getTextbox(page, 'Question').fill('Edited');
 
   await getOutline(page).nth(1).click();
-  await getButton(page, 'Keep editing').click();
+  await clickButton(page, 'Keep editing');
   await expect(getTextbox(page, 'Question')).toHaveValue('Edited');
   await getOutline(page).nth(1).click();
-  await getButton(page, 'Discard changes').click();
+  await clickButton(page, 'Discard changes');
 
   await expect(getTextbox(page, 'Question')).toHaveValue('Two');
 });
@@ -224,11 +221,11 @@ test("a conflicting save shows the other author's version and keeps the edits", 
     text: 'Other wording',
   });
 
-  await getButton(page, 'Save question').click();
+  await clickButton(page, 'Save question');
   await expect(
     page.getByRole('region', { name: 'Their version' }),
   ).toContainText('Other wording');
-  await getButton(page, 'Keep mine').click();
+  await clickButton(page, 'Keep mine');
   await saveQuestion(page);
 
   expect((await readPaper(server, paper)).questions[0].text).toBe('My wording');
@@ -249,7 +246,7 @@ test('an attempt that starts during an edit freezes the paper and keeps the text
     paperId: paper.id,
   });
 
-  await getButton(page, 'Save question').click();
+  await clickButton(page, 'Save question');
 
   await expect(page.getByText('The questions and marks froze')).toBeVisible();
   await expect(getTextbox(page, 'Question')).toHaveValue('Too late');
@@ -280,12 +277,12 @@ test('a frozen paper is duplicated to an editable draft, which can be deleted', 
   });
   await expect(getTextbox(page, 'Question')).toHaveCount(0);
 
-  await getButton(page, 'More paper actions').click();
+  await clickButton(page, 'More paper actions');
   await page.getByRole('menuitem', { name: 'Duplicate' }).click();
   await expect(getTextbox(page, 'Question')).toHaveValue('One');
-  await getButton(page, 'More paper actions').click();
+  await clickButton(page, 'More paper actions');
   await page.getByRole('menuitem', { name: 'Delete draft' }).click();
-  await getButton(page, 'Delete draft').click();
+  await clickButton(page, 'Delete draft');
 
   await expect(
     page.getByRole('table', { name: 'Papers' }).getByRole('link'),

@@ -4,7 +4,8 @@ import {
   startCandidate,
 } from '../../server/test/proctoring/proctoringHelpers.ts';
 import { startExamAttempt } from '../../server/test/support/candidate.ts';
-import { clickButton, getStatValue, submitDialog } from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { getStatValue, submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff('reviewer'));

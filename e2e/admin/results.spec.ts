@@ -1,10 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import {
-  clickButton,
-  getStatValue,
-  sitExam,
-  submitDialog,
-} from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { getStatValue, sitExam, submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 const AFTER_RESULTS_TIME = '2027-01-25T10:00:00+05:30';

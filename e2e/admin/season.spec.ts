@@ -2,8 +2,8 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { answerQuestions } from '../player/playerSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
 import {
-  clickButton,
   getPageTitle,
   getStatValue,
   openSection,

@@ -1,4 +1,5 @@
-import { clickButton, openSection, submitDialog } from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { openSection, submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 const STARTS_AT = new Date('2027-01-17T10:00:00+05:30');
@@ -77,15 +78,19 @@ test('results before the last deadline are refused beside their field', async ({
   );
 });
 
+async function postponeSession(page, session) {
+  await page.goto(`/admin/sessions/${session.id}`);
+  await page.getByLabel('Start (IST)').fill('2027-01-18T10:00');
+  await clickButton(page, 'Save changes');
+}
+
 test('postponing a session moves the end of its enrolment', async ({
   page,
   server,
 }) => {
   const session = await server.fixtures.createSession({ startsAt: STARTS_AT });
-  await page.goto(`/admin/sessions/${session.id}`);
 
-  await page.getByLabel('Start (IST)').fill('2027-01-18T10:00');
-  await clickButton(page, 'Save changes');
+  await postponeSession(page, session);
 
   await expect
     .poll(() => listSessions(server))
@@ -105,10 +110,8 @@ test('postponing a session keeps an end of enrolment that was entered', async ({
     startsAt: STARTS_AT,
     enrolmentClosesAt: new Date('2027-01-15T04:30:00Z'),
   });
-  await page.goto(`/admin/sessions/${session.id}`);
 
-  await page.getByLabel('Start (IST)').fill('2027-01-18T10:00');
-  await clickButton(page, 'Save changes');
+  await postponeSession(page, session);
 
   await expect
     .poll(() => listSessions(server))

@@ -1,9 +1,5 @@
-import {
-  clickButton,
-  getPageTitle,
-  getSideBar,
-  openSection,
-} from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { getPageTitle, getSideBar, openSection } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 for (const [role, section] of [

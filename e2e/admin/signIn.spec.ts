@@ -1,4 +1,5 @@
-import { clickButton, getPageTitle, submitDialog } from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { getPageTitle, submitDialog } from './consoleSteps.ts';
 import { expect, FIXTURE_PASSWORD, test } from './consoleTest.ts';
 
 const EMAIL = 'kavita@example.com';

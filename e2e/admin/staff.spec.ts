@@ -1,4 +1,5 @@
-import { clickButton, getPageTitle, submitDialog } from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { getPageTitle, submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());

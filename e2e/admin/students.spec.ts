@@ -1,9 +1,5 @@
-import {
-  clickButton,
-  getPageTitle,
-  openSection,
-  submitDialog,
-} from './consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { getPageTitle, openSection, submitDialog } from './consoleSteps.ts';
 import { expect, FIXTURE_PASSWORD, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());

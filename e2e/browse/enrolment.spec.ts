@@ -1,3 +1,4 @@
+import { getButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
 
 test('acceptance 2: disables Enrol for a Class 4 student on a Class 5 to 10 exam', async ({
@@ -15,8 +16,6 @@ test('acceptance 2: disables Enrol for a Class 4 student on a Class 5 to 10 exam
 
   await page.getByRole('button', { name: 'National Talent Exam' }).click();
 
-  await expect(
-    page.getByRole('button', { name: 'Enrol', exact: true }),
-  ).toBeDisabled();
+  await expect(getButton(page, 'Enrol')).toBeDisabled();
   await expect(page.getByText('This exam is for Class 5 to 10')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { clickButton } from '../admin/consoleSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
 import { subscribeBrowser } from './pushSteps.ts';
 

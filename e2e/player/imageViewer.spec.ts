@@ -1,5 +1,6 @@
+import { clickButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
-import { createFigure, pressButton } from './playerSteps.ts';
+import { createFigure } from './playerSteps.ts';
 
 test.use({ hasTouch: true });
 
@@ -16,7 +17,7 @@ test('a pinch to twice the distance doubles the enlarged picture', async ({
   });
   await signInStudent(await server.fixtures.createStudent());
   await page.goto(`/practice/samples/${paper.id}`);
-  await pressButton(page, 'Enlarge the picture');
+  await clickButton(page, 'Enlarge the picture');
   const picture = page.getByRole('dialog').getByLabel('A circle');
   await picture.waitFor();
   const session = await context.newCDPSession(page);

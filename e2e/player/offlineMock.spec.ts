@@ -1,5 +1,6 @@
+import { clickButton, waitForServiceWorker } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
-import { answerQuestions, createFigure, pressButton } from './playerSteps.ts';
+import { answerQuestions, createFigure } from './playerSteps.ts';
 
 test('takes a cached mock with a figure offline, and scores it on reconnect', async ({
   context,
@@ -19,18 +20,18 @@ test('takes a cached mock with a figure offline, and scores it on reconnect', as
   );
   await page.goto(`/practice/mocks/${paper.id}`);
   await imageDownload;
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitForServiceWorker(page);
 
   await context.setOffline(true);
   await page.reload();
-  await pressButton(page, 'Start test');
+  await clickButton(page, 'Start test');
   await expect(page.locator('img[src^="blob:"]')).not.toHaveJSProperty(
     'naturalWidth',
     0,
   );
   await answerQuestions(page, ['A', 'A']);
-  await pressButton(page, 'Submit');
-  await pressButton(page, 'Submit test');
+  await clickButton(page, 'Submit');
+  await clickButton(page, 'Submit test');
   await expect(page.getByText('Saved on this phone')).toBeVisible();
   await page.goto('/');
   await expect(page.getByText('Some answers are not sent yet')).toBeVisible();

@@ -1,6 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect } from '../support/test.ts';
-import { answerQuestions, pressButton, test } from './playerSteps.ts';
+import { listAxeViolations } from '../support/axe.ts';
+import { clickButton } from '../support/pageSteps.ts';
+import { answerQuestions } from './playerSteps.ts';
+import { expect, test } from './playerTest.ts';
 
 test('acceptance 6: auto-submits the exam when the timer reaches 0', async ({
   advanceSeconds,
@@ -37,7 +38,7 @@ test('acceptance 7: resumes a force-closed exam with 3 answers and less time', a
   await expect(
     reopenedPage.getByRole('radio', { name: 'C. 15' }),
   ).toBeChecked();
-  await pressButton(reopenedPage, 'All questions');
+  await clickButton(reopenedPage, 'All questions');
   await expect(
     reopenedPage.getByRole('button', { name: /, Answered$/ }),
   ).toHaveCount(3);
@@ -169,11 +170,11 @@ test.describe('in a wide window', () => {
   });
 
   test('ignores shortcuts while a dialog is open', async ({ exam, page }) => {
-    await pressButton(page, 'Submit');
+    await clickButton(page, 'Submit');
     await expect(page.getByRole('dialog')).toBeVisible();
 
     await page.keyboard.press('a');
-    await pressButton(page, 'Submit exam');
+    await clickButton(page, 'Submit exam');
 
     await expect(
       page.getByRole('heading', { name: 'Well done, Ananya!' }),
@@ -188,8 +189,6 @@ test.describe('in a wide window', () => {
     await answerQuestions(page, ['A']);
     await expect.poll(exam.getStoredChoices).toEqual([0]);
 
-    const { violations } = await new AxeBuilder({ page }).analyze();
-
-    expect(violations).toEqual([]);
+    expect(await listAxeViolations(page)).toEqual([]);
   });
 });

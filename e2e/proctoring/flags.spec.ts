@@ -1,8 +1,9 @@
 import { attempts } from '../../server/src/db/schema/index.ts';
+import { clickButton } from '../support/pageSteps.ts';
 import { expect, leaveTab, test } from './proctoredTest.ts';
 
 /** Covers loading the detector, the rule's own duration and the upload. */
-const FLAG_WAIT = { timeout: 60_000 };
+const FLAG_POLL_OPTIONS = { timeout: 60_000 };
 const WITH_PHOTO = { fileKey: expect.stringMatching(/\.jpg$/) };
 
 /** Keeps every track that the page opens in `window.openedTracks`. */
@@ -73,7 +74,7 @@ test('uploads photos and raises no flag for one quiet student', async ({
   await startExam();
 
   await expect
-    .poll(() => listEvents('snapshot'), FLAG_WAIT)
+    .poll(() => listEvents('snapshot'), FLAG_POLL_OPTIONS)
     .toMatchObject([WITH_PHOTO]);
 
   const [{ attemptId }] = await listEvents('snapshot');
@@ -93,7 +94,7 @@ test.describe('with no face', () => {
     await startExam();
 
     await expect
-      .poll(() => listEvents('noFace'), FLAG_WAIT)
+      .poll(() => listEvents('noFace'), FLAG_POLL_OPTIONS)
       .toMatchObject([WITH_PHOTO]);
   });
 });
@@ -105,7 +106,7 @@ test.describe('with two faces', () => {
     await startExam();
 
     await expect
-      .poll(() => listEvents('multipleFaces'), FLAG_WAIT)
+      .poll(() => listEvents('multipleFaces'), FLAG_POLL_OPTIONS)
       .toMatchObject([WITH_PHOTO]);
   });
 });
@@ -120,7 +121,7 @@ test.describe('with a loud tone', () => {
     await startExam();
 
     await expect
-      .poll(() => listEvents('loudAudio'), FLAG_WAIT)
+      .poll(() => listEvents('loudAudio'), FLAG_POLL_OPTIONS)
       .toMatchObject([{ level: expect.closeTo(-12, -1), fileKey: null }]);
   });
 });
@@ -132,7 +133,9 @@ test('logs a lost camera and restores it from the prompt', async ({
 }) => {
   await page.addInitScript(recordOpenedTracks);
   await startExam();
-  await expect.poll(() => listEvents('snapshot'), FLAG_WAIT).toHaveLength(1);
+  await expect
+    .poll(() => listEvents('snapshot'), FLAG_POLL_OPTIONS)
+    .toHaveLength(1);
 
   await page.evaluate(() => {
     const track = window.openedTracks.findLast(({ kind }) => kind === 'video');
@@ -154,7 +157,7 @@ test('releases the camera and the microphone at submit', async ({
   await startExam();
   await expect.poll(() => listLiveTrackKinds(page)).toEqual(['audio', 'video']);
 
-  await page.getByRole('button', { name: 'Submit', exact: true }).click();
+  await clickButton(page, 'Submit');
   await page.getByRole('button', { name: 'Submit exam' }).click();
 
   await expect.poll(() => listLiveTrackKinds(page)).toEqual([]);

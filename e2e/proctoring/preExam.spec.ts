@@ -1,4 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { listAxeViolations } from '../support/axe.ts';
+import {
+  clickButton,
+  getButton,
+  waitForServiceWorker,
+} from '../support/pageSteps.ts';
 import { expect, leaveTab, test } from './proctoredTest.ts';
 
 test('acceptance 4: shows the countdown and disables Start 30 minutes before the session', async ({
@@ -15,9 +20,7 @@ test('acceptance 4: shows the countdown and disables Start 30 minutes before the
   await expect(
     page.getByRole('img', { name: 'Camera: Working' }),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Start', exact: true }),
-  ).toBeDisabled();
+  await expect(getButton(page, 'Start')).toBeDisabled();
 });
 
 test.describe('with the camera denied', () => {
@@ -34,9 +37,7 @@ test.describe('with the camera denied', () => {
     await expect(
       page.getByText('Under permissions, turn on Camera and Microphone.'),
     ).toBeVisible();
-    await expect(
-      page.getByRole('button', { name: 'Start', exact: true }),
-    ).toBeDisabled();
+    await expect(getButton(page, 'Start')).toBeDisabled();
   });
 
   test('opens the camera on a return from the settings where it was allowed', async ({
@@ -69,7 +70,7 @@ test('shows one face and the microphone level, with no accessibility violation',
   await expect(
     page.getByRole('progressbar', { name: 'Microphone level' }),
   ).toHaveAttribute('aria-valuenow', '5');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await listAxeViolations(page)).toEqual([]);
 });
 
 test('does not download the face detector for an unproctored exam', async ({
@@ -81,9 +82,9 @@ test('does not download the face detector for an unproctored exam', async ({
   context.on('request', request => urls.push(request.url()));
   await openPreExam({ proctored: false });
 
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await clickButton(page, 'Start');
   await expect(page.getByText('Question 1 of 10')).toBeVisible();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitForServiceWorker(page);
 
   expect(urls.filter(url => url.includes('faceDetection'))).toEqual([]);
 });

@@ -7,6 +7,7 @@ import {
   type ExamSessionRow,
 } from '../../server/src/db/schema/index.ts';
 import { createLaunchOptions } from '../support/chromium.ts';
+import { clickButton } from '../support/pageSteps.ts';
 import { expect, test as baseTest } from '../support/test.ts';
 import { writeCameraFrame, writeTone } from './fakeMedia.ts';
 
@@ -83,7 +84,7 @@ export const test = baseTest.extend<
     provide(async () => {
       const student = await openPreExam();
       await page.getByRole('button', { name: 'Take photo' }).click();
-      await page.getByRole('button', { name: 'Start', exact: true }).click();
+      await clickButton(page, 'Start');
       await expect(page.getByText('Question 1 of 10')).toBeVisible();
       return student;
     }),

@@ -1,9 +1,6 @@
 import { responses } from '../../server/src/db/schema/index.ts';
+import { waitForServiceWorker } from '../support/pageSteps.ts';
 import { expect, leaveTab, test } from './proctoredTest.ts';
-
-function waitForServiceWorker(page) {
-  return page.waitForFunction(() => navigator.serviceWorker.controller);
-}
 
 test('resumes the exam after a reload during an outage, and after it', async ({
   context,

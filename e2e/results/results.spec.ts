@@ -2,7 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import { sitExam } from '../../server/test/results/cohort.ts';
 import type { TestServer } from '../../server/test/support/testServer.ts';
 import { listAxeViolations } from '../support/axe.ts';
-import { answerQuestions, pressButton } from '../player/playerSteps.ts';
+import { answerQuestions } from '../player/playerSteps.ts';
+import { clickButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
 
 /** Ananya is third of four in India, second of three in Karnataka and first of two in her class. */
@@ -33,11 +34,11 @@ test('acceptance 3: a mock of 6 right, 2 wrong and 2 blank shows score 6 and acc
   await signInStudent(await server.fixtures.createStudent());
   await page.goto(`/practice/mocks/${paper.id}`);
 
-  await pressButton(page, 'Start test');
+  await clickButton(page, 'Start test');
   await answerQuestions(page, [...'AAAAAABB']);
-  await pressButton(page, 'Submit');
-  await pressButton(page, 'Submit test');
-  await pressButton(page, 'See my analysis');
+  await clickButton(page, 'Submit');
+  await clickButton(page, 'Submit test');
+  await clickButton(page, 'See my analysis');
 
   await expect(
     page.getByRole('img', { name: 'Score 6 out of 10' }),
@@ -81,7 +82,7 @@ test("a downloaded certificate's link verifies it for a visitor who is not signe
   await page.goto(`/results/${cohort.candidates.Meera.attemptId}`);
 
   const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, 'Share certificate');
+  await clickButton(page, 'Share certificate');
   const pdf = await buffer(await (await downloadPromise).createReadStream());
   const visitorPage = await openDevice();
   await visitorPage.goto(
@@ -105,9 +106,9 @@ test('a question answered correctly from the feedback leaves My mistakes', async
   await signInStudent(student);
   await page.goto(`/results/${attemptId}`);
 
-  await pressButton(page, 'Practise these 2 questions');
+  await clickButton(page, 'Practise these 2 questions');
   await answerQuestions(page, ['A']);
-  await pressButton(page, 'Show answer');
+  await clickButton(page, 'Show answer');
 
   await expect
     .poll(async () => (await client.get('/mistakes')).body.items[0].questionIds)
