@@ -30,7 +30,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from './KeyboardContainers';
 import { OfflineBanner } from './OfflineBanner';
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 import {
   RailWidthContext,
   ScreenLayoutContext,
@@ -41,7 +41,7 @@ import { useRefreshControl } from './useRefreshControl';
 /** Keeps a focused field's error and the button after it above the keyboard. */
 const KEYBOARD_CLEARANCE = 136;
 
-interface ScreenProps extends ScreenHeaderProps {
+interface ScreenProps extends TitleBarProps {
   children: ReactNode;
   /** Replaces the title and back button. */
   header?: ReactNode;
@@ -108,7 +108,7 @@ export function Screen({
         )}
         {background === 'doodles' && <DoodlePattern />}
         <View style={[styles.header, { paddingTop, paddingHorizontal }]}>
-          {header ?? <ScreenHeader {...headerProps} />}
+          {header ?? <TitleBar {...headerProps} />}
           <OfflineBanner />
         </View>
         {isScrollable ? (

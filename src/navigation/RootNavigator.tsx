@@ -6,7 +6,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { selectEntryRouteName } from './entryRoute';
 import { LazyStackScreen } from './LazyStackScreen';
 import { renderRailLayout } from './RailLayout';
-import { TabNavigator } from './TabNavigator';
+import { StudentTabs } from './StudentTabs';
 import type { RootStackParamList, StackScreenName } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -70,7 +70,7 @@ export function RootNavigator(): ReactElement {
       {entryRouteName === 'Tabs' && (
         <Stack.Group navigationKey={navigationKey}>
           <Stack.Group screenLayout={renderRailLayout}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" component={StudentTabs} />
             {STUDENT_SCREENS.map(renderScreen)}
           </Stack.Group>
           {renderScreen('PreExam')}

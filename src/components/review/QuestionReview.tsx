@@ -15,7 +15,7 @@ import { EmptyState } from '../EmptyState';
 import { KeyboardShortcuts } from '../player/KeyboardShortcuts';
 import { SwipeView } from '../questions/SwipeView';
 import { Screen } from '../Screen';
-import { ScreenHeader } from '../ScreenHeader';
+import { TitleBar } from '../TitleBar';
 import { numberQuestions, type NumberedQuestion } from './numberedQuestions';
 import { OUTCOME_APPEARANCES } from './outcomeAppearance';
 import { OutcomeGrid } from './OutcomeGrid';
@@ -70,7 +70,7 @@ export function QuestionReview({
 
   const header = (
     <View>
-      <ScreenHeader
+      <TitleBar
         title={
           question
             ? t('questions.position', {

@@ -3,7 +3,7 @@ import { Columns } from '../../components/Columns';
 import { EnrolledExams } from '../../components/home/EnrolledExams';
 import { StudentBar } from '../../components/home/StudentBar';
 import { NoEnrolments } from '../../components/home/NoEnrolments';
-import { ToppersSection } from '../../components/leaderboard/ToppersSection';
+import { LatestToppers } from '../../components/leaderboard/LatestToppers';
 import { LatestNotices } from '../../components/notices/LatestNotices';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -34,7 +34,7 @@ export function HomeScreen(): ReactElement {
               <EnrolledExams enrolments={enrolments} />
               <>
                 <LatestNotices />
-                <ToppersSection />
+                <LatestToppers />
               </>
             </Columns>
           )

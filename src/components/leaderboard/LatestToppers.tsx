@@ -14,7 +14,7 @@ import { SectionHeader } from '../SectionHeader';
 import { EntryAvatar } from './EntryAvatar';
 import { describeEntry, getMetal, type EntryProps } from './entryPresentation';
 
-function TopperCard({
+function MedallistCard({
   entry,
   maxScore,
   onPress,
@@ -62,7 +62,7 @@ function TopperCard({
 }
 
 /** The first three of the latest leaderboard of the student's class. Renders nothing until there is one. */
-export function ToppersSection(): ReactElement | null {
+export function LatestToppers(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const leaderboard = useLatestToppers().data?.leaderboard;
@@ -98,7 +98,7 @@ export function ToppersSection(): ReactElement | null {
       </View>
       <Columns minColumnWidth={88} maxColumnCount={3} gap={spacing.sm}>
         {items.map(entry => (
-          <TopperCard
+          <MedallistCard
             key={entry.position}
             entry={entry}
             maxScore={maxScore}

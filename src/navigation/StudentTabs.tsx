@@ -25,7 +25,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <FloatingTabBar {...props} />;
 }
 
-export function TabNavigator(): ReactElement {
+export function StudentTabs(): ReactElement {
   const { isWide } = useBreakpoint();
   const isPlayerOpen = useNavigationState(state =>
     state.routes.some(route => route.name === 'Player'),

@@ -12,18 +12,18 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { TabBarHeightContext } from './screenLayout';
 
-export interface ScreenHeaderProps {
+export interface TitleBarProps {
   title?: string;
   headerRight?: ReactNode;
   /** Defaults to true on a stack screen that has a screen below it. */
   hasBackButton?: boolean;
 }
 
-export function ScreenHeader({
+export function TitleBar({
   title,
   headerRight,
   hasBackButton,
-}: ScreenHeaderProps): ReactElement | null {
+}: TitleBarProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useBreakpoint();
