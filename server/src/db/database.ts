@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -56,6 +56,19 @@ export async function runTransaction<Result>(
   } finally {
     client.release();
   }
+}
+
+/** Runs queries against one snapshot, so that a concurrent edit is seen entirely or not at all. */
+export function runReadOnlyTransaction<Result>(
+  database: PooledDatabase,
+  runQueries: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, async transaction => {
+    await transaction.execute(
+      sql`set transaction isolation level repeatable read, read only`,
+    );
+    return runQueries(transaction);
+  });
 }
 
 /** Runs a `sql` template. Instants arrive as Date, and numeric and bigint values as number. */

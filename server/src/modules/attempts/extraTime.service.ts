@@ -55,7 +55,7 @@ async function addExtraMinutes(
   return enrolment.studentId;
 }
 
-/** Also revives an attempt that only the server has auto-submitted, when its new deadline is still ahead. */
+/** Also reopens an attempt that only the server has auto-submitted, when its new deadline is still ahead. */
 async function extendOpenAttempts(
   transaction: Database,
   sessionId: string,

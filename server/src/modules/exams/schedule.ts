@@ -2,7 +2,7 @@ import { addMinutes, addSeconds } from 'date-fns';
 import type { ExamSessionRow } from '../../db/schema/index.ts';
 
 /** How long after the deadline a response or a submit can be stamped and still count. */
-export const GRACE_SECONDS = 120;
+const GRACE_SECONDS = 120;
 
 export type Schedule = Pick<
   ExamSessionRow,
@@ -22,7 +22,7 @@ export function calculateDeadline(schedule: Schedule, startedAt: Date): Date {
   );
 }
 
-export function calculateLastDeadline(schedule: Schedule): Date {
+function calculateLastDeadline(schedule: Schedule): Date {
   return calculateDeadline(schedule, calculateWindowEnd(schedule));
 }
 

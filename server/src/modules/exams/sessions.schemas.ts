@@ -14,7 +14,7 @@ const markedQuestionsShape = {
   marksWrong: z.number(),
 };
 
-export const markingSchemeSchema = z
+const markingSchemeSchema = z
   .object({
     ...markedQuestionsShape,
     maxScore: z.number(),
@@ -58,7 +58,7 @@ export const examSessionSchema = z
   })
   .meta({ id: 'ExamSession' });
 
-export const sessionPhaseSchema = z
+const sessionPhaseSchema = z
   .enum(['upcoming', 'running', 'ended', 'published'])
   .meta({ id: 'SessionPhase' });
 

@@ -2,9 +2,12 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { Request, Response } from 'express';
 import { LRUCache } from 'lru-cache';
-import type { PooledDatabase } from '../../db/database.ts';
+import {
+  runReadOnlyTransaction,
+  type PooledDatabase,
+} from '../../db/database.ts';
 import { toPaper } from './paperContent.ts';
-import { loadStoredPaper, readSnapshot } from './papers.queries.ts';
+import { loadStoredPaper } from './papers.queries.ts';
 import { paperSchema } from './papers.schemas.ts';
 
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
@@ -22,7 +25,7 @@ async function encodePaper(
   database: PooledDatabase,
   paperId: string,
 ): Promise<EncodedPaper> {
-  const paper = await readSnapshot(database, transaction =>
+  const paper = await runReadOnlyTransaction(database, transaction =>
     loadStoredPaper(transaction, paperId),
   );
   // Parsing strips every field that paperSchema does not declare.

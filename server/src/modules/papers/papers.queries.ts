@@ -1,9 +1,5 @@
 import { asc, eq, getTableColumns, sql } from 'drizzle-orm';
-import {
-  runTransaction,
-  type Database,
-  type PooledDatabase,
-} from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
 import {
   papers,
   paperSections,
@@ -36,7 +32,7 @@ export interface StoredPaper extends PaperRow {
   questions: QuestionRow[];
 }
 
-/** Runs several statements: call it under the paper's row lock, or through `readSnapshot`. */
+/** Runs several statements: call it under the paper's row lock, or through `runReadOnlyTransaction`. */
 export async function loadStoredPaper(
   transaction: Database,
   paperId: string,
@@ -62,19 +58,6 @@ export async function loadStoredPaper(
       .where(eq(questions.paperId, paperId))
       .orderBy(asc(paperSections.position), asc(questions.position)),
   };
-}
-
-/** Runs queries against one snapshot, so that a concurrent edit is seen entirely or not at all. */
-export function readSnapshot<Result>(
-  database: PooledDatabase,
-  runQueries: (transaction: Database) => Promise<Result>,
-): Promise<Result> {
-  return runTransaction(database, async transaction => {
-    await transaction.execute(
-      sql`set transaction isolation level repeatable read, read only`,
-    );
-    return runQueries(transaction);
-  });
 }
 
 export function getSectionName(

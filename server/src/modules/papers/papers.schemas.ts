@@ -8,7 +8,7 @@ export const skillSchema = z
   .enum(['recall', 'application', 'reasoning'])
   .meta({ id: 'Skill' });
 
-export const formulaSchema = z
+const formulaSchema = z
   .object({
     svg: z
       .string()
@@ -24,7 +24,7 @@ export const formulasSchema = z.record(z.string(), formulaSchema).meta({
   description: 'Rendered formulas, keyed by the TeX source between $ signs.',
 });
 
-export const questionImageSchema = z
+const questionImageSchema = z
   .object({
     id: z.string(),
     url: z.string().describe('Origin-relative; requires authorization.'),
@@ -53,7 +53,7 @@ export const questionSchema = z
   })
   .meta({ id: 'Question' });
 
-export const paperSectionSchema = z
+const paperSectionSchema = z
   .object({
     name: z.string(),
     questionIds: z.array(z.uuid()),
@@ -87,7 +87,7 @@ export const paperSchema = z
   })
   .meta({ id: 'Paper' });
 
-export const solutionSchema = z
+const solutionSchema = z
   .object({
     questionId: z.uuid(),
     correctIndex: z.int(),

@@ -1,6 +1,7 @@
 import { and, asc, eq, isNotNull, ne } from 'drizzle-orm';
 import {
   definePreparedQuery,
+  runReadOnlyTransaction,
   type Database,
   type PooledDatabase,
 } from '../../db/database.ts';
@@ -9,11 +10,7 @@ import { NotFoundError } from '../../http/errors.ts';
 import type { ActiveStudent } from '../students/activeStudent.ts';
 import { toPaperSolutions } from './paperContent.ts';
 import type { PaperVersion } from './paperDelivery.ts';
-import {
-  loadStoredPaper,
-  paperSummaryColumns,
-  readSnapshot,
-} from './papers.queries.ts';
+import { loadStoredPaper, paperSummaryColumns } from './papers.queries.ts';
 import type {
   PaperKind,
   PaperSolutions,
@@ -129,7 +126,7 @@ export function getSampleSolutions(
   student: ActiveStudent,
   paperId: string,
 ): Promise<PaperSolutions> {
-  return readSnapshot(database, async transaction => {
+  return runReadOnlyTransaction(database, async transaction => {
     const { kind } = await authorizePracticePaper(
       transaction,
       student,

@@ -25,7 +25,7 @@ export interface ReviewFlag {
   severity: Severity;
 }
 
-/** The count at which a flag reaches each severity. Missed faces and noise never rank high: homes are dim and loud. */
+/** The count at which a flag reaches each severity. `noFace` and `loudAudio` are never high, because dim or noisy rooms cause false positives. */
 export const SEVERITY_THRESHOLDS: Record<
   FlagType,
   Partial<Record<Severity, number>>

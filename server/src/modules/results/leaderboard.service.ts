@@ -8,7 +8,7 @@ import type {
   Leaderboard,
   LeaderboardEntry,
   LeaderboardQuery,
-} from './results.schemas.ts';
+} from './leaderboard.schemas.ts';
 import { abbreviateName } from './studentNames.ts';
 import { buildVersionCondition } from './versionCondition.ts';
 

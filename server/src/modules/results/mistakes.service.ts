@@ -12,7 +12,7 @@ import {
   selectLatestResultsPerPaper,
   type ReleasedResult,
 } from './releasedResults.queries.ts';
-import type { MistakeSet, PracticeAnswer } from './results.schemas.ts';
+import type { MistakeSet, PracticeAnswer } from './mistakes.schemas.ts';
 
 /** The app keeps these papers on the device. */
 const MAX_PAPER_COUNT = 40;

@@ -10,7 +10,7 @@ import {
   scoreBinSchema,
 } from './results.schemas.ts';
 
-export const resultVersionSchema = z
+const resultVersionSchema = z
   .object({
     id: z.uuid(),
     version: z.int(),
@@ -44,7 +44,7 @@ export const resultVersionSchema = z
   })
   .meta({ id: 'ResultVersion' });
 
-export const pendingChangesSchema = z
+const pendingChangesSchema = z
   .object({
     correctionCount: z.int(),
     verdictCount: z.int(),
@@ -64,7 +64,7 @@ export const pendingRepublicationSchema = z
   })
   .meta({ id: 'PendingRepublication' });
 
-export const keyCorrectionSchema = z
+const keyCorrectionSchema = z
   .object({
     questionId: z.uuid(),
     rule: markingRuleSchema,
@@ -96,7 +96,7 @@ export const sessionResultsSchema = z
   })
   .meta({ id: 'SessionResults' });
 
-export const itemStatisticsSchema = z
+const itemStatisticsSchema = z
   .object({
     questionId: z.uuid(),
     number: z.int().describe('1-based, in paper order.'),

@@ -2,19 +2,20 @@ import { createListSchema, createSinglePage } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { getResultStats } from './analysis/stats.service.ts';
+import {
+  leaderboardQuerySchema,
+  leaderboardSchema,
+  toppersSchema,
+} from './leaderboard.schemas.ts';
 import { findLatestToppers, getLeaderboard } from './leaderboard.service.ts';
+import { mistakeSetSchema, practiceAnswersSchema } from './mistakes.schemas.ts';
 import { listMistakes, resolveMistakes } from './mistakes.service.ts';
 import { listProgress, listResults } from './resultList.service.ts';
 import {
   examProgressSchema,
-  leaderboardQuerySchema,
-  leaderboardSchema,
-  mistakeSetSchema,
-  practiceAnswersSchema,
   resultFilterSchema,
   resultStatsSchema,
   resultSummarySchema,
-  toppersSchema,
 } from './results.schemas.ts';
 
 export const resultRoutes = [

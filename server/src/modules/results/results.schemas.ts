@@ -1,13 +1,10 @@
 import { z } from 'zod';
-import { createListSchema, pageQuerySchema } from '../../http/pagination.ts';
-import { idSchema } from '../../http/schemas.ts';
+import { pageQuerySchema } from '../../http/pagination.ts';
 import {
   formulasSchema,
   questionSchema,
   skillSchema,
 } from '../papers/papers.schemas.ts';
-
-const MAX_PRACTICE_ANSWER_COUNT = 500;
 
 export const optionIndexSchema = z.int().min(0).max(4);
 
@@ -29,13 +26,13 @@ export const scoreBinSchema = z
 
 const attemptKindSchema = z.enum(['mock', 'exam']);
 
-const examShape = {
+export const examShape = {
   examId: z.uuid(),
   examCode: z.string(),
   examTitle: z.string(),
 };
 
-const attemptedPaperShape = {
+export const attemptedPaperShape = {
   ...examShape,
   kind: attemptKindSchema,
   title: z.string().describe("A mock's title, or the exam's."),
@@ -67,7 +64,7 @@ const answerCountsShape = {
   accuracy: z.number(),
 };
 
-export const reviewQuestionSchema = z
+const reviewQuestionSchema = z
   .object({
     ...questionSchema.shape,
     correctIndex: z.int().describe('The first of correctIndexes.'),
@@ -90,9 +87,9 @@ export const reviewQuestionSchema = z
   })
   .meta({ id: 'ReviewQuestion' });
 
-const questionIdsSchema = z.array(z.uuid());
+export const questionIdsSchema = z.array(z.uuid());
 
-export const weakSectionSchema = z
+const weakSectionSchema = z
   .object({
     name: z.string(),
     advice: z.string(),
@@ -104,7 +101,7 @@ export const weakSectionSchema = z
   })
   .meta({ id: 'WeakSection' });
 
-export const findingsSchema = z
+const findingsSchema = z
   .object({
     summary: z.enum(['fullScore', 'mixed', 'noneCorrect', 'blank']),
     strength: z
@@ -227,70 +224,6 @@ export const examProgressSchema = z
   })
   .meta({ id: 'ExamProgress' });
 
-export const leaderboardEntrySchema = z
-  .object({
-    position: z.int().describe('Unique within the leaderboard.'),
-    rank: z.int(),
-    name: z
-      .string()
-      .nullable()
-      .describe(
-        'First name and last initial. Null unless the guardian opted in.',
-      ),
-    state: z.string(),
-    score: z.number(),
-    isOwn: z.boolean(),
-  })
-  .meta({ id: 'LeaderboardEntry' });
-
-export const leaderboardSchema = z
-  .object({
-    sessionId: z.uuid(),
-    ...examShape,
-    classLevel: z.int(),
-    state: z
-      .string()
-      .describe('The state that the scope `state` selects for this student.'),
-    maxScore: z.number(),
-    cohortSize: z.int(),
-    firstRankCount: z.int().describe('The listed students who share rank 1.'),
-    ownEntry: z.union([leaderboardEntrySchema, z.null()]),
-    ...createListSchema(leaderboardEntrySchema).shape,
-  })
-  .meta({ id: 'Leaderboard' });
-
-export const leaderboardQuerySchema = pageQuerySchema.extend({
-  scope: z.enum(['national', 'state']).default('national'),
-});
-
-export const toppersSchema = z.object({
-  leaderboard: z.union([leaderboardSchema, z.null()]),
-});
-
-export const mistakeSetSchema = z
-  .object({
-    attemptId: z.uuid(),
-    ...attemptedPaperShape,
-    takenAt: z.date(),
-    resultVersion: z.int().nullable(),
-    questionIds: questionIdsSchema.describe(
-      "Their content is in the attempt's stats.",
-    ),
-  })
-  .meta({ id: 'MistakeSet' });
-
-export const practiceAnswerSchema = z
-  .object({
-    attemptId: idSchema,
-    questionId: idSchema,
-    chosenIndex: optionIndexSchema,
-  })
-  .meta({ id: 'PracticeAnswer' });
-
-export const practiceAnswersSchema = z.object({
-  answers: z.array(practiceAnswerSchema).max(MAX_PRACTICE_ANSWER_COUNT),
-});
-
 export type Award = z.infer<typeof awardSchema>;
 export type ScoreBin = z.infer<typeof scoreBinSchema>;
 export type ReviewQuestion = z.infer<typeof reviewQuestionSchema>;
@@ -302,8 +235,3 @@ export type Standing = Pick<ResultStats, keyof typeof standingShape>;
 export type ResultSummary = z.infer<typeof resultSummarySchema>;
 export type ResultFilter = z.infer<typeof resultFilterSchema>;
 export type ExamProgress = z.infer<typeof examProgressSchema>;
-export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;
-export type Leaderboard = z.infer<typeof leaderboardSchema>;
-export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;
-export type MistakeSet = z.infer<typeof mistakeSetSchema>;
-export type PracticeAnswer = z.infer<typeof practiceAnswerSchema>;

@@ -1,7 +1,7 @@
+import { runReadOnlyTransaction } from '../../../db/database.ts';
 import { createListSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../http/schemas.ts';
-import { readSnapshot } from '../papers.queries.ts';
 import { listAdminPapers, loadAdminPaper } from './editor.queries.ts';
 import {
   adminPaperSchema,
@@ -52,7 +52,7 @@ export const editorAdminRoutes = [
     params: idParamsSchema,
     response: adminPaperSchema,
     handle: ({ dependencies, params }) =>
-      readSnapshot(dependencies.database, transaction =>
+      runReadOnlyTransaction(dependencies.database, transaction =>
         loadAdminPaper(transaction, params.id),
       ),
   }),

@@ -2,6 +2,7 @@ import { and, asc, desc, eq, ilike, isNotNull, isNull, sql } from 'drizzle-orm';
 import {
   getFirstRow,
   queryRows,
+  runReadOnlyTransaction,
   type Database,
   type PooledDatabase,
 } from '../../../db/database.ts';
@@ -18,7 +19,6 @@ import {
   loadStoredPaper,
   mergeFormulas,
   paperSummaryColumns,
-  readSnapshot,
   type StoredPaper,
 } from '../papers.queries.ts';
 import type {
@@ -149,7 +149,7 @@ export function loadCorrectedPaper(
   database: PooledDatabase,
   paperId: string,
 ): Promise<StoredPaper> {
-  return readSnapshot(database, async transaction => {
+  return runReadOnlyTransaction(database, async transaction => {
     const paper = await loadStoredPaper(transaction, paperId);
     return {
       ...paper,

@@ -72,12 +72,15 @@ function splitBlocks(text: string): AikenBlock[] {
 function readBlock(block: AikenBlock): FileRow {
   const text = block.textLines.join('\n');
   const letters = block.options.map(option => option.letter);
-  const reject = (error: string): FileRow => rejectRow(block.row, text, error);
+  const rejectBlock = (error: string): FileRow =>
+    rejectRow(block.row, text, error);
   if (letters.length === 0) {
-    return reject('No options follow this text. Start the first with "A) ".');
+    return rejectBlock(
+      'No options follow this text. Start the first with "A) ".',
+    );
   }
   if (letters.some((letter, index) => letter !== getOptionLetter(index))) {
-    return reject(
+    return rejectBlock(
       `The options are lettered ${truncateText(letters.join(', '))}. Letter them in order from A.`,
     );
   }
@@ -88,10 +91,10 @@ function readBlock(block: AikenBlock): FileRow {
     'i',
   );
   if (inlineOption.test(options.at(-1) ?? '')) {
-    return reject(`Put option ${nextLetter} on a line of its own.`);
+    return rejectBlock(`Put option ${nextLetter} on a line of its own.`);
   }
   if (!block.key) {
-    return reject(
+    return rejectBlock(
       'The options are not followed by a line such as "ANSWER: B".',
     );
   }
@@ -100,7 +103,7 @@ function readBlock(block: AikenBlock): FileRow {
     'letter',
   );
   if (correctIndex === null) {
-    return reject(
+    return rejectBlock(
       `The answer "${truncateText(block.key)}" is not exactly one of the letters ${letters.join(', ')}.`,
     );
   }

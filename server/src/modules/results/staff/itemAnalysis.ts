@@ -1,4 +1,7 @@
-import type { PooledDatabase } from '../../../db/database.ts';
+import {
+  runReadOnlyTransaction,
+  type PooledDatabase,
+} from '../../../db/database.ts';
 import type {
   QuestionResultRow,
   ResultVersionRow,
@@ -7,7 +10,6 @@ import {
   getSectionName,
   loadStoredPaper,
   mergeFormulas,
-  readSnapshot,
 } from '../../papers/papers.queries.ts';
 import { sumBy } from '../aggregation.ts';
 import { getMarking, loadQuestionResults } from '../markings.ts';
@@ -183,7 +185,7 @@ export function getItemAnalysis(
   database: PooledDatabase,
   versionId: string,
 ): Promise<ItemAnalysis> {
-  return readSnapshot(database, async transaction => {
+  return runReadOnlyTransaction(database, async transaction => {
     const version = await loadVersion(transaction, versionId);
     const paper = await loadStoredPaper(transaction, version.paperId);
     const rows = await loadQuestionResults(transaction, versionId);

@@ -2,6 +2,7 @@ import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import {
   getFirstRow,
   queryRows,
+  runReadOnlyTransaction,
   type Database,
   type PooledDatabase,
 } from '../../../db/database.ts';
@@ -18,7 +19,6 @@ import {
 import { NotFoundError } from '../../../http/errors.ts';
 import { loadStaffExamSession } from '../../exams/sessions.queries.ts';
 import type { StaffExamSession } from '../../exams/sessions.schemas.ts';
-import { readSnapshot } from '../../papers/papers.queries.ts';
 import {
   countPendingChanges,
   hasChangesSinceVersion,
@@ -145,7 +145,7 @@ export function loadSessionResults(
   sessionId: string,
   now: Date,
 ): Promise<SessionResults> {
-  return readSnapshot(database, async transaction => {
+  return runReadOnlyTransaction(database, async transaction => {
     const session = await loadStaffExamSession(transaction, sessionId, now);
     const versions = await listVersions(transaction, sessionId);
     const preview = versions.find(({ publishedAt }) => !publishedAt) ?? null;
