@@ -1,21 +1,12 @@
-import { sql } from 'drizzle-orm';
-import { expect, it, vi } from 'vitest';
-import { queryRows, runTransaction } from '../../src/db/database.ts';
+import { expect, it } from 'vitest';
+import { runTransaction } from '../../src/db/database.ts';
 import { attempts } from '../../src/db/schema/index.ts';
+import { waitForBlockedConnections } from '../support/blockedConnections.ts';
 import { startExamAttempt } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
 const server = await setUpServer();
 const { database } = server.dependencies;
-
-function waitForBlockedConnections(expectedCount) {
-  const blockedConnections = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  return vi.waitUntil(
-    async () =>
-      (await queryRows(database, blockedConnections)).length === expectedCount,
-    { timeout: 20_000 },
-  );
-}
 
 /** Holds the attempt's row lock until both requests wait for it, so they overlap and proceed in the given order. */
 async function sendInForcedOrder(firstRequest, secondRequest) {
@@ -24,7 +15,7 @@ async function sendInForcedOrder(firstRequest, secondRequest) {
     await transaction.select().from(attempts).for('update');
     for (const request of [firstRequest, secondRequest]) {
       pendingResponses.push(Promise.resolve(request));
-      await waitForBlockedConnections(pendingResponses.length);
+      await waitForBlockedConnections(database, pendingResponses.length);
     }
   });
   return Promise.all(pendingResponses);

@@ -4,7 +4,7 @@ import { createAuthHelpers, sendInParallel } from '../support/authHelpers.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
 const server = await setUpServer();
-const { anonymousClient, clock, fixtures, sentMessages, signInStudent } =
+const { anonymousClient, clock, fixtures, sentMessages, signInNewStudent } =
   server;
 const { getCodeAnswer, refreshTokens, signIn } = createAuthHelpers(server);
 const identifier = 'lakshmi@example.com';
@@ -39,7 +39,7 @@ function requestIdentifierChange(values) {
 }
 
 beforeEach(async () => {
-  client = await signInStudent(await fixtures.createStudent({ identifier }));
+  client = await signInNewStudent({ identifier });
 });
 
 describe('password reset', () => {
@@ -220,7 +220,7 @@ describe('identifier change', () => {
 
   it('refuses a code that another account requested', async () => {
     const answer = getCodeAnswer(await requestIdentifierChange());
-    const otherClient = await signInStudent(await fixtures.createStudent());
+    const otherClient = await signInNewStudent();
 
     expect(
       (await otherClient.post('/account/identifier/verify', answer)).status,

@@ -1,19 +1,21 @@
 import { extractText } from 'unpdf';
 import { describe, expect, it } from 'vitest';
 import { splitIntoRuns } from '../../src/modules/certificates/pdf/fonts.ts';
-import { sitExam, takeMock, type Attempted } from '../results/cohort.ts';
+import {
+  createPublishedCohort,
+  takeMock,
+  type Attempted,
+} from '../results/cohort.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
 const server = await setUpServer();
 
-async function publishCohort(topperName = 'Asha Devi Rao') {
-  const cohort = await sitExam(server, 2, {
+function publishCohort(topperName = 'Asha Devi Rao') {
+  return createPublishedCohort(server, 2, {
     Asha: { answers: 'AA', name: topperName },
     Bala: 'AB',
     Chitra: 'BB',
   });
-  await cohort.publishResults();
-  return cohort;
 }
 
 async function downloadPdf({ client, attemptId }: Attempted): Promise<Buffer> {
@@ -96,10 +98,9 @@ describe('the PDF', () => {
   });
 
   it('prints a school whose name has dotted Latin letters', async () => {
-    const cohort = await sitExam(server, 1, {
+    const cohort = await createPublishedCohort(server, 1, {
       Asha: { answers: 'A', school: 'Ṭhuampui School' },
     });
-    await cohort.publishResults();
 
     const pdf = await downloadPdf(cohort.candidates.Asha);
 
@@ -128,9 +129,7 @@ describe('the PDF', () => {
   });
 
   it('does not exist for a mock', async () => {
-    const client = await server.signInStudent(
-      await server.fixtures.createStudent(),
-    );
+    const client = await server.signInNewStudent();
     const { attemptId } = await takeMock(
       server,
       client,

@@ -9,9 +9,7 @@ const { clock, fixtures } = server;
 const startsAt = new Date('2027-01-24T04:30:00Z');
 
 async function enrolStudent(session, studentValues) {
-  const client = await server.signInStudent(
-    await fixtures.createStudent(studentValues),
-  );
+  const client = await server.signInNewStudent(studentValues);
   return client.post('/enrolments', { sessionId: session.id });
 }
 
@@ -62,7 +60,7 @@ it('refuses an enrolment at enrolmentClosesAt', async () => {
 
 it('accepts one of two simultaneous enrolments', async () => {
   const session = await fixtures.createSession({ startsAt });
-  const client = await server.signInStudent(await fixtures.createStudent());
+  const client = await server.signInNewStudent();
 
   const responses = await Promise.all(
     [1, 2].map(() => client.post('/enrolments', { sessionId: session.id })),

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { setUpServer } from '../support/setUpServer.ts';
 
-const { fixtures, signInStudent, signInStaff } = await setUpServer();
+const { fixtures, signInNewStudent, signInStaff } = await setUpServer();
 
 const examInput = {
   code: 'ART',
@@ -15,7 +15,7 @@ const sections = [{ name: 'Numbers', topics: ['Fractions', 'Decimals'] }];
 
 it('shows a created exam in the catalogue', async () => {
   const administrator = await signInStaff();
-  const student = await signInStudent(await fixtures.createStudent());
+  const student = await signInNewStudent();
 
   await administrator.post('/admin/exams', examInput).expect(201);
 
@@ -72,9 +72,7 @@ it.each([
     await administrator
       .put(`/admin/exams/${exam.id}/syllabi/6`, { sections })
       .expect(200);
-    const student = await signInStudent(
-      await fixtures.createStudent({ classLevel }),
-    );
+    const student = await signInNewStudent({ classLevel });
 
     expect(
       (await student.get(`/exams/${exam.id}/syllabus`)).body.sections,
@@ -86,7 +84,7 @@ it("lists only the sessions of the student's class whose window has not ended", 
   const openSession = await fixtures.createSession();
   await fixtures.createSession({ classLevel: 7 });
   await fixtures.createSession({ startsAt: new Date('2027-01-17T04:15:00Z') });
-  const student = await signInStudent(await fixtures.createStudent());
+  const student = await signInNewStudent();
 
   expect((await student.get('/sessions')).body.items).toMatchObject([
     { id: openSession.id, markingScheme: null },
@@ -103,7 +101,7 @@ it("describes the marking scheme of a session's paper", async () => {
       ],
     },
   });
-  const student = await signInStudent(await fixtures.createStudent());
+  const student = await signInNewStudent();
 
   expect((await student.get('/sessions')).body.items[0].markingScheme).toEqual({
     questionCount: 6,

@@ -3,8 +3,7 @@ import { expect, it } from 'vitest';
 import openApi from '../../openapi.json' with { type: 'json' };
 import { setUpServer } from '../support/setUpServer.ts';
 
-const { anonymousClient, fixtures, signInStaff, signInStudent } =
-  await setUpServer();
+const { anonymousClient, signInStaff, signInNewStudent } = await setUpServer();
 
 const operations = Object.entries(openApi.paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, { security }]) => ({
@@ -28,9 +27,7 @@ async function createClient(caller) {
   if (caller === 'anonymous') {
     return anonymousClient;
   }
-  return caller === 'student'
-    ? signInStudent(await fixtures.createStudent())
-    : signInStaff(caller);
+  return caller === 'student' ? signInNewStudent() : signInStaff(caller);
 }
 
 function listOperationNames(isIncluded) {

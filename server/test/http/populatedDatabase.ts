@@ -7,7 +7,7 @@ import { CONSENT_NOTICE_VERSION } from '../../src/modules/students/students.sche
 import { createSvg, uploadImage } from '../papers/paperHelpers.ts';
 import {
   startCandidate,
-  type Candidate,
+  type ProctoredCandidate,
 } from '../proctoring/proctoringHelpers.ts';
 import type { ApiClient } from '../support/apiClient.ts';
 import type { TestServer } from '../support/testServer.ts';
@@ -117,7 +117,7 @@ async function createAuthoringScenarios(
 
 async function createAccountScenarios(
   server: TestServer,
-  { student }: Candidate,
+  { student }: ProctoredCandidate,
 ): Promise<Scenario[]> {
   const staff = await server.fixtures.createStaff();
   const client = await server.signInStudent(

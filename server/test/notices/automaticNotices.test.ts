@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { sitExam } from '../results/cohort.ts';
+import { createPublishedCohort, sitExam } from '../results/cohort.ts';
 import { createExamCandidate, enrolCandidate } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
@@ -36,8 +36,10 @@ describe('results', () => {
   });
 
   it('are announced again only to students whose result changed', async () => {
-    const cohort = await sitExam(server, 3, { Asha: 'AAA', Bala: 'B--' });
-    await cohort.publishResults();
+    const cohort = await createPublishedCohort(server, 3, {
+      Asha: 'AAA',
+      Bala: 'B--',
+    });
 
     await cohort.correctKey(0, { acceptedIndexes: [0, 1] });
     await cohort.republishResults();

@@ -1,11 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { setUpServer } from '../support/setUpServer.ts';
 
-const { fixtures, clock, signInStudent } = await setUpServer();
-
-async function createClient(values?) {
-  return signInStudent(await fixtures.createStudent(values));
-}
+const { fixtures, clock, signInStudent, signInNewStudent } =
+  await setUpServer();
 
 async function listTitles(client) {
   const { body } = await client.get('/notices').expect(200);
@@ -21,7 +18,7 @@ describe('the list', () => {
     });
     await fixtures.createNotice({ title: 'Today, later' });
 
-    expect(await listTitles(await createClient())).toEqual([
+    expect(await listTitles(await signInNewStudent())).toEqual([
       'Today, later',
       'Today',
       'Yesterday',
@@ -31,7 +28,7 @@ describe('the list', () => {
   it("omits another class's notice", async () => {
     await fixtures.createNotice({ title: 'Class 6', classLevel: 6 });
     const { id } = await fixtures.createNotice({ classLevel: 7 });
-    const client = await createClient();
+    const client = await signInNewStudent();
 
     expect(await listTitles(client)).toEqual(['Class 6']);
     await client.get(`/notices/${id}`).expect(404);
@@ -50,14 +47,14 @@ describe('the list', () => {
     expect(await listTitles(await signInStudent(student))).toEqual([
       'Exam day tips',
     ]);
-    expect(await listTitles(await createClient())).toEqual([]);
+    expect(await listTitles(await signInNewStudent())).toEqual([]);
   });
 
   it('hides a scheduled notice until its time', async () => {
     const { id } = await fixtures.createNotice({
       publishedAt: new Date('2027-01-18T04:30:00Z'),
     });
-    const client = await createClient();
+    const client = await signInNewStudent();
     expect(await listTitles(client)).toEqual([]);
     await client.get(`/notices/${id}`).expect(404);
 
@@ -76,14 +73,14 @@ describe('the list', () => {
       publishedAt: new Date('2026-12-17T04:30:00Z'),
     });
 
-    expect(await listTitles(await createClient())).toEqual(['29 days']);
+    expect(await listTitles(await signInNewStudent())).toEqual(['29 days']);
   });
 
   it('counts unread notices beyond the page', async () => {
     await fixtures.createNotice();
     await fixtures.createNotice();
 
-    const { body } = await (await createClient()).get('/notices?limit=1');
+    const { body } = await (await signInNewStudent()).get('/notices?limit=1');
 
     expect(body).toMatchObject({
       items: [{}],
@@ -98,7 +95,7 @@ describe('read state', () => {
     const { id } = await fixtures.createNotice();
     const student = await fixtures.createStudent();
     const client = await signInStudent(student);
-    const sibling = await createClient({ accountId: student.accountId });
+    const sibling = await signInNewStudent({ accountId: student.accountId });
 
     await client.post(`/notices/${id}/read`).expect(204);
     await client.post(`/notices/${id}/read`).expect(204);
@@ -118,7 +115,7 @@ describe('read state', () => {
     await fixtures.createNotice({
       publishedAt: new Date('2027-01-18T04:30:00Z'),
     });
-    const client = await createClient();
+    const client = await signInNewStudent();
 
     await client.post('/notices/read-all').expect(204);
     clock.setTime('2027-01-18T04:30:00Z');
@@ -131,7 +128,7 @@ describe('read state', () => {
 
   it('is in the data export', async () => {
     await fixtures.createNotice();
-    const client = await createClient();
+    const client = await signInNewStudent();
     await client.post('/notices/read-all');
 
     const { body } = await client.get('/account/export').expect(200);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { setUpServer } from '../support/setUpServer.ts';
 
-const { fixtures, signInStaff, signInStudent } = await setUpServer();
+const { fixtures, signInStaff, signInNewStudent } = await setUpServer();
 const text = { title: 'Holiday', body: 'The help desk is closed on Monday.' };
 const tomorrow = '2027-01-18T04:30:00.000Z';
 let administrator;
@@ -20,7 +20,7 @@ async function postNotice(values?) {
 
 it('publishes a notice at once by default', async () => {
   const hindi = { title: 'छुट्टी', body: 'सोमवार को सहायता बंद रहेगी।' };
-  const client = await signInStudent(await fixtures.createStudent());
+  const client = await signInNewStudent();
 
   const { id } = await postNotice({ hindi });
 
@@ -103,7 +103,7 @@ it.each([{ classLevel: 7 }, { publishedAt: tomorrow }])(
 );
 
 it('deletes a notice that a student has read', async () => {
-  const client = await signInStudent(await fixtures.createStudent());
+  const client = await signInNewStudent();
   const { id } = await postNotice();
   await client.post(`/notices/${id}/read`).expect(204);
 

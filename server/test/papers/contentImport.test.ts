@@ -11,7 +11,7 @@ const {
   fixtures,
   clock,
   dependencies: { database },
-  signInStudent,
+  signInNewStudent,
 } = await setUpServer();
 
 let contentDirectory;
@@ -38,7 +38,7 @@ afterEach(() => rm(contentDirectory, { recursive: true }));
 
 it('gives a student a published sample set and mock', async () => {
   await importContent();
-  const client = await signInStudent(await fixtures.createStudent());
+  const client = await signInNewStudent();
 
   const { body } = await client.get('/papers');
 

@@ -4,12 +4,13 @@ import { renderFormulas } from '../../src/modules/papers/tex/formulas.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 import { createSvg, startAttempt, uploadImage } from './paperHelpers.ts';
 
-const { fixtures, signInStudent, signInStaff, anonymousClient } =
-  await setUpServer();
-
-async function createStudentClient(values = {}) {
-  return signInStudent(await fixtures.createStudent(values));
-}
+const {
+  fixtures,
+  signInStudent,
+  signInNewStudent,
+  signInStaff,
+  anonymousClient,
+} = await setUpServer();
 
 async function createAttachedImage() {
   const { body } = await uploadImage(await signInStaff(), createSvg());
@@ -49,7 +50,7 @@ describe('GET /papers', () => {
     await fixtures.createPaper({ title: 'Draft', publishedAt: null });
     await fixtures.createPaper({ title: 'Class 7', classLevel: 7 });
     await fixtures.createScheduledExam();
-    const client = await createStudentClient();
+    const client = await signInNewStudent();
 
     const { body } = await client.get('/papers');
 
@@ -60,7 +61,7 @@ describe('GET /papers', () => {
     const { examId } = await fixtures.createPaper({ title: 'Expected' });
     await fixtures.createPaper({ examId, kind: 'sample' });
     await fixtures.createPaper();
-    const client = await createStudentClient();
+    const client = await signInNewStudent();
 
     const { body } = await client.get(`/papers?kind=mock&examId=${examId}`);
 
@@ -85,7 +86,7 @@ describe('GET /papers/:id', () => {
         { name: 'Challenge', marksCorrect: 2.5, questions: 2 },
       ],
     });
-    const client = await createStudentClient();
+    const client = await signInNewStudent();
 
     const { body } = await client.get(`/papers/${paper.id}`);
 
@@ -106,7 +107,7 @@ describe('GET /papers/:id', () => {
         kind,
         sections: [{ questions: [await createQuestionWithFormulas()] }],
       });
-      const client = await createStudentClient();
+      const client = await signInNewStudent();
 
       const response = await client.get(`/papers/${paper.id}`);
 
@@ -120,7 +121,7 @@ describe('GET /papers/:id', () => {
     ["another class's paper", { classLevel: 7 }],
   ])('returns 404 for %s', async (_name, values) => {
     const paper = await fixtures.createPaper(values);
-    const client = await createStudentClient();
+    const client = await signInNewStudent();
 
     const response = await client.get(`/papers/${paper.id}`);
 
@@ -135,7 +136,7 @@ describe('GET /papers/:id', () => {
     'answers Accept-Encoding "%s" with encoding %s',
     async (accepted, expected) => {
       const paper = await fixtures.createPaper();
-      const client = await createStudentClient();
+      const client = await signInNewStudent();
 
       const response = await client
         .get(`/papers/${paper.id}`)
@@ -148,7 +149,7 @@ describe('GET /papers/:id', () => {
 
   it('serves an edit that was made after the paper was cached', async () => {
     const paper = await fixtures.createPaper();
-    const client = await createStudentClient();
+    const client = await signInNewStudent();
     const author = await signInStaff('author');
     await client.get(`/papers/${paper.id}`);
 
@@ -168,7 +169,7 @@ describe('GET /papers/:id/solutions', () => {
       kind: 'sample',
       sections: [{ questions: [await createQuestionWithFormulas()] }],
     });
-    const client = await createStudentClient();
+    const client = await signInNewStudent();
 
     const { body } = await client.get(`/papers/${paper.id}/solutions`);
 
@@ -187,7 +188,7 @@ describe('GET /papers/:id/solutions', () => {
     ['a draft sample', { kind: 'sample', publishedAt: null }],
   ])('returns 404 for %s', async (_name, values) => {
     const paper = await fixtures.createPaper(values);
-    const client = await createStudentClient();
+    const client = await signInNewStudent();
 
     const response = await client.get(`/papers/${paper.id}/solutions`);
 
@@ -224,7 +225,7 @@ describe('an exam paper', () => {
   it("is not served through a sibling's attempt", async () => {
     const { client, student, enrolmentId } = await createEnrolledStudent();
     const attempt = await startAttempt(client, { enrolmentId });
-    const sibling = await createStudentClient({ accountId: student.accountId });
+    const sibling = await signInNewStudent({ accountId: student.accountId });
 
     const response = await sibling.get(`/attempts/${attempt.body.id}/paper`);
 
@@ -254,7 +255,7 @@ describe('GET /papers/:id/images/:imageId', () => {
     const paper = await fixtures.createPaper({
       sections: [{ questions: [{ optionImages }] }],
     });
-    const client = await createStudentClient();
+    const client = await signInNewStudent();
     const { body } = await client.get(`/papers/${paper.id}`);
 
     const response = await client.get(
@@ -269,7 +270,7 @@ describe('GET /papers/:id/images/:imageId', () => {
     const { client, paper, enrolmentId } = await createEnrolledStudent({
       image,
     });
-    const otherClient = await createStudentClient();
+    const otherClient = await signInNewStudent();
     const path = `/papers/${paper.id}/images/${image.id}`;
 
     expect((await client.get(path)).status).toBe(404);

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { auditEntries, keyCorrections } from '../../src/db/schema/index.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
-const { fixtures, clock, dependencies, signInStaff, signInStudent } =
+const { fixtures, clock, dependencies, signInStaff, signInNewStudent } =
   await setUpServer();
 
 async function openPaper(values = {}) {
@@ -165,7 +165,7 @@ describe('settings and sections', () => {
 describe('publishing', () => {
   it('shows a paper to students only while it is published', async () => {
     const { author, path } = await openPaper();
-    const student = await signInStudent(await fixtures.createStudent());
+    const student = await signInNewStudent();
 
     await author.post(`${path}/publish`);
     expect((await student.get('/papers')).body.items).toHaveLength(1);

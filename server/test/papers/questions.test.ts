@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { queryRows, runTransaction } from '../../src/db/database.ts';
+import { runTransaction } from '../../src/db/database.ts';
 import { questions } from '../../src/db/schema/index.ts';
 import { lockPaper } from '../../src/modules/papers/editor/changePaper.ts';
 import { freezePaper } from '../../src/modules/papers/paperFreeze.ts';
+import { waitForBlockedConnections } from '../support/blockedConnections.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 import { createSvg, startAttempt, uploadImage } from './paperHelpers.ts';
 
@@ -12,7 +12,7 @@ const {
   clock,
   dependencies: { database },
   signInStaff,
-  signInStudent,
+  signInNewStudent,
 } = await setUpServer();
 
 async function openPaper() {
@@ -36,26 +36,13 @@ async function openPaper() {
 }
 
 async function startMock(paperId) {
-  return startAttempt(await signInStudent(await fixtures.createStudent()), {
+  return startAttempt(await signInNewStudent(), {
     paperId,
   });
 }
 
 function listTexts(paper) {
   return paper.questions.map(question => question.text);
-}
-
-async function waitUntilQueryIsBlocked() {
-  await expect
-    .poll(
-      () =>
-        queryRows(
-          database,
-          sql`select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-        ),
-      { timeout: 20_000 },
-    )
-    .toHaveLength(1);
 }
 
 describe('editing', () => {
@@ -239,7 +226,7 @@ describe('the first attempt', () => {
       async transaction => {
         await freezePaper(transaction, paper.id, clock.getNow());
         const request = Promise.resolve(author.put(questionPath, question));
-        await waitUntilQueryIsBlocked();
+        await waitForBlockedConnections(database, 1);
         return { pendingEdit: request };
       },
     );
@@ -261,7 +248,7 @@ describe('the first attempt', () => {
           position: 3,
         });
         const request = startMock(paper.id);
-        await waitUntilQueryIsBlocked();
+        await waitForBlockedConnections(database, 1);
         return { pendingStart: request };
       },
     );

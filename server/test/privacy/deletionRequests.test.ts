@@ -5,7 +5,14 @@ import { createAuthHelpers, sendInParallel } from '../support/authHelpers.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
 const server = await setUpServer();
-const { anonymousClient, clock, fixtures, signInStaff, signInStudent } = server;
+const {
+  anonymousClient,
+  clock,
+  fixtures,
+  signInStaff,
+  signInStudent,
+  signInNewStudent,
+} = server;
 const { refreshTokens, signIn } = createAuthHelpers(server);
 let student;
 let client;
@@ -25,12 +32,10 @@ function getStatus(receiptCode) {
 beforeEach(async () => {
   student = await fixtures.createStudent({ identifier: 'lakshmi@example.com' });
   client = await signInStudent(student);
-  siblingClient = await signInStudent(
-    await fixtures.createStudent({
-      accountId: student.accountId,
-      name: 'Kabir Rao',
-    }),
-  );
+  siblingClient = await signInNewStudent({
+    accountId: student.accountId,
+    name: 'Kabir Rao',
+  });
 });
 
 describe('request', () => {
@@ -55,9 +60,9 @@ describe('request', () => {
   });
 
   it("cannot cover another account's student", async () => {
-    const stranger = await fixtures.createStudent();
+    const otherStudent = await fixtures.createStudent();
 
-    expect((await requestDeletion({ studentId: stranger.id })).status).toBe(
+    expect((await requestDeletion({ studentId: otherStudent.id })).status).toBe(
       404,
     );
   });
@@ -225,10 +230,10 @@ describe('withdrawal', () => {
 
   it('is refused for another account', async () => {
     const { body: request } = await requestDeletion();
-    const strangerClient = await signInStudent(await fixtures.createStudent());
+    const otherClient = await signInNewStudent();
 
     expect(
-      (await strangerClient.delete(`/deletion-requests/${request.id}`)).status,
+      (await otherClient.delete(`/deletion-requests/${request.id}`)).status,
     ).toBe(404);
   });
 

@@ -89,9 +89,7 @@ it("counts only a replaced device's departures from before the takeover", async 
 
 it("returns 404 for another student's attempt", async () => {
   const { attemptId } = await startProctoredCandidate(server);
-  const otherClient = await server.signInStudent(
-    await fixtures.createStudent(),
-  );
+  const otherClient = await server.signInNewStudent();
 
   const response = await otherClient.post('/proctor-events', {
     attemptId,

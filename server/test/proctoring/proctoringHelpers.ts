@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
-import type { Fixtures } from '../../dev/fixtures.ts';
 import type { StudentRow } from '../../src/db/schema/index.ts';
 import type { ApiClient } from '../support/apiClient.ts';
+import { enrolCandidate, type ScheduledExam } from '../support/candidate.ts';
 import type { TestServer } from '../support/testServer.ts';
-
-type ScheduledExam = Awaited<ReturnType<Fixtures['createScheduledExam']>>;
 
 interface EventValues {
   type: string;
@@ -15,7 +13,7 @@ interface EventValues {
 }
 
 /** A student with a started attempt, on a device named `phone`. */
-export interface Candidate {
+export interface ProctoredCandidate {
   student: StudentRow;
   client: ApiClient;
   attemptId: string;
@@ -37,29 +35,20 @@ export function repeatEvent(type: string, count: number): EventValues[] {
 }
 
 export async function startCandidate(
-  { fixtures, clock, signInStudent }: TestServer,
-  { session, paper }: ScheduledExam,
+  server: TestServer,
+  scheduledExam: ScheduledExam,
   studentValues?: Partial<StudentRow>,
-): Promise<Candidate> {
-  const student = await fixtures.createStudent(studentValues);
-  const client = await signInStudent(student);
-  const { id: enrolmentId } = await fixtures.createEnrolment({
-    studentId: student.id,
-    sessionId: session.id,
-  });
-  const attemptId = randomUUID();
-  await client.post('/attempts', {
-    id: attemptId,
-    enrolmentId,
-    deviceId: 'phone',
-    deviceModel: 'Redmi 9A',
-  });
+): Promise<ProctoredCandidate> {
+  const { clock } = server;
+  const { student, client, paper, enrolment, attemptId, startAttempt } =
+    await enrolCandidate(server, scheduledExam, studentValues);
+  await startAttempt({ deviceModel: 'Redmi 9A' });
 
-  const candidate: Candidate = {
+  const candidate: ProctoredCandidate = {
     student,
     client,
     attemptId,
-    enrolmentId,
+    enrolmentId: enrolment.id,
     sendEvents: (events, deviceId = 'phone') =>
       client.post('/proctor-events', {
         attemptId,
@@ -102,7 +91,7 @@ export async function startCandidate(
 
 export async function startProctoredCandidate(
   server: TestServer,
-): Promise<Candidate> {
+): Promise<ProctoredCandidate> {
   return startCandidate(
     server,
     await server.fixtures.createScheduledExam({ proctored: true }),

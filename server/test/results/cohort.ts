@@ -13,7 +13,7 @@ import type { TestServer } from '../support/testServer.ts';
 /** One character per question: the letter of the chosen option, or `-` for none. The fixtures' key is A. */
 type Answers = string;
 
-export type CandidateValues =
+type CandidateValues =
   Answers | (Partial<StudentRow> & { answers: Answers; timesSec?: number[] });
 
 export interface Attempted {
@@ -185,4 +185,19 @@ export async function sitExam<Name extends string>(
       return Object.fromEntries(await Promise.all(entries));
     },
   };
+}
+
+/** Asha scores 2 and Bala 1, out of 2. */
+export function sitSmallExam(
+  server: TestServer,
+): Promise<Cohort<'Asha' | 'Bala'>> {
+  return sitExam(server, 2, { Asha: 'AA', Bala: 'AB' });
+}
+
+export async function createPublishedCohort<Name extends string>(
+  ...values: Parameters<typeof sitExam<Name>>
+): Promise<Cohort<Name>> {
+  const cohort = await sitExam<Name>(...values);
+  await cohort.publishResults();
+  return cohort;
 }

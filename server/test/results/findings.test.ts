@@ -29,9 +29,7 @@ async function analyzeAnswers(answers: string, timesSec?: number[]) {
       { name: 'Spelling', questions: createQuestions(['Plurals', 'Plurals']) },
     ],
   });
-  const client = await server.signInStudent(
-    await server.fixtures.createStudent(),
-  );
+  const client = await server.signInNewStudent();
   return getStats(
     await takeMock(
       server,

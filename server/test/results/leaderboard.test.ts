@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
 import { abbreviateName } from '../../src/modules/results/studentNames.ts';
 import { setUpServer } from '../support/setUpServer.ts';
-import { sitExam } from './cohort.ts';
+import { createPublishedCohort } from './cohort.ts';
 
 const server = await setUpServer();
 
 async function publishCohort() {
-  const cohort = await sitExam(server, 3, {
+  const cohort = await createPublishedCohort(server, 3, {
     Meera: {
       answers: 'AAA',
       name: 'Meera Devi Nair',
@@ -17,7 +17,6 @@ async function publishCohort() {
     Zoya: { answers: 'ABB', name: 'Zoya Khan' },
     Diya: { answers: 'BBB', state: 'Bihar' },
   });
-  await cohort.publishResults();
   return { ...cohort, path: `/sessions/${cohort.session.id}/leaderboard` };
 }
 
@@ -91,9 +90,7 @@ it("ranks the student's state on its own", async () => {
 
 it('is empty for a state without candidates', async () => {
   const { path } = await publishCohort();
-  const client = await server.signInStudent(
-    await server.fixtures.createStudent({ state: 'Goa' }),
-  );
+  const client = await server.signInNewStudent({ state: 'Goa' });
 
   expect((await client.get(`${path}?scope=state`)).body).toMatchObject({
     state: 'Goa',
@@ -108,8 +105,10 @@ it('gives rank 1 to 40 tied students and rank 41 to the next', async () => {
   const toppers = Object.fromEntries(
     Array.from({ length: 40 }, (_, index) => [`Topper ${index}`, 'A']),
   );
-  const cohort = await sitExam(server, 1, { ...toppers, Zoya: 'B' });
-  await cohort.publishResults();
+  const cohort = await createPublishedCohort(server, 1, {
+    ...toppers,
+    Zoya: 'B',
+  });
 
   const { body } = await cohort.candidates.Zoya.client.get(
     `/sessions/${cohort.session.id}/leaderboard?cursor=39`,
@@ -141,9 +140,7 @@ it('returns the top three of the latest published session as the toppers', async
 
 it('returns no toppers of another class', async () => {
   await publishCohort();
-  const client = await server.signInStudent(
-    await server.fixtures.createStudent({ classLevel: 7 }),
-  );
+  const client = await server.signInNewStudent({ classLevel: 7 });
 
   expect((await client.get('/toppers')).body).toEqual({ leaderboard: null });
 });

@@ -11,9 +11,7 @@ async function takeNewMock(answers: string): Promise<AttemptedPaper> {
   const paper = await server.fixtures.createPaper({
     sections: [{ questions: 3 }],
   });
-  const client = await server.signInStudent(
-    await server.fixtures.createStudent(),
-  );
+  const client = await server.signInNewStudent();
   return { paper, ...(await takeMock(server, client, paper, answers)) };
 }
 

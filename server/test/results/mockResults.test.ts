@@ -19,26 +19,22 @@ const TEN_FIRST_ATTEMPTS = [
   '----',
 ];
 
-async function createClient() {
-  return server.signInStudent(await server.fixtures.createStudent());
-}
-
 async function createAttemptedMock(firstAttempts: string[]) {
   const paper = await server.fixtures.createPaper({
     sections: [{ questions: 4 }],
   });
   const peers = await Promise.all(
     firstAttempts.map(async answers =>
-      takeMock(server, await createClient(), paper, answers),
+      takeMock(server, await server.signInNewStudent(), paper, answers),
     ),
   );
-  return { paper, peers, client: await createClient() };
+  return { paper, peers, client: await server.signInNewStudent() };
 }
 
 it('scores 6 right, 2 wrong and 2 blank as 6 with an accuracy of 75', async () => {
   const attempt = await takeMock(
     server,
-    await createClient(),
+    await server.signInNewStudent(),
     await server.fixtures.createPaper(),
     'AAAAAABB--',
   );

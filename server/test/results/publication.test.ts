@@ -4,12 +4,10 @@ import { createLogger } from '../../src/logger.ts';
 import { calculateDueResults } from '../../src/modules/results/publication/publication.jobs.ts';
 import { enrolCandidate } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
-import { getStats, sitExam } from './cohort.ts';
+import { getStats, sitExam, sitSmallExam } from './cohort.ts';
 
 const server = await setUpServer();
 const { database } = server.dependencies;
-
-const sitSmallExam = () => sitExam(server, 2, { Asha: 'AA', Bala: 'AB' });
 
 function runPublicationJob() {
   return calculateDueResults(
@@ -35,7 +33,7 @@ async function breakPublication(sessionId: string) {
 }
 
 it('withholds the result until resultsAt', async () => {
-  const { candidates } = await sitSmallExam();
+  const { candidates } = await sitSmallExam(server);
   server.clock.setTime('2027-01-24T04:29:59.999Z');
 
   await server.runJobs();
@@ -48,7 +46,7 @@ it('withholds the result until resultsAt', async () => {
 });
 
 it('marks the enrolment resultPublished and releases the score at resultsAt', async () => {
-  const cohort = await sitSmallExam();
+  const cohort = await sitSmallExam(server);
   const { client, attemptId } = cohort.candidates.Bala;
 
   await cohort.publishResults();
@@ -60,7 +58,7 @@ it('marks the enrolment resultPublished and releases the score at resultsAt', as
 });
 
 it('publishes once when runs overlap and repeat', async () => {
-  const cohort = await sitSmallExam();
+  const cohort = await sitSmallExam(server);
 
   await Promise.all([
     runPublicationJob(),
@@ -75,7 +73,7 @@ it('publishes once when runs overlap and repeat', async () => {
 });
 
 it('publishes nothing of a session whose publication fails, and all of it on the next run', async () => {
-  const cohort = await sitSmallExam();
+  const cohort = await sitSmallExam(server);
   const repairPublication = await breakPublication(cohort.session.id);
 
   await runPublicationJob();
@@ -91,8 +89,8 @@ it('publishes nothing of a session whose publication fails, and all of it on the
 });
 
 it('publishes the other sessions when one fails', async () => {
-  await breakPublication((await sitSmallExam()).session.id);
-  const cohort = await sitSmallExam();
+  await breakPublication((await sitSmallExam(server)).session.id);
+  const cohort = await sitSmallExam(server);
 
   await runPublicationJob();
 
@@ -116,7 +114,7 @@ it('leaves a session that nobody started unpublished', async () => {
 
 describe('the cohort', () => {
   it('includes an attempt that was never submitted', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
     const candidate = await enrolCandidate(server, cohort);
     await candidate.startAttempt();
     await candidate.saveResponses([candidate.createResponse(0, 0)]);
@@ -131,7 +129,7 @@ describe('the cohort', () => {
   });
 
   it('excludes an absent student', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
     await enrolCandidate(server, cohort);
 
     await cohort.publishResults();
@@ -144,7 +142,7 @@ describe('the cohort', () => {
   });
 
   it('excludes a disqualified attempt from every figure', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
     await cohort.saveVerdict('Asha', 'disqualified');
 
     await cohort.publishResults();
@@ -178,7 +176,7 @@ describe('the cohort', () => {
 
 describe('a hold', () => {
   it('stops the publication', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
     await cohort.administrator
       .post(`${cohort.resultsPath}/hold`, { reason: 'Key challenged' })
       .expect(200);
@@ -192,7 +190,7 @@ describe('a hold', () => {
   });
 
   it('ends with a release, which publishes overdue results', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
     await cohort.administrator.post(`${cohort.resultsPath}/hold`, {
       reason: 'Key challenged',
     });
@@ -211,7 +209,7 @@ describe('a hold', () => {
   });
 
   it('is refused after publication', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
     await cohort.publishResults();
 
     const response = await cohort.administrator.post(

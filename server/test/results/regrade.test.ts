@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { setUpServer } from '../support/setUpServer.ts';
-import { getStats, sitExam } from './cohort.ts';
+import { createPublishedCohort, getStats, sitExam } from './cohort.ts';
 
 const server = await setUpServer();
 
 /** Scores 3, 2, 1 and 0. */
-async function publishCohort() {
-  const cohort = await sitExam(server, 3, {
+function publishCohort() {
+  return createPublishedCohort(server, 3, {
     Asha: 'AAA',
     Bala: 'BAA',
     Chitra: 'BBA',
     Dev: 'C-B',
   });
-  await cohort.publishResults();
-  return cohort;
 }
 
 describe('before the republication', () => {
@@ -296,21 +294,28 @@ it('applies a correction made before the first publication to version 1', async 
   });
 });
 
-it('removes a disqualified student from the ranks, and restores a cleared one', async () => {
+it('removes a disqualified student from the ranks', async () => {
   const cohort = await publishCohort();
 
   await cohort.saveVerdict('Asha', 'disqualified');
   await cohort.republishResults();
-  const ranksWithoutAsha = await cohort.collectStats('rankNational');
-  await cohort.saveVerdict('Asha', 'cleared');
-  await cohort.republishResults();
 
-  expect(ranksWithoutAsha).toEqual({
+  expect(await cohort.collectStats('rankNational')).toEqual({
     Asha: undefined,
     Bala: 1,
     Chitra: 2,
     Dev: 3,
   });
+});
+
+it('restores the ranks when a disqualified student is cleared', async () => {
+  const cohort = await publishCohort();
+  await cohort.saveVerdict('Asha', 'disqualified');
+  await cohort.republishResults();
+
+  await cohort.saveVerdict('Asha', 'cleared');
+  await cohort.republishResults();
+
   expect(await cohort.collectStats('rankNational')).toEqual({
     Asha: 1,
     Bala: 2,

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { ApiClient } from '../support/apiClient.ts';
 import { createExamCandidate, startExamAttempt } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
-import { sitExam, takeMock } from './cohort.ts';
+import { sitSmallExam, takeMock } from './cohort.ts';
 
 const server = await setUpServer();
 
@@ -13,8 +13,6 @@ const NO_FIGURES = {
   percentile: null,
   rankNational: null,
 };
-
-const sitSmallExam = () => sitExam(server, 2, { Asha: 'AA', Bala: 'AB' });
 
 async function listItems({ client }: { client: ApiClient }, path = '/results') {
   return (await client.get(path).expect(200)).body.items;
@@ -27,7 +25,7 @@ describe('the results list', () => {
   });
 
   it('shows a submitted exam as awaiting, even after a disqualification', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
 
     await cohort.saveVerdict('Bala', 'disqualified');
 
@@ -49,7 +47,7 @@ describe('the results list', () => {
   });
 
   it('shows a published exam with its percentile and ranks', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
 
     await cohort.publishResults();
 
@@ -70,7 +68,7 @@ describe('the results list', () => {
   });
 
   it('shows a held result', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
 
     await cohort.administrator.post(`${cohort.resultsPath}/hold`, {
       reason: 'Key challenged',
@@ -82,7 +80,7 @@ describe('the results list', () => {
   });
 
   it('shows a published disqualification without figures', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
     await cohort.saveVerdict('Bala', 'disqualified');
 
     await cohort.publishResults();
@@ -102,8 +100,8 @@ describe('the results list', () => {
     ]);
   });
 
-  it('lists the newest first, and filters by kind', async () => {
-    const { Bala } = (await sitSmallExam()).candidates;
+  async function createStudentWithExamAndMock() {
+    const { Bala } = (await sitSmallExam(server)).candidates;
     server.clock.setTime('2027-01-18T04:30:00Z');
     await takeMock(
       server,
@@ -111,12 +109,22 @@ describe('the results list', () => {
       await server.fixtures.createPaper(),
       'AAAB',
     );
+    return Bala;
+  }
 
-    expect(await listItems(Bala)).toMatchObject([
+  it('lists the newest first', async () => {
+    const candidate = await createStudentWithExamAndMock();
+
+    expect(await listItems(candidate)).toMatchObject([
       { kind: 'mock' },
       { kind: 'exam' },
     ]);
-    expect(await listItems(Bala, '/results?kind=mock')).toMatchObject([
+  });
+
+  it('filters by kind', async () => {
+    const candidate = await createStudentWithExamAndMock();
+
+    expect(await listItems(candidate, '/results?kind=mock')).toMatchObject([
       {
         title: 'Mock test 1',
         status: 'published',
@@ -130,7 +138,7 @@ describe('the results list', () => {
 
 describe('progress', () => {
   it('puts mocks and published exams of one exam in time order', async () => {
-    const cohort = await sitSmallExam();
+    const cohort = await sitSmallExam(server);
     const { Bala } = cohort.candidates;
     await cohort.publishResults();
     await takeMock(
@@ -159,9 +167,7 @@ describe('progress', () => {
   });
 
   it('keeps the latest 8 points', async () => {
-    const client = await server.signInStudent(
-      await server.fixtures.createStudent(),
-    );
+    const client = await server.signInNewStudent();
     const paper = await server.fixtures.createPaper();
     for (let correctCount = 1; correctCount <= 9; correctCount += 1) {
       await takeMock(server, client, paper, 'A'.repeat(correctCount));

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import type { PaperValues } from '../../dev/fixtures.ts';
 import type { ItemAnalysis } from '../../src/modules/results/results.admin.schemas.ts';
 import { setUpServer } from '../support/setUpServer.ts';
-import { sitExam, type CandidateValues, type Cohort } from './cohort.ts';
+import { createPublishedCohort, type Cohort } from './cohort.ts';
 
 const server = await setUpServer();
 
@@ -20,21 +20,13 @@ async function getReport(
     .expect(200);
 }
 
-async function publishCohort(
-  paper: PaperValues | number,
-  candidates: Record<string, CandidateValues>,
-) {
-  const cohort = await sitExam(server, paper, candidates);
-  await cohort.publishResults();
-  return cohort;
-}
-
 describe('item analysis', () => {
   async function analyzeItems(
     paper: PaperValues | number,
     answerSets: string[],
   ): Promise<ItemAnalysis> {
-    const cohort = await publishCohort(
+    const cohort = await createPublishedCohort(
+      server,
       paper,
       Object.fromEntries(
         answerSets.map((answers, index) => [`Student ${index}`, answers]),
@@ -45,12 +37,17 @@ describe('item analysis', () => {
 
   const GRADED_ANSWERS = ['AAA', 'AAB', 'ABC', 'B-B'];
 
-  it('counts the options and the blanks, and calculates difficulty', async () => {
+  it('calculates difficulty', async () => {
     const { questions } = await analyzeItems(3, GRADED_ANSWERS);
 
     expect(questions.map(({ difficulty }) => difficulty)).toEqual([
       0.75, 0.5, 0.25,
     ]);
+  });
+
+  it('counts the options and the blanks', async () => {
+    const { questions } = await analyzeItems(3, GRADED_ANSWERS);
+
     expect(questions[1]).toMatchObject({
       number: 2,
       blankCount: 1,
@@ -106,7 +103,7 @@ describe('item analysis', () => {
 
 describe('the candidate list', () => {
   it('searches by name, taking wildcards literally', async () => {
-    const cohort = await publishCohort(1, {
+    const cohort = await createPublishedCohort(server, 1, {
       'Asha Rao': 'A',
       'Bala Iyer': 'B',
     });
@@ -120,7 +117,7 @@ describe('the candidate list', () => {
   });
 
   it('shows what a republication changed, with disqualified attempts last', async () => {
-    const cohort = await publishCohort(2, {
+    const cohort = await createPublishedCohort(server, 2, {
       Asha: 'AA',
       Bala: 'AB',
       Chitra: 'BB',
@@ -153,7 +150,7 @@ describe('the CSV export', () => {
     candidates: Record<string, CandidateValues>,
   ) {
     const { text } = await getReport(
-      await publishCohort(paper, candidates),
+      await createPublishedCohort(server, paper, candidates),
       'export',
     );
     return parse(text, { bom: true, columns: true });
@@ -195,7 +192,7 @@ describe('the CSV export', () => {
   });
 
   it('is audited', async () => {
-    const cohort = await publishCohort(1, { Asha: 'A' });
+    const cohort = await createPublishedCohort(server, 1, { Asha: 'A' });
 
     await getReport(cohort, 'export');
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { enrolCandidate } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
-import { getStats, sitExam } from './cohort.ts';
+import { createPublishedCohort, getStats, sitExam } from './cohort.ts';
 
 const server = await setUpServer();
 
@@ -15,8 +15,8 @@ const server = await setUpServer();
  * Dev      ABBB AA      0.25      6        6.25 Karnataka  Green Valley, spelt differently
  * Esha     BB-- B-     -0.5      -1       -1.5  Karnataka  Green Valley
  */
-async function publishWorkedCohort() {
-  const cohort = await sitExam(
+function publishWorkedCohort() {
+  return createPublishedCohort(
     server,
     {
       marksWrong: -0.25,
@@ -54,8 +54,6 @@ async function publishWorkedCohort() {
       Esha: 'BB--B-',
     },
   );
-  await cohort.publishResults();
-  return cohort;
 }
 
 async function getBalaStats() {

@@ -136,10 +136,10 @@ describe('changing a student', () => {
   });
 
   it('ignores fields that a student cannot change', async () => {
-    const stranger = await fixtures.createStudent();
+    const otherStudent = await fixtures.createStudent();
 
     const response = await client.patch(`/students/${student.id}`, {
-      accountId: stranger.accountId,
+      accountId: otherStudent.accountId,
     });
 
     expect(response.body.authUserId).toBe(student.accountId);
@@ -147,10 +147,10 @@ describe('changing a student', () => {
 });
 
 describe("another account's student", () => {
-  let stranger;
+  let otherStudent;
 
   beforeEach(async () => {
-    stranger = await fixtures.createStudent({ name: 'Zoya Khan' });
+    otherStudent = await fixtures.createStudent({ name: 'Zoya Khan' });
   });
 
   it('is not listed', async () => {
@@ -159,13 +159,13 @@ describe("another account's student", () => {
 
   it('cannot be changed', async () => {
     expect(
-      (await client.patch(`/students/${stranger.id}`, { name: 'Changed' }))
+      (await client.patch(`/students/${otherStudent.id}`, { name: 'Changed' }))
         .status,
     ).toBe(404);
   });
 
   it('cannot be read or replaced by adding a student with its id', async () => {
-    expect(await addStudent({ id: stranger.id })).toMatchObject({
+    expect(await addStudent({ id: otherStudent.id })).toMatchObject({
       status: 400,
       body: { errors: [{ field: 'id' }] },
     });
@@ -174,7 +174,7 @@ describe("another account's student", () => {
   it('cannot be named in X-Student-Id', async () => {
     const response = await client
       .get('/enrolments')
-      .set('X-Student-Id', stranger.id);
+      .set('X-Student-Id', otherStudent.id);
 
     expect(response).toMatchObject({
       status: 403,

@@ -12,7 +12,9 @@ import {
 import type { ApiClient } from './apiClient.ts';
 import type { TestServer } from './testServer.ts';
 
-type ScheduledExam = Awaited<ReturnType<Fixtures['createScheduledExam']>>;
+export type ScheduledExam = Awaited<
+  ReturnType<Fixtures['createScheduledExam']>
+>;
 
 /** A signed-in student with one attempt at one paper. Requests come from the device `phone` unless `overrides` says otherwise. */
 export interface Candidate {

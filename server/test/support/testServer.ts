@@ -45,6 +45,9 @@ export interface TestServer {
   anonymousClient: ApiClient;
   /** A client whose credentials stay valid however far a test advances the clock. */
   signInStudent(student: { id: string; accountId: string }): Promise<ApiClient>;
+  signInNewStudent(
+    values?: Parameters<Fixtures['createStudent']>[0],
+  ): Promise<ApiClient>;
   signInStaff(role?: StaffRole): Promise<ApiClient>;
   runJobs(): Promise<void>;
   deleteAllRows(): Promise<void>;
@@ -98,7 +101,7 @@ export async function startTestServer(
   config.PUBLIC_URL = options.environment?.PUBLIC_URL ?? origin;
   const fixtures = createFixtures(dependencies);
 
-  return {
+  const server: TestServer = {
     origin,
     dependencies,
     clock,
@@ -116,6 +119,8 @@ export async function startTestServer(
         'X-Student-Id': student.id,
       });
     },
+    signInNewStudent: async values =>
+      server.signInStudent(await fixtures.createStudent(values)),
     async signInStaff(role = 'administrator') {
       const staff = await fixtures.createStaff({ role });
       const sessionToken = await createStaffSession(
@@ -136,4 +141,5 @@ export async function startTestServer(
       await rm(storageDirectory, { recursive: true, force: true });
     },
   };
+  return server;
 }
