@@ -1,3 +1,5 @@
+export const OPTION_LETTERS = ['A', 'B', 'C', 'D', 'E'] as const;
+
 export function getOptionLetter(optionIndex: number): string {
-  return 'ABCDE'.charAt(optionIndex);
+  return OPTION_LETTERS[optionIndex] ?? '';
 }

@@ -21,5 +21,3 @@ export const FORMAT_LABELS: Record<Schemas['QuestionFileFormat'], string> = {
   gift: 'GIFT',
   aiken: 'Aiken',
 };
-
-export const OPTION_LETTERS = ['A', 'B', 'C', 'D', 'E'] as const;

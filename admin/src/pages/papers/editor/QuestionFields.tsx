@@ -15,8 +15,8 @@ import type { UseFormReturnType } from '@mantine/form';
 import { Plus, X } from 'lucide-react';
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../../api/types';
+import { getOptionLetter, OPTION_LETTERS } from '../../../utils/optionLetters';
 import { IconAction } from '../IconAction';
-import { OPTION_LETTERS } from '../paperLabels';
 import {
   AttachedImageFields,
   ImageUploadButton,
@@ -64,7 +64,7 @@ function OptionFields({
   ...fieldProps
 }: FieldProps & { index: number }): ReactElement {
   const { form } = fieldProps;
-  const letter = OPTION_LETTERS[index];
+  const letter = getOptionLetter(index);
   const imageProps: ImageFieldProps = {
     form,
     path: `optionImages.${index}`,

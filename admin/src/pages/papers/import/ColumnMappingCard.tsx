@@ -4,7 +4,7 @@ import type { Schemas } from '../../../api/types';
 import { SelectFilter } from '../../../components/Filters';
 import { SectionCard } from '../../../components/SectionCard';
 import type { Option } from '../../../utils/options';
-import { OPTION_LETTERS } from '../paperLabels';
+import { OPTION_LETTERS } from '../../../utils/optionLetters';
 import type { ImportOptions } from './useImportPreview';
 
 type ColumnField = Schemas['ColumnField'];

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '../../../api/types';
 import { Callout } from '../../../components/Callout';
 import { SectionCard } from '../../../components/SectionCard';
-import { OPTION_LETTERS } from '../paperLabels';
+import { getOptionLetter } from '../../../utils/optionLetters';
 
 type KeyConvention = Schemas['KeyConvention'];
 
@@ -65,7 +65,7 @@ export function KeyConventionCard({
               label={label}
               description={
                 ambiguity && reading
-                  ? `Row ${ambiguity.row} means option ${OPTION_LETTERS[reading.optionIndex]}, “${reading.option}”`
+                  ? `Row ${ambiguity.row} means option ${getOptionLetter(reading.optionIndex)}, “${reading.option}”`
                   : example
               }
               checked={convention === value}

@@ -11,8 +11,8 @@ import { RichText } from '../../../components/RichText';
 import { SectionCard } from '../../../components/SectionCard';
 import { formatCount } from '../../../utils/formatNumber';
 import { joinParts } from '../../../utils/formatText';
+import { getOptionLetter } from '../../../utils/optionLetters';
 import { PagedItems } from '../PagedItems';
-import { OPTION_LETTERS } from '../paperLabels';
 import type { ImportPreview } from './useImportPreview';
 
 type Row = Schemas['ImportPreviewRow'];
@@ -41,7 +41,7 @@ function QuestionCell({
       primary={<RichText text={text} formulas={formulas} />}
       secondary={question.options.map((option, index) => (
         <Text key={index} span inherit display="inline-block" mr="md">
-          <b>{OPTION_LETTERS[index]}</b>{' '}
+          <b>{getOptionLetter(index)}</b>{' '}
           <RichText text={option} formulas={formulas} />
         </Text>
       ))}
@@ -62,7 +62,7 @@ function listColumns({ formulas, table }: ImportPreview): Column<Row>[] {
       render: ({ question }) =>
         question && (
           <Text c="green">
-            <b>{OPTION_LETTERS[question.correctIndex]}</b> ·{' '}
+            <b>{getOptionLetter(question.correctIndex)}</b> ·{' '}
             <RichText
               text={question.options[question.correctIndex] || 'Image'}
               formulas={formulas}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '../../../api/types';
 import { RichText } from '../../../components/RichText';
 import { formatCount, formatNumber } from '../../../utils/formatNumber';
-import { OPTION_LETTERS } from '../paperLabels';
+import { getOptionLetter } from '../../../utils/optionLetters';
 import type { Paper } from '../paperQueries';
 import classes from './preview.module.css';
 import { QuestionImage } from './QuestionImage';
@@ -71,7 +71,7 @@ export function QuestionPreview({
               className={classes.option}
               data-key={isKey || undefined}
             >
-              <span className={classes.letter}>{OPTION_LETTERS[index]}</span>
+              <span className={classes.letter}>{getOptionLetter(index)}</span>
               <div className={classes.optionContent}>
                 {image && <QuestionImage image={image} maxHeight={120} />}
                 <RichText text={option} formulas={formulas} />
