@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { SelectionScrollView, useSelectionRef } from './SelectionScrollView';
 import { Touchable } from './Touchable';
 
 export interface ChoiceOption<Value> {
@@ -20,6 +21,32 @@ interface ChipGroupProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const selectionRef = useSelectionRef(isSelected);
+  return (
+    <Touchable
+      ref={selectionRef}
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <AppText variant="smallLabel" color={isSelected ? 'onInverse' : 'text'}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
 /** A single choice among a few options, such as a filter. */
 export function ChipGroup<Value extends string | number>({
   label,
@@ -36,40 +63,27 @@ export function ChipGroup<Value extends string | number>({
       aria-label={label}
       style={[styles.group, isScrollable ? styles.line : styles.wrapped, style]}
     >
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText
-                variant="smallLabel"
-                color={isSelected ? 'onInverse' : 'text'}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
   if (!isScrollable) {
     return chips;
   }
   return (
-    <ScrollView
+    <SelectionScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
     >
       {chips}
-    </ScrollView>
+    </SelectionScrollView>
   );
 }
 
@@ -79,6 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   line: { paddingHorizontal: spacing.lg },
   wrapped: { flexWrap: 'wrap' },
   target: {
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../theme';
+import { spacing, useBreakpoint } from '../theme';
 import { ScreenLayoutContext } from './screenLayout';
 
 interface ColumnsProps {
@@ -14,6 +14,7 @@ interface ColumnsProps {
   /** At 100% text size; it grows with the font scale. */
   minColumnWidth?: number;
   maxColumnCount?: number;
+  /** By default a wide window has more space between columns than between rows. */
   gap?: number;
 }
 
@@ -22,26 +23,33 @@ export function Columns({
   children,
   minColumnWidth = 320,
   maxColumnCount = 2,
-  gap = spacing.md,
+  gap,
 }: ColumnsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { contentWidth } = useContext(ScreenLayoutContext);
   const [measuredWidth, setMeasuredWidth] = useState<number>();
-  const gridWidth = measuredWidth || contentWidth + gap;
+  const { isWide } = useBreakpoint();
+  const rowGap = gap ?? spacing.md;
+  const columnGap = gap ?? (isWide ? spacing.xl : spacing.md);
+  const gridWidth = measuredWidth || contentWidth + columnGap;
   const fittingCount = Math.floor(
-    gridWidth / (minColumnWidth * fontScale + gap),
+    gridWidth / (minColumnWidth * fontScale + columnGap),
   );
   const columnCount = Math.max(1, Math.min(fittingCount, maxColumnCount));
   // Rounded down, so that rounding in the layout never wraps the last column.
   const cellStyle = {
     width: `${Math.floor(10_000 / columnCount) / 100}%`,
-    padding: gap / 2,
-    gap,
+    paddingHorizontal: columnGap / 2,
+    paddingVertical: rowGap / 2,
+    rowGap,
   } as const;
   return (
     <View
       onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
-      style={[styles.grid, { margin: -gap / 2 }]}
+      style={[
+        styles.grid,
+        { marginHorizontal: -columnGap / 2, marginVertical: -rowGap / 2 },
+      ]}
     >
       {Children.map(Children.toArray(children), child => (
         <View style={cellStyle}>{child}</View>

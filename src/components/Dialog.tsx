@@ -74,7 +74,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  // The bottom padding leaves room for the last button's focus ring.
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: 2 },
   footer: { marginTop: spacing.md },
   summary: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
 }));

@@ -14,6 +14,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron of a row with `onPress`. */
   trailing?: ReactNode;
+  /** Shown under the subtitle. */
+  detail?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
   accessibilityLabel?: string;
@@ -25,6 +27,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  detail,
   onPress,
   isDestructive = false,
   accessibilityLabel,
@@ -44,6 +47,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {detail ? <View style={styles.detail}>{detail}</View> : null}
       </View>
       {trailing}
     </>
@@ -72,4 +76,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
+  detail: { flexDirection: 'row', marginTop: spacing.xs },
 });

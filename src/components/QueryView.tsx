@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ErrorState } from './ErrorState';
 import { LoadingView } from './LoadingView';
+import { ScreenLayoutContext } from './screenLayout';
 
 /** The part of a react-query result that `QueryView` reads. */
 export interface QueryState<Data> {
@@ -39,14 +41,23 @@ export function QueryFallback({
   query,
   skeleton,
 }: Omit<QueryViewProps<unknown>, 'children'>): ReactElement {
-  return query.error ? (
+  const { isScrollable, paddingBottom } = useContext(ScreenLayoutContext);
+  if (!query.error) {
+    return <LoadingView>{skeleton}</LoadingView>;
+  }
+  const errorState = (
     <ErrorState
       error={query.error}
       onRetry={query.refetch}
       isRetrying={query.isFetching}
     />
+  );
+  return isScrollable ? (
+    errorState
   ) : (
-    <LoadingView>{skeleton}</LoadingView>
+    <ScrollView contentContainerStyle={[styles.error, { paddingBottom }]}>
+      {errorState}
+    </ScrollView>
   );
 }
 
@@ -62,3 +73,7 @@ export function QueryView<Data>({
     <>{children(query.data)}</>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { flexGrow: 1 },
+});

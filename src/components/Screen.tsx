@@ -47,6 +47,8 @@ interface ScreenProps extends TitleBarProps {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** By default the footer is as wide as a form, so that no button spans a wide window. */
+  footerWidth?: ContentWidth;
   background?: 'gradient' | 'doodles' | 'plain';
   width?: ContentWidth;
   /** False when the content scrolls itself, as `ScreenList` does. */
@@ -63,6 +65,7 @@ export function Screen({
   children,
   header,
   footer,
+  footerWidth = 'form',
   background = 'gradient',
   width = 'wide',
   isScrollable = true,
@@ -83,20 +86,27 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
 
   // Padding centres the content, so that the whole window scrolls it.
-  const paddingHorizontal =
+  const calculatePadding = (maxWidth: ContentWidth): number =>
     (isWide ? spacing.xxl : spacing.lg) +
     Math.max(
       insets.left,
       insets.right,
-      (availableWidth - contentWidths[width]) / 2,
+      (availableWidth - contentWidths[maxWidth]) / 2,
     );
+  const paddingHorizontal = calculatePadding(width);
   const paddingTop = insets.top + (isWide ? spacing.xl : spacing.sm);
   const paddingBottom = spacing.xl + (footer ? 0 : bottomInset);
   const contentWidth = availableWidth - 2 * paddingHorizontal;
 
   return (
     <ScreenLayoutContext
-      value={{ contentWidth, paddingHorizontal, paddingBottom, refreshControl }}
+      value={{
+        contentWidth,
+        paddingHorizontal,
+        paddingBottom,
+        isScrollable,
+        refreshControl,
+      }}
     >
       <View role="main" style={styles.screen}>
         {background !== 'plain' && (
@@ -150,7 +160,10 @@ export function Screen({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
               styles.footer,
-              { paddingHorizontal, paddingBottom: bottomInset + spacing.md },
+              {
+                paddingHorizontal: calculatePadding(footerWidth),
+                paddingBottom: bottomInset + spacing.md,
+              },
             ]}
           >
             {footer}

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   contentWidths,
@@ -13,6 +13,7 @@ import {
 import { AppModal, type ModalControls } from './AppModal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SelectionScrollView } from './SelectionScrollView';
 
 interface SheetProps extends ModalControls {
   title: string;
@@ -58,12 +59,12 @@ export function Sheet({
           />
         </View>
         {isScrollable ? (
-          <ScrollView
+          <SelectionScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </SelectionScrollView>
         ) : (
           <View style={[styles.content, styles.listContent]}>{children}</View>
         )}

@@ -11,6 +11,7 @@ export interface ScreenLayout {
   contentWidth: number;
   paddingHorizontal: number;
   paddingBottom: number;
+  isScrollable: boolean;
   refreshControl?: ReactElement<RefreshControlProps>;
 }
 
@@ -19,4 +20,5 @@ export const ScreenLayoutContext = createContext<ScreenLayout>({
   contentWidth: 0,
   paddingHorizontal: 0,
   paddingBottom: 0,
+  isScrollable: true,
 });

@@ -69,7 +69,7 @@ export function FloatingTabBar({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   container: {
     position: 'absolute',
     left: spacing.lg,
@@ -86,7 +86,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.hero,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    // On a dark page no shadow separates the bar from the cards under it.
+    backgroundColor: isDark ? colors.mutedSurface : colors.surface,
     boxShadow: shadows.floating,
   },
   tab: {

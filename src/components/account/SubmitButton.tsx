@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { FormSubmission } from '../../hooks/useFormSubmission';
 import { getErrorMessage } from '../../i18n/errorMessage';
+import { contentWidths } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Callout } from '../Callout';
 
@@ -22,7 +24,12 @@ export function SubmitButton({
         {...buttonProps}
         isBusy={submission.isSubmitting}
         onPress={submission.submitForm}
+        style={styles.button}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { width: '100%', maxWidth: contentWidths.form, alignSelf: 'center' },
+});

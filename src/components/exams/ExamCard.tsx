@@ -7,7 +7,7 @@ import { useActiveStudent } from '../../hooks/useAccount';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { isExamForClass } from '../../services/exams/eligibility';
-import { spacing } from '../../theme';
+import { spacing, useBreakpoint } from '../../theme';
 import { formatShortDate } from '../../utils/formatDate';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -28,6 +28,7 @@ export function ExamCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { classLevel } = useActiveStudent();
+  const { isCompact, isMedium, isWide } = useBreakpoint();
   const { minClass, maxClass } = exam;
   const isEligible = isExamForClass(exam, classLevel);
   const classRange = t('exams.classRange', { minClass, maxClass });
@@ -35,44 +36,76 @@ export function ExamCard({
     ? formatShortDate(nextSession.startsAt)
     : t('exams.catalogue.noDate');
 
+  const icon = <ExamIcon examCode={exam.code} size={isMedium ? 56 : 44} />;
+  const badge = (
+    <>
+      {isEnrolled && (
+        <Badge label={t('exams.catalogue.enrolled')} tone="success" />
+      )}
+      {!isEligible && (
+        <Badge
+          icon={Lock}
+          label={
+            classLevel < minClass
+              ? t('exams.catalogue.fromClass', { minClass })
+              : classRange
+          }
+        />
+      )}
+    </>
+  );
+  const summary = (
+    <View style={styles.text}>
+      <AppText variant={isWide ? 'heading' : 'label'}>
+        {translateExamText(exam.title)}
+      </AppText>
+      {!exam.title.includes(exam.subject) && (
+        <AppText variant="caption" color="secondaryText">
+          {translateExamText(exam.subject)}
+        </AppText>
+      )}
+      <AppText variant="caption" color="secondaryText">
+        {isEligible ? `${classRange} · ${date}` : classRange}
+      </AppText>
+    </View>
+  );
+
   return (
     <Card
       onPress={() => navigation.navigate('ExamDetail', { examId: exam.id })}
-      style={styles.card}
+      style={[styles.card, !isMedium && styles.smallCard]}
     >
-      <View style={styles.top}>
-        <ExamIcon examCode={exam.code} size={44} />
-        {isEnrolled && (
-          <Badge label={t('exams.catalogue.enrolled')} tone="success" />
-        )}
-        {!isEligible && (
-          <Badge
-            icon={Lock}
-            label={
-              classLevel < minClass
-                ? t('exams.catalogue.fromClass', { minClass })
-                : classRange
-            }
-          />
-        )}
-      </View>
-      <View style={styles.text}>
-        <AppText variant="label">{translateExamText(exam.title)}</AppText>
-        {!exam.title.includes(exam.subject) && (
-          <AppText variant="caption" color="secondaryText">
-            {translateExamText(exam.subject)}
-          </AppText>
-        )}
-        <AppText variant="caption" color="secondaryText">
-          {isEligible ? `${classRange} · ${date}` : classRange}
+      {isCompact || isWide ? (
+        <View style={styles.row}>
+          {icon}
+          <View style={[styles.top, styles.fill]}>
+            {summary}
+            {badge}
+          </View>
+        </View>
+      ) : (
+        <>
+          <View style={styles.top}>
+            {icon}
+            {badge}
+          </View>
+          {summary}
+        </>
+      )}
+      {isMedium && (
+        <AppText color="secondaryText" numberOfLines={4}>
+          {translateExamText(exam.description)}
         </AppText>
-      </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  card: { flexGrow: 1 },
+  smallCard: { gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -80,5 +113,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  text: { gap: 2 },
+  text: { flexShrink: 1, gap: 2 },
 });

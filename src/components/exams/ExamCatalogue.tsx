@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveStudent } from '../../hooks/useAccount';
 import type { Schemas } from '../../services/api';
 import { isExamForClass } from '../../services/exams/eligibility';
+import { spacing, useBreakpoint } from '../../theme';
 import { ChipGroup } from '../ChipGroup';
 import { Columns } from '../Columns';
 import { EmptyState } from '../EmptyState';
@@ -13,8 +14,9 @@ import { ExamCard } from './ExamCard';
 const FILTERS = ['all', 'eligible', 'enrolled'] as const;
 
 function ExamGrid({ children }: { children: ReactNode }): ReactElement {
+  const { isMedium } = useBreakpoint();
   return (
-    <Columns minColumnWidth={150} maxColumnCount={4} gap={10}>
+    <Columns minColumnWidth={150} gap={isMedium ? spacing.md : 10}>
       {children}
     </Columns>
   );

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePracticePapers } from '../../hooks/queries/usePractice';
 import type { RootNavigation } from '../../navigation/types';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Columns } from '../Columns';
 
@@ -33,13 +35,19 @@ export function PracticeLinks({ examId }: { examId: string }): ReactElement {
         size="small"
         label={t('exams.detail.sampleQuestions')}
         onPress={openSampleQuestions}
+        style={styles.button}
       />
       <Button
         variant="secondary"
         size="small"
         label={t('practice.mockTests')}
         onPress={openPractice}
+        style={styles.button}
       />
     </Columns>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
+});

@@ -71,6 +71,7 @@ export const useFieldStyles = createThemedStyles(({ colors, typography }) => ({
     boxShadow: `0 0 0 1px ${colors.selectedBorder}`,
   },
   invalidBox: { borderColor: colors.error },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.error}` },
   disabledBox: { backgroundColor: colors.mutedSurface },
   input: {
     flex: 1,

@@ -28,7 +28,7 @@ export function TextBox({
       style={[
         styles.box,
         isInvalid && styles.invalidBox,
-        isFocused && styles.focusedBox,
+        isFocused && (isInvalid ? styles.focusedInvalidBox : styles.focusedBox),
         inputProps.readOnly && styles.disabledBox,
       ]}
     >

@@ -9,6 +9,7 @@ import {
   type EnrolmentStage,
 } from '../../services/exams/enrolmentStage';
 import type { Tone } from '../../theme';
+import { useBreakpoint } from '../../theme';
 import {
   countCalendarDays,
   formatDateTime,
@@ -39,6 +40,7 @@ export function EnrolmentRow({
 }: EnrolmentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useBreakpoint();
   const { id, exam, session, attemptId } = enrolment;
   const stage = getEnrolmentStage(enrolment, nowMs);
   const remainingDayCount = countCalendarDays(nowMs, session.startsAt);
@@ -68,6 +70,7 @@ export function EnrolmentRow({
   }
 
   const isTaken = stage === 'awaiting' || stage === 'published';
+  const badge = <Badge label={getBadgeLabel()} tone={TONE_BY_STAGE[stage]} />;
   return (
     <ListRow
       leading={<ExamIcon examCode={exam.code} />}
@@ -77,7 +80,8 @@ export function EnrolmentRow({
           ? t('home.takenOn', { date: formatShortDate(session.startsAt) })
           : formatDateTime(session.startsAt)
       }
-      trailing={<Badge label={getBadgeLabel()} tone={TONE_BY_STAGE[stage]} />}
+      trailing={!isCompact && badge}
+      detail={isCompact && badge}
       onPress={openEnrolment}
     />
   );

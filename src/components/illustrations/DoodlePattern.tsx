@@ -29,7 +29,7 @@ const ICONS = [
   DraftingCompass,
 ];
 const CELL_SIZE = 66;
-const ROW_OPACITIES = [0.22, 0.16, 0.1, 0.04];
+const ROW_OPACITIES = [0.22, 0.14, 0.06, 0.03];
 
 /** School doodles that fade out below the top of the screen. */
 export function DoodlePattern(): ReactElement {

@@ -49,7 +49,12 @@ function MedallistCard({
           {name}
         </AppText>
         {state ? (
-          <AppText variant="caption" color="secondaryText" align="center">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            numberOfLines={2}
+          >
             {state}
           </AppText>
         ) : null}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme, type Tone } from '../../theme';
+import { spacing, useBreakpoint, useTheme, type Tone } from '../../theme';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 
@@ -12,7 +12,7 @@ interface FactRowProps {
   text: string;
 }
 
-/** A heading and a paragraph beside an icon, as a row of a `ListCard`. */
+/** An icon, a heading and a paragraph, as a row of a `ListCard`. */
 export function FactRow({
   icon,
   tone,
@@ -20,20 +20,26 @@ export function FactRow({
   text,
 }: FactRowProps): ReactElement {
   const { colors } = useTheme();
+  const { isMedium } = useBreakpoint();
+  const paragraph = <AppText color="secondaryText">{text}</AppText>;
   return (
-    <View style={styles.row}>
-      <IconTile icon={icon} size={40} {...colors.tones[tone]} />
-      <View style={styles.text}>
-        <AppText variant="label" headingLevel={2}>
-          {title}
-        </AppText>
-        <AppText color="secondaryText">{text}</AppText>
+    <View style={styles.fact}>
+      <View style={styles.row}>
+        <IconTile icon={icon} size={40} {...colors.tones[tone]} />
+        <View style={styles.text}>
+          <AppText variant="label" headingLevel={2}>
+            {title}
+          </AppText>
+          {isMedium && paragraph}
+        </View>
       </View>
+      {!isMedium && paragraph}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 14 },
-  text: { flex: 1, gap: 2 },
+  fact: { gap: spacing.sm, paddingVertical: 14 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
 });

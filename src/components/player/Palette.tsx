@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { LocalAttempt } from '../../services/attempts/types';
 import { createThemedStyles, radius, spacing } from '../../theme';
@@ -8,6 +8,7 @@ import type { ModalControls } from '../AppModal';
 import { Button } from '../Button';
 import { Divider } from '../Divider';
 import { CameraPreview } from '../proctoring/CameraPreview';
+import { SelectionScrollView } from '../SelectionScrollView';
 import { Sheet } from '../Sheet';
 import { PaletteGrid } from './PaletteGrid';
 import { PaletteLegend } from './PaletteLegend';
@@ -71,9 +72,9 @@ export function PalettePanel({
         <PaletteLegend />
         <Divider />
       </View>
-      <ScrollView contentContainerStyle={styles.grid}>
+      <SelectionScrollView contentContainerStyle={styles.grid}>
         <PaletteGrid onSelect={goToQuestion} />
-      </ScrollView>
+      </SelectionScrollView>
     </View>
   );
 }

@@ -65,7 +65,12 @@ export function SubmissionHeadline(
         {...ILLUSTRATIONS[props.status]}
         width={isCompact ? 140 : 200}
       />
-      <AppText variant="title" align="center" headingLevel={1}>
+      <AppText
+        variant="title"
+        align="center"
+        headingLevel={1}
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </AppText>
       <AppText variant="lead" color="secondaryText" align="center">

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useBreakpoint } from '../../theme';
 import { formatShortDate } from '../../utils/formatDate';
 import { formatScore } from '../../utils/formatResult';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
-
-const RECENT_SCORE_COUNT = 2;
 
 type ScoredAttempt = Schemas['AttemptSummary'] & { score: number };
 
@@ -25,6 +23,7 @@ interface MockRowProps {
 function PastScores({ mock, attempts }: MockRowProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const recentScoreCount = useBreakpoint().isCompact ? 1 : 2;
   const scoredAttempts = attempts.filter(
     (attempt): attempt is ScoredAttempt => attempt.score !== null,
   );
@@ -36,7 +35,7 @@ function PastScores({ mock, attempts }: MockRowProps): ReactElement | null {
   }
   const recentAttempts = scoredAttempts
     .filter(attempt => attempt !== bestAttempt)
-    .slice(0, RECENT_SCORE_COUNT);
+    .slice(0, recentScoreCount);
   return (
     <View style={styles.scores}>
       {[bestAttempt, ...recentAttempts].map(attempt => {

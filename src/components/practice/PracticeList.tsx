@@ -13,6 +13,7 @@ import { EmptyState } from '../EmptyState';
 import { ProgressCard } from '../results/ProgressCard';
 import { LearnSection } from './LearnSection';
 import { MockSection } from './MockSection';
+import { PracticeIntro } from './PracticeIntro';
 
 interface PracticeListProps {
   exams: Schemas['Exam'][];
@@ -78,7 +79,7 @@ export function PracticeList({
         onChange={onSelectExam}
         isScrollable
       />
-      <ProgressCard examId={exam.id} />
+      <ProgressCard examId={exam.id} fallback={<PracticeIntro exam={exam} />} />
       <Columns>
         <LearnSection
           exam={exam}

@@ -16,7 +16,7 @@ import type { ExamEntryProps } from './StartFooter';
 /** Start needs both devices and a photo. It never needs a detected face. */
 export function ProctoredEntry(props: ExamEntryProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useBreakpoint();
+  const { isMedium } = useBreakpoint();
   const { deviceCheck, areDevicesWorking } = useDeviceCheck();
   const [photo, setPhoto] = useState<ReferencePhoto | null>(null);
   const isPhotoOpen =
@@ -35,7 +35,7 @@ export function ProctoredEntry(props: ExamEntryProps): ReactElement {
       photo={photo}
       unmetRequirement={getUnmetRequirement()}
     >
-      {isWide && <SessionSummaryCard enrolment={props.enrolment} />}
+      {isMedium && <SessionSummaryCard enrolment={props.enrolment} />}
       <DeviceCheckPanel
         deviceCheck={deviceCheck}
         extraRow={

@@ -14,7 +14,7 @@ import { getErrorMessage } from '../../i18n/errorMessage';
 import { translateExamText } from '../../i18n/examText';
 import { hasErrorCode, type Schemas } from '../../services/api';
 import { getEntryTimes } from '../../services/proctoring/examEntry';
-import { contentWidths, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCountdown, formatDuration } from '../../utils/formatDuration';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -49,10 +49,10 @@ function WindowCountdown({
     isOpen ? 'proctoring.preExam.closesIn' : 'proctoring.preExam.opensIn',
     { exam: translateExamText(enrolment.exam.title) },
   );
-  const countdown =
-    remainingSec > secondsInDay
-      ? formatDuration(remainingSec)
-      : formatCountdown(remainingSec);
+  const isDaysAway = remainingSec > secondsInDay;
+  const countdown = isDaysAway
+    ? formatDuration(remainingSec)
+    : formatCountdown(remainingSec);
   return (
     <View
       accessible
@@ -63,7 +63,7 @@ function WindowCountdown({
       <AppText align="center">{label}</AppText>
       <AppText
         variant="label"
-        style={{ minWidth: countdown.length * CHARACTER_WIDTH }}
+        style={!isDaysAway && { minWidth: countdown.length * CHARACTER_WIDTH }}
       >
         {countdown}
       </AppText>
@@ -161,10 +161,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.xs,
   },
-  footer: {
-    width: '100%',
-    maxWidth: contentWidths.form,
-    alignSelf: 'center',
-    gap: spacing.sm,
-  },
+  footer: { gap: spacing.sm },
 });

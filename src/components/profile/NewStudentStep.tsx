@@ -52,7 +52,7 @@ export function NewStudentStep({
     <Screen
       title={t('navigation.titles.ProfileSetup')}
       headerRight={<StepBadge step={2} />}
-      width="form"
+      width="reading"
     >
       <ProfileFields form={form} />
       <SubmitButton label={t('profile.save')} submission={submission} />

@@ -12,6 +12,7 @@ import {
 } from '../../services/account/studentLimits';
 import { formatState, INDIAN_STATES } from '../../utils/indianStates';
 import { Card } from '../Card';
+import { Columns } from '../Columns';
 import { DateField } from '../form/DateField';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
@@ -49,49 +50,53 @@ export function ProfileFields({
     maxLength: MAX_LENGTHS.name,
   } as const;
   return (
-    <>
-      <SectionHeader title={t('profile.studentSection')} />
-      <Card>
-        <TextField
-          {...nameProps}
-          name="name"
-          label={t('profile.name')}
-          hint={t('profile.nameHint')}
-          autoComplete="off"
-        />
-        <SelectField
-          control={control}
-          name="classLevel"
-          label={t('profile.classLevel')}
-          hint={isClassLocked ? t('errors.codes.class_locked') : undefined}
-          options={classOptions}
-          isDisabled={isClassLocked}
-        />
-        <DateField
-          control={control}
-          name="dob"
-          label={t('profile.dob')}
-          {...birthDateRange}
-        />
-        <TextField
-          {...nameProps}
-          name="guardianName"
-          label={t('profile.guardianName')}
-          autoComplete="name"
-        />
-      </Card>
-      <SectionHeader title={t('profile.schoolSection')} />
-      <Card>
-        <SelectField
-          control={control}
-          name="state"
-          label={t('profile.state')}
-          options={stateOptions}
-          isSearchable
-        />
-        <SchoolField form={form} />
-        <TextField {...nameProps} name="city" label={t('profile.city')} />
-      </Card>
-    </>
+    <Columns>
+      <>
+        <SectionHeader title={t('profile.studentSection')} />
+        <Card>
+          <TextField
+            {...nameProps}
+            name="name"
+            label={t('profile.name')}
+            hint={t('profile.nameHint')}
+            autoComplete="off"
+          />
+          <SelectField
+            control={control}
+            name="classLevel"
+            label={t('profile.classLevel')}
+            hint={isClassLocked ? t('errors.codes.class_locked') : undefined}
+            options={classOptions}
+            isDisabled={isClassLocked}
+          />
+          <DateField
+            control={control}
+            name="dob"
+            label={t('profile.dob')}
+            {...birthDateRange}
+          />
+          <TextField
+            {...nameProps}
+            name="guardianName"
+            label={t('profile.guardianName')}
+            autoComplete="name"
+          />
+        </Card>
+      </>
+      <>
+        <SectionHeader title={t('profile.schoolSection')} />
+        <Card>
+          <SelectField
+            control={control}
+            name="state"
+            label={t('profile.state')}
+            options={stateOptions}
+            isSearchable
+          />
+          <SchoolField form={form} />
+          <TextField {...nameProps} name="city" label={t('profile.city')} />
+        </Card>
+      </>
+    </Columns>
   );
 }

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { RichText } from './RichText';
-import { getTextVariants } from './textVariants';
+import { useTextVariants } from './textVariants';
 
 interface ExplanationCardProps {
   explanation: string;
@@ -23,6 +23,7 @@ export function ExplanationCard({
   children,
 }: ExplanationCardProps): ReactElement | null {
   const { t } = useTranslation();
+  const variants = useTextVariants(classLevel);
   if (!explanation && !children) {
     return null;
   }
@@ -36,7 +37,7 @@ export function ExplanationCard({
           <RichText
             text={explanation}
             formulas={formulas}
-            variant={getTextVariants(classLevel).explanation}
+            variant={variants.explanation}
           />
         </>
       ) : null}

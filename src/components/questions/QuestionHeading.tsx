@@ -35,7 +35,7 @@ export function QuestionHeading({
           {section}
         </AppText>
       </View>
-      {children}
+      <View style={[styles.row, styles.badges]}>{children}</View>
     </View>
   );
 }
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   text: { flexGrow: 1, flexBasis: 150 },
+  badges: { flexShrink: 1 },
 });

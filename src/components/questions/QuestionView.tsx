@@ -12,7 +12,7 @@ import { ImageZoomButton } from './ImageZoomButton';
 import { OptionButton, type OptionState } from './OptionButton';
 import { PaperImage } from './PaperImage';
 import { RichText } from './RichText';
-import { getTextVariants } from './textVariants';
+import { useTextVariants } from './textVariants';
 
 const MAX_IMAGE_HEIGHT = 260;
 const MAX_SHORT_OPTION_LENGTH = 48;
@@ -44,11 +44,15 @@ export function QuestionView({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isMedium } = useBreakpoint();
-  const variants = getTextVariants(classLevel);
+  const variants = useTextVariants(classLevel);
   const hasOnlyImageOptions = question.options.every(option => option === '');
   const hasShortOptions = question.options.every(
     option => option.length <= MAX_SHORT_OPTION_LENGTH,
   );
+  // TeX sets the digits of an inline fraction at 70% of the text's size.
+  const hasFractionOptions =
+    hasShortOptions &&
+    question.options.some(option => option.includes('\\frac'));
   const hasTwoColumns = hasOnlyImageOptions || (isMedium && hasShortOptions);
 
   function getOptionState(index: number): OptionState {
@@ -93,7 +97,7 @@ export function QuestionView({
               text={option}
               image={question.optionImages[index] ?? null}
               formulas={formulas}
-              variant={variants.option}
+              variant={hasFractionOptions ? 'largeOption' : variants.option}
               state={getOptionState(index)}
               isChosen={index === chosenIndex}
               onChoose={onChoose}

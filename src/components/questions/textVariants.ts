@@ -1,4 +1,4 @@
-import type { TextVariant } from '../../theme';
+import { useBreakpoint, type TextVariant } from '../../theme';
 
 const MAX_EARLY_READER_CLASS = 2;
 
@@ -7,9 +7,10 @@ type QuestionTextVariants = Record<
   TextVariant
 >;
 
-/** Class 1 and 2 get larger type. */
-export function getTextVariants(classLevel: number): QuestionTextVariants {
-  return classLevel <= MAX_EARLY_READER_CLASS
+/** Class 1 and 2 get larger type, as does every class on a tablet or a computer. */
+export function useTextVariants(classLevel: number): QuestionTextVariants {
+  const { isMedium } = useBreakpoint();
+  return isMedium || classLevel <= MAX_EARLY_READER_CLASS
     ? {
         question: 'largeQuestion',
         option: 'largeOption',

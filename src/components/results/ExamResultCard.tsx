@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { spacing, type Tone } from '../../theme';
+import { createThemedStyles, radius, spacing, type Tone } from '../../theme';
 import { formatDateTime, formatFullDate } from '../../utils/formatDate';
 import { formatPercent } from '../../utils/formatNumber';
 import { formatPercentile, formatScore } from '../../utils/formatResult';
@@ -14,6 +18,7 @@ import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ExamIcon } from '../ExamIcon';
+import { Icon } from '../Icon';
 import { StatRow } from '../StatRow';
 import { RankTiles } from './RankTiles';
 
@@ -28,19 +33,30 @@ const STATUS_TONES: Record<ResultSummary['status'], Tone> = {
   disqualified: 'error',
 };
 
+const STATUS_ICONS = {
+  awaiting: Hourglass,
+  held: CirclePause,
+  absent: CalendarX,
+  disqualified: Ban,
+};
+
 function ResultDetails({ result }: { result: ResultSummary }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { status } = result;
 
   if (status !== 'published' && status !== 'revised') {
     return (
       <>
-        <AppText color="secondaryText">
-          {t(`results.list.notes.${status}`, {
-            date: result.resultsAt && formatDateTime(result.resultsAt),
-          })}
-        </AppText>
+        <View style={styles.note}>
+          <Icon icon={STATUS_ICONS[status]} size={24} />
+          <AppText color="secondaryText" align="center">
+            {t(`results.list.notes.${status}`, {
+              date: result.resultsAt && formatDateTime(result.resultsAt),
+            })}
+          </AppText>
+        </View>
         {status === 'disqualified' && (
           <Button
             label={t('results.list.getHelp')}
@@ -92,8 +108,9 @@ export function ExamResultCard({
   result: ResultSummary;
 }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         <ExamIcon examCode={result.examCode} />
         <View style={styles.text}>
@@ -116,7 +133,17 @@ export function ExamResultCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexGrow: 1 },
+  note: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.mutedSurface,
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   statusRow: {
@@ -126,4 +153,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-});
+}));

@@ -43,18 +43,20 @@ function TrendBadge({
   );
 }
 
-/** Score and accuracy over the latest tests of one exam. Renders nothing until there is a result. */
+/** Score and accuracy over the latest tests of one exam. Renders `fallback` until there is a result. */
 export function ProgressCard({
   examId,
+  fallback = null,
 }: {
   examId: string;
+  fallback?: ReactElement | null;
 }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const [metric, setMetric] = useState<(typeof METRICS)[number]>('score');
   const progress = useProgress().data?.find(exam => exam.examId === examId);
   if (!progress) {
-    return null;
+    return fallback;
   }
   const points = progress.points.map(
     ({ attemptId, takenAt, kind, score, maxScore, accuracy }) => {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import { formatShortDate } from '../../utils/formatDate';
 import { formatPercent } from '../../utils/formatNumber';
@@ -10,6 +10,7 @@ const CHART_HEIGHT = 128;
 const PLOT_TOP = 28;
 const PLOT_BOTTOM = 84;
 const BASELINE = 106;
+const GRID_LINES = [PLOT_TOP, (PLOT_TOP + BASELINE) / 2, BASELINE];
 const SIDE_MARGIN = 18;
 const LABEL_WIDTH = 52;
 /** The least range of the vertical axis, so that a small change does not look like a large one. */
@@ -72,6 +73,17 @@ export function ProgressChart({
       style={styles.chart}
     >
       <Svg width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
+        {GRID_LINES.map(y => (
+          <Line
+            key={y}
+            x1={0}
+            x2={width}
+            y1={y}
+            y2={y}
+            stroke={colors.border}
+            strokeDasharray="3 4"
+          />
+        ))}
         {markers.length > 1 && (
           <>
             <Polygon

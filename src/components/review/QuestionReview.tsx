@@ -141,6 +141,7 @@ export function QuestionReview({
     <Screen
       header={header}
       footer={footer}
+      footerWidth="wide"
       background="plain"
       contentKey={question.id}
     >
@@ -173,7 +174,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  button: { flex: 1, maxWidth: 280 },
+  button: { flex: 1, maxWidth: 200 },
   columns: { flexGrow: 1, flexDirection: 'row', gap: spacing.xl },
   question: { flex: 1 },
   grid: { width: 260, alignSelf: 'flex-start' },

@@ -14,14 +14,14 @@ import { HeroCard } from '../HeroCard';
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isMedium } = useBreakpoint();
+  const { isCompact, isMedium } = useBreakpoint();
   const { name, classLevel, school, city, state } = useActiveStudent();
   return (
     <HeroCard style={isMedium && styles.row}>
       <View style={[styles.row, isMedium && styles.fill]}>
-        <Avatar name={name} size={60} />
+        <Avatar name={name} size={isCompact ? 44 : 60} />
         <View style={styles.fill}>
-          <AppText variant="subtitle" color="onHero">
+          <AppText variant={isCompact ? 'heading' : 'subtitle'} color="onHero">
             {name}
           </AppText>
           <AppText color="onHeroSecondary">{`${t('common.classLevel', { classLevel })} · ${school}`}</AppText>

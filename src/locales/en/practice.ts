@@ -2,6 +2,8 @@ export const practice = {
   best: 'Best {{score}}',
   empty: 'Practice for Class {{classLevel}} is coming soon',
   examLabel: 'Exam to practise',
+  intro:
+    'Warm up with a few questions, then take a mock test. Your scores will show here.',
   learn: 'Learn',
   mistakes: 'My mistakes',
   mistakesHint: 'Questions that you miss come back here',

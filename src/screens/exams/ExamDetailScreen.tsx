@@ -34,11 +34,13 @@ export function ExamDetailScreen({
 
   if (!exam) {
     const skeleton = (
-      <>
-        <Skeleton height={64} />
-        <Skeleton height={76} />
+      <Columns>
+        <>
+          <Skeleton height={64} />
+          <Skeleton height={76} />
+        </>
         <ListSkeleton />
-      </>
+      </Columns>
     );
     const action = {
       label: t('home.empty.browse'),

@@ -16,11 +16,13 @@ export function HomeScreen(): ReactElement {
   const enrolmentsQuery = useEnrolments();
   const refetchAll = useRefetchAll();
   const skeleton = (
-    <>
-      <Skeleton height={176} />
-      <Skeleton height={94} />
+    <Columns>
+      <>
+        <Skeleton height={176} />
+        <Skeleton height={94} />
+      </>
       <ListSkeleton />
-    </>
+    </Columns>
   );
   return (
     <Screen header={<StudentBar />} onRefresh={refetchAll}>

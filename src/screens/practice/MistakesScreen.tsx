@@ -21,7 +21,7 @@ import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
 import { countMistakes } from '../../services/results/practiceAnswers';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useBreakpoint, useTheme } from '../../theme';
 import { formatShortDate } from '../../utils/formatDate';
 
 interface MistakeListProps {
@@ -36,9 +36,10 @@ function MistakeList({
 }: MistakeListProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isMedium } = useBreakpoint();
   return (
     <>
-      <HeroCard style={styles.hero}>
+      <HeroCard style={[styles.hero, isMedium && styles.wideHero]}>
         <View style={styles.summary}>
           <IconTile
             icon={RotateCcw}
@@ -152,6 +153,13 @@ export function MistakesScreen({
 
 const styles = StyleSheet.create({
   hero: { gap: spacing.lg },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wideHero: { flexDirection: 'row', alignItems: 'center', padding: spacing.xl },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   text: { flex: 1, gap: spacing.xs },
 });

@@ -55,6 +55,7 @@ export function LeaderboardScreen({
       width="reading"
       isScrollable={false}
       footer={pinnedRow}
+      footerWidth="reading"
       onRefresh={query.refetch}
       contentStyle={styles.content}
     >

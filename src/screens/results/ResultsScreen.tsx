@@ -70,7 +70,11 @@ export function ResultsScreen({
                 {exams.length > 0 && (
                   <>
                     <SectionHeader title={t('results.list.exams')} />
-                    <Columns minColumnWidth={300} maxColumnCount={3}>
+                    <Columns
+                      minColumnWidth={300}
+                      maxColumnCount={3}
+                      gap={spacing.md}
+                    >
                       {exams.map(result => (
                         <ExamResultCard key={result.id} result={result} />
                       ))}
