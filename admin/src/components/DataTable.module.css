@@ -2,6 +2,12 @@
   position: relative;
   overflow-x: auto;
   outline-offset: -2px;
+  /* A shadow marks hidden columns. The first layer covers it at the end of the scroll. */
+  background:
+    linear-gradient(var(--mantine-color-body) 0 0) right / 1rem 100% no-repeat
+      local,
+    linear-gradient(to left, var(--padak-border), transparent) right / 1rem 100%
+      no-repeat;
 }
 
 .linkedRow {

@@ -1,5 +1,9 @@
 .grid {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: var(--mantine-spacing-sm);
+}
+
+.grid > * {
+  flex: 1 1 8.5rem;
 }

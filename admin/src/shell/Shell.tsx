@@ -7,7 +7,7 @@ import {
   Flex,
   Group,
 } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDisclosure, useNetwork } from '@mantine/hooks';
 import { useRef, type ReactElement } from 'react';
 import {
   matchPath,
@@ -17,6 +17,7 @@ import {
   useLocation,
   useNavigation,
 } from 'react-router';
+import { Callout } from '../components/Callout';
 import { Logo } from '../components/Logo';
 import { ForbiddenPage } from '../components/MessagePages';
 import { PageSkeleton } from '../components/Skeletons';
@@ -50,6 +51,7 @@ function CurrentPage(): ReactElement {
 
 export function Shell(): ReactElement {
   const [isDrawerOpen, drawer] = useDisclosure();
+  const { online } = useNetwork();
   const mainRef = useRef<HTMLElement>(null);
   return (
     <Flex direction={{ base: 'column', md: 'row' }} mih="100dvh">
@@ -93,6 +95,14 @@ export function Shell(): ReactElement {
       </Drawer.Root>
       <main ref={mainRef} tabIndex={-1} className={classes.main}>
         <Container size={1440} p={{ base: 'md', md: 'lg' }}>
+          {!online && (
+            <Box mb="md">
+              <Callout tone="warning">
+                You are offline. This page may be out of date, and nothing can
+                be saved.
+              </Callout>
+            </Box>
+          )}
           <CurrentPage />
         </Container>
       </main>

@@ -21,6 +21,11 @@
   box-shadow: 0 0 0 1px var(--input-bd);
 }
 
+.input:disabled {
+  color: var(--mantine-color-dimmed);
+  opacity: 1;
+}
+
 .inputLabel {
   margin-bottom: 0.25rem;
 }

@@ -113,7 +113,11 @@ export function ClassPaperFields({
               />
             )}
             {upcomingSession && (
-              <Text size="xs" c={isChosen ? 'yellow' : 'dimmed'}>
+              <Text
+                size="xs"
+                flex="1 1 8rem"
+                c={isChosen ? 'yellow' : 'dimmed'}
+              >
                 Already scheduled for {formatDate(upcomingSession.startsAt)}
               </Text>
             )}
