@@ -41,12 +41,14 @@ export function createLaunchOptions(
 }
 
 /** Prefers the headless shell, which spends no CPU time on a browser window. */
-export function createHeadlessShellOptions(): LaunchOptions {
+export function createHeadlessShellOptions(
+  extraArguments: string[] = [],
+): LaunchOptions {
   return {
     executablePath: findChromium([
       'chromium-headless-shell',
       ...EXECUTABLE_NAMES,
     ]),
-    args: CHROMIUM_ARGUMENTS,
+    args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
   };
 }

@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import type { StaffRole } from '../../server/src/db/schema/index.ts';
+import type { TestServer } from '../../server/test/support/testServer.ts';
 
 /** Runs in the page, and stores what `accountStore.startSession` stores. */
 async function storeSession(accountRecord: string): Promise<void> {
@@ -33,4 +35,17 @@ export async function signInAccount(
     storeSession,
     JSON.stringify({ account, activeStudentId }),
   );
+}
+
+/** Signs `page` in to the console as a new staff member. */
+export async function signInStaffMember(
+  page: Page,
+  server: TestServer,
+  role?: StaffRole,
+): Promise<void> {
+  const { headers } = await server.signInStaff(role);
+  const [name = '', value = ''] = headers.Cookie?.split('=') ?? [];
+  await page
+    .context()
+    .addCookies([{ name, value, domain: '127.0.0.1', path: '/api/v1/admin' }]);
 }

@@ -10,7 +10,7 @@ import type { StaffRole } from '../../server/src/db/schema/index.ts';
 import type { TestServer } from '../../server/test/support/testServer.ts';
 import { recordConsoleProblems } from './consoleProblems.ts';
 import { startServer, type WorkerServer } from './server.ts';
-import { signInAccount } from './signIn.ts';
+import { signInAccount, signInStaffMember } from './signIn.ts';
 
 export { expect, FIXTURE_PASSWORD };
 
@@ -88,15 +88,9 @@ export const test = baseTest.extend<
     ),
 
   signInStaff: ({ page, server }, provide) =>
-    provide(async (role, targetPage = page) => {
-      const { headers } = await server.signInStaff(role);
-      const [name = '', value = ''] = headers.Cookie?.split('=') ?? [];
-      await targetPage
-        .context()
-        .addCookies([
-          { name, value, domain: '127.0.0.1', path: '/api/v1/admin' },
-        ]);
-    }),
+    provide((role, targetPage = page) =>
+      signInStaffMember(targetPage, server, role),
+    ),
 
   advanceSeconds: async ({ page, server }, provide) => {
     await page.clock.install();

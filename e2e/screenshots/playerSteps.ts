@@ -1,0 +1,118 @@
+import type { QuestionRow } from '../../server/src/db/schema/index.ts';
+import { enrolStudent, signInNewStudent } from './dataSteps.ts';
+import { LONG_PAPER, LONG_PROFILE } from './longContent.ts';
+import {
+  openPath,
+  pressButton,
+  pressKeys,
+  waitForText,
+} from './browserSteps.ts';
+import {
+  combineSteps,
+  getPathParam,
+  type Messages,
+  type Step,
+} from './scene.ts';
+import { findMock } from './sceneData.ts';
+
+export function openPreExam(sessionParamName: string): Step {
+  return combineSteps(
+    signInNewStudent(),
+    enrolStudent(sessionParamName),
+    openPath('/get-ready/:enrolmentId'),
+  );
+}
+
+export function startExam({ proctoring, attempt }: Messages): Step {
+  return combineSteps(
+    pressButton(proctoring.preExam.start),
+    waitForText(attempt.save.saved),
+  );
+}
+
+export function startMock({ attempt }: Messages): Step {
+  return combineSteps(
+    pressButton(attempt.mockStart.start),
+    waitForText(attempt.save.saved),
+  );
+}
+
+export function openStarterMock(examCode: string, classLevel: number): Step {
+  return combineSteps(signInNewStudent({ classLevel }), context => {
+    context.paper = findMock(context.data.mocks, examCode, classLevel);
+    return openPath(`/practice/mocks/${context.paper.id}`)(context);
+  });
+}
+
+/** Appends a 60th question, whose options are figures from the starter mocks. */
+export const openLongMock = combineSteps(
+  signInNewStudent({ ...LONG_PROFILE, classLevel: LONG_PAPER.classLevel }),
+  async context => {
+    const optionImages = context.data.mocks
+      .flatMap(mock => mock.questions.flatMap(({ image }) => image ?? []))
+      .slice(0, 4);
+    const question = {
+      text: 'Which picture shows a pattern?',
+      options: optionImages.map(() => ''),
+      optionImages,
+    };
+    const { id } = await context.server.fixtures.createPaper({
+      ...LONG_PAPER,
+      sections: [
+        ...LONG_PAPER.sections,
+        { name: 'Pictures', questions: [question] },
+      ],
+      examId: getPathParam(context, 'rmoExamId'),
+    });
+    await openPath(`/practice/mocks/${id}`)(context);
+  },
+);
+
+export function openQuestion({ attempt }: Messages, number: number): Step {
+  return combineSteps(
+    pressButton(attempt.palette.title),
+    pressButton(attempt.palette.cell.replace('{{number}}', String(number))),
+    ({ page }) => page.getByRole('dialog').waitFor({ state: 'hidden' }),
+  );
+}
+
+/** Opens the starter mock's question for which `measureQuestion` is largest. */
+export function openLargestQuestion(
+  messages: Messages,
+  measureQuestion: (question: QuestionRow) => number,
+): Step {
+  return context => {
+    const sizes = context.paper?.questions.map(measureQuestion) ?? [];
+    return openQuestion(
+      messages,
+      sizes.indexOf(Math.max(...sizes)) + 1,
+    )(context);
+  };
+}
+
+/** Leaves a question in each of the palette's five states, and stops on the sixth. */
+export const answerQuestions = pressKeys(
+  ...['a', 'b', '', 'cm', 'm'].flatMap(keys => [...keys, 'ArrowRight']),
+  'c',
+);
+
+export const stopCamera: Step = ({ page }) =>
+  page
+    .locator('video')
+    .last()
+    .evaluate((video: HTMLVideoElement) => {
+      for (const track of (video.srcObject as MediaStream).getVideoTracks()) {
+        track.stop();
+        track.dispatchEvent(new Event('ended'));
+      }
+    });
+
+/** Chromium's fake prompt accepts every request, so the refusal is made in the page. */
+export const denyDevices: Step = async ({ page }) => {
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+};
