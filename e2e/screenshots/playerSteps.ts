@@ -1,3 +1,4 @@
+import type { PaperValues } from '../../server/dev/fixtures.ts';
 import type { QuestionRow } from '../../server/src/db/schema/index.ts';
 import { enrolStudent, signInNewStudent } from './dataSteps.ts';
 import { LONG_PAPER, LONG_PROFILE } from './longContent.ts';
@@ -44,10 +45,20 @@ export function openStarterMock(examCode: string, classLevel: number): Step {
   });
 }
 
+function openNewMock(values: PaperValues): Step {
+  return async context => {
+    const { id } = await context.server.fixtures.createPaper({
+      ...values,
+      examId: getPathParam(context, 'rmoExamId'),
+    });
+    await openPath(`/practice/mocks/${id}`)(context);
+  };
+}
+
 /** Appends a 60th question, whose options are figures from the starter mocks. */
 export const openLongMock = combineSteps(
   signInNewStudent({ ...LONG_PROFILE, classLevel: LONG_PAPER.classLevel }),
-  async context => {
+  context => {
     const optionImages = context.data.mocks
       .flatMap(mock => mock.questions.flatMap(({ image }) => image ?? []))
       .slice(0, 4);
@@ -56,16 +67,19 @@ export const openLongMock = combineSteps(
       options: optionImages.map(() => ''),
       optionImages,
     };
-    const { id } = await context.server.fixtures.createPaper({
+    return openNewMock({
       ...LONG_PAPER,
       sections: [
         ...LONG_PAPER.sections,
         { name: 'Pictures', questions: [question] },
       ],
-      examId: getPathParam(context, 'rmoExamId'),
-    });
-    await openPath(`/practice/mocks/${id}`)(context);
+    })(context);
   },
+);
+
+export const openOneMinuteMock = combineSteps(
+  signInNewStudent({ classLevel: 8 }),
+  openNewMock({ title: 'Speed round', classLevel: 8, durationMinutes: 1 }),
 );
 
 export function openQuestion({ attempt }: Messages, number: number): Step {
