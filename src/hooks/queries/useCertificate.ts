@@ -12,7 +12,7 @@ import { useApi, useServices } from '../useRuntime';
 export function useShareCertificate({
   attemptId,
   examCode,
-}: Schemas['ResultStats']): UseMutationResult<void, Error, void> {
+}: Schemas['ResultStats']): UseMutationResult<void, unknown, void> {
   const api = useApi();
   const { connectivity, fileSharer } = useServices();
   return useMutation({
