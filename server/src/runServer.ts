@@ -5,7 +5,7 @@ import { bindMessageClasses } from './http/messageClasses.ts';
 import { createMetricsApp } from './http/metrics.ts';
 import { startWorker } from './jobs/worker.ts';
 
-/** The listeners stay, because npm forwards a signal that the process group has already received. */
+/** The listeners stay, so that a repeated signal, from a terminal and from a parent process, does not abort the shutdown. */
 function waitForSignal(): Promise<NodeJS.Signals> {
   return new Promise(resolve =>
     process.on('SIGINT', resolve).on('SIGTERM', resolve),

@@ -9,6 +9,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 120_000;
 /** A prepared plan that scans a small table outlives the table's growth in an exam's first minute. A new connection plans again. */
 const MAX_CONNECTION_USE_COUNT = 2000;
 const casing = 'snake_case';
@@ -27,6 +28,7 @@ export function connectDatabase(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     maxUses: MAX_CONNECTION_USE_COUNT,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,

@@ -2,6 +2,7 @@ import { constants, gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
 
 const MIN_COMPRESSED_LENGTH = 2048;
+const GZIP_OPTIONS = { level: constants.Z_BEST_SPEED };
 
 /** Compresses the reply to a large read. Doing so synchronously takes about as long as serializing it, and less CPU than a stream. */
 export function sendJson(
@@ -19,7 +20,7 @@ export function sendJson(
     response
       .vary('Accept-Encoding')
       .set('Content-Encoding', 'gzip')
-      .end(gzipSync(json, { level: constants.Z_BEST_SPEED }));
+      .end(gzipSync(json, GZIP_OPTIONS));
   } else {
     response.end(json);
   }

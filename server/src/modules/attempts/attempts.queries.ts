@@ -31,9 +31,23 @@ const STUDENT_ATTEMPTS_SQL = `
 
 type AttemptKey = [studentId: string, attemptId: string];
 
-const selectAttempt = definePreparedQuery<AttemptKey, StoredAttempt>(
+/** In JSON, an instant is a string. */
+type JsonResponse = Omit<SavedResponse, 'updatedAt'> & { updatedAt: string };
+
+const selectAttempt = definePreparedQuery<
+  AttemptKey,
+  StoredAttempt & { responses: JsonResponse[] }
+>(
   'select_attempt',
-  `${STUDENT_ATTEMPTS_SQL} and attempts.id = $2`,
+  `select attempt.*, (
+    select coalesce(json_agg(response), '[]') from (
+      select attempt_id as "attemptId", question_id as "questionId", chosen_index as "chosenIndex",
+        marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec", updated_at as "updatedAt"
+      from responses
+      where attempt_id = $2
+    ) as response
+  ) as responses
+  from (${STUDENT_ATTEMPTS_SQL} and attempts.id = $2) as attempt`,
 );
 
 const selectAttemptForUpdate = definePreparedQuery<AttemptKey, StoredAttempt>(
@@ -57,18 +71,7 @@ export const selectAttemptPage = definePreparedQuery<
   limit $4 offset $5`,
 );
 
-const selectResponses = definePreparedQuery<[attemptId: string], SavedResponse>(
-  'select_responses',
-  `select attempt_id as "attemptId", question_id as "questionId", chosen_index as "chosenIndex",
-    marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec", updated_at as "updatedAt"
-  from responses
-  where attempt_id = $1`,
-);
-
-function requireAttempt(
-  [attempt]: StoredAttempt[],
-  attemptId: string,
-): StoredAttempt {
+function requireAttempt<Row>([attempt]: Row[], attemptId: string): Row {
   if (!attempt) {
     throw new NotFoundError('attempt', attemptId);
   }
@@ -100,7 +103,10 @@ export async function loadAttempt(
   return {
     ...attempt,
     serverTime: now,
-    responses: await selectResponses(database, attemptId),
+    responses: attempt.responses.map(response => ({
+      ...response,
+      updatedAt: new Date(response.updatedAt),
+    })),
     questionOrder: await loadQuestionOrder(
       database,
       attempt.paperId,

@@ -5,10 +5,11 @@ import { loadPage, type Page } from '../../http/pagination.ts';
 import { loadStaffExamSession } from '../exams/sessions.queries.ts';
 import type { StaffExamSession } from '../exams/sessions.schemas.ts';
 import { buildSearchCondition } from '../students/students.admin.service.ts';
-import type {
-  Candidate,
-  CandidateFilter,
-  MonitorCounts,
+import {
+  candidateStatusSchema,
+  type Candidate,
+  type CandidateFilter,
+  type MonitorCounts,
 } from './monitor.schemas.ts';
 
 /** Three missed heartbeats. */
@@ -54,6 +55,16 @@ export async function countCandidates(
   return { ...getFirstRow(rows), serverTime: now };
 }
 
+/** Excludes the other statuses, because for an equality the planner expects few rows and looks each student up separately. */
+function buildStatusCondition(status: CandidateFilter['status']): SQL {
+  const otherStatuses = candidateStatusSchema.options.filter(
+    option => option !== status,
+  );
+  return status === 'flagged'
+    ? sql`flagged`
+    : sql`status <> all(${sql.param(otherStatuses)})`;
+}
+
 export async function listCandidates(
   database: Database,
   sessionId: string,
@@ -61,8 +72,6 @@ export async function listCandidates(
   now: Date,
 ): Promise<Page<Candidate>> {
   const session = await loadStaffExamSession(database, sessionId, now);
-  const statusFilter =
-    status === 'flagged' ? sql`flagged` : sql`status = ${status}`;
   return loadPage(page, (limit, offset) =>
     queryRows<Candidate>(
       database,
@@ -74,7 +83,7 @@ export async function listCandidates(
         from ${buildCandidatesSql(session, now)}
         join students on students.id = candidates."studentId"
         left join accounts on accounts.id = students.account_id
-        where ${status ? statusFilter : sql`true`} and ${search ? buildSearchCondition(search) : sql`true`}
+        where ${status ? buildStatusCondition(status) : sql`true`} and ${search ? buildSearchCondition(search) : sql`true`}
         order by students.name, students.id
         limit ${limit} offset ${offset}
       ) as page

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { submitReason } from '../../db/schema/index.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 
-const candidateStatusSchema = z
+export const candidateStatusSchema = z
   .enum(['notStarted', 'inProgress', 'disconnected', 'submitted', 'absent'])
   .meta({
     id: 'CandidateStatus',

@@ -54,6 +54,7 @@ export async function loadMarkedAnswers(
     const lateIndex = lateAnswers?.[question.id];
     const chosenIndex =
       lateIndex === undefined ? (answer?.chosenIndex ?? null) : lateIndex;
+    const { outcome, marks } = gradeAnswer(marking, chosenIndex);
     return {
       question,
       explanation,
@@ -61,7 +62,8 @@ export async function loadMarkedAnswers(
       chosenIndex,
       markedForReview: answer?.markedForReview ?? false,
       timeSpentSec: answer?.timeSpentSec ?? 0,
-      ...gradeAnswer(marking, chosenIndex),
+      outcome,
+      marks,
     };
   });
 }
