@@ -31,18 +31,17 @@ const STUDENT_ATTEMPTS_SQL = `
 
 type AttemptKey = [studentId: string, attemptId: string];
 
-/** In JSON, an instant is a string. */
-type JsonResponse = Omit<SavedResponse, 'updatedAt'> & { updatedAt: string };
-
+// PostgreSQL formats the instants of the responses, which costs less than a Date for each.
 const selectAttempt = definePreparedQuery<
   AttemptKey,
-  StoredAttempt & { responses: JsonResponse[] }
+  StoredAttempt & { responses: SavedResponse[] }
 >(
   'select_attempt',
   `select attempt.*, (
     select coalesce(json_agg(response), '[]') from (
       select attempt_id as "attemptId", question_id as "questionId", chosen_index as "chosenIndex",
-        marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec", updated_at as "updatedAt"
+        marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec",
+        to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
       from responses
       where attempt_id = $2
     ) as response
@@ -103,10 +102,6 @@ export async function loadAttempt(
   return {
     ...attempt,
     serverTime: now,
-    responses: attempt.responses.map(response => ({
-      ...response,
-      updatedAt: new Date(response.updatedAt),
-    })),
     questionOrder: await loadQuestionOrder(
       database,
       attempt.paperId,

@@ -102,7 +102,7 @@ const savedResponseSchema = z
     chosenIndex: z.int().nullable(),
     markedForReview: z.boolean(),
     timeSpentSec: z.int(),
-    updatedAt: z.date(),
+    updatedAt: z.iso.datetime(),
   })
   .meta({ id: 'SavedResponse' });
 

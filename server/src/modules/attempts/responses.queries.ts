@@ -1,5 +1,5 @@
 import { definePreparedQuery } from '../../db/database.ts';
-import { ACTIVE_STUDENT_SQL } from '../students/activeStudent.ts';
+import { ACTIVE_STUDENT_ID_SQL } from '../students/activeStudent.ts';
 import type { SyncState } from './attempts.schemas.ts';
 
 /** The rows of the JSON array of responses in `parameter`. */
@@ -47,7 +47,7 @@ export const saveBeforeDeadline = definePreparedQuery<
     where id = $3 and device_id = $5 and deadline > $7
       -- Not "= 'inProgress'": the planner would scan that partial index, which its statistics believe to be empty.
       and status not in ('submitted', 'autoSubmitted')
-      and student_id = (select id from (${ACTIVE_STUDENT_SQL}) as student where not "isDeletionPending")
+      and student_id = (${ACTIVE_STUDENT_ID_SQL})
       and not exists (select from ${buildIncomingSql('$4')} where ${IS_INVALID_SQL})
     returning id, deadline, status
   ), saved as (

@@ -6,7 +6,10 @@ import {
 } from '../../db/database.ts';
 import { ConflictError, ValidationError } from '../../http/errors.ts';
 import { calculateGraceEnd } from '../exams/schedule.ts';
-import { loadActiveStudent } from '../students/activeStudent.ts';
+import {
+  loadActiveStudent,
+  type RequestedStudent,
+} from '../students/activeStudent.ts';
 import { lockAttempt, type StoredAttempt } from './attempts.queries.ts';
 import type {
   ResponseInput,
@@ -155,7 +158,7 @@ export async function storeResponses(
 
 export async function saveResponses(
   database: PooledDatabase,
-  { accountId, studentId }: { accountId: string; studentId: string | null },
+  { accountId, studentId }: RequestedStudent,
   attemptId: string,
   input: SaveInput,
   now: Date,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getRequestedStudentId } from '../../http/access.ts';
 import { createListSchema, createSinglePage } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema, idSchema } from '../../http/schemas.ts';
@@ -85,20 +86,25 @@ export const paperRoutes = [
     operationId: 'getAttemptPaper',
     method: 'get',
     path: '/attempts/:id/paper',
-    summary: "Get the questions of the student's own attempt",
-    access: 'student',
+    summary: 'Get the questions of an attempt by the student in X-Student-Id',
+    // The attempt's query checks the student itself.
+    access: 'account',
     priority: 'high',
     params: idParamsSchema,
     response: paperSchema,
     produces: 'application/json',
     async handle({
       dependencies: { database },
-      student,
+      accountId,
       params,
       request,
       response,
     }) {
-      const paper = await authorizeAttemptPaper(database, student, params.id);
+      const paper = await authorizeAttemptPaper(
+        database,
+        { accountId, studentId: getRequestedStudentId(request) },
+        params.id,
+      );
       await sendPaper(database, paper, { request, response });
     },
   }),

@@ -7,7 +7,12 @@ import {
 } from '../../db/database.ts';
 import { papers } from '../../db/schema/index.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import type { ActiveStudent } from '../students/activeStudent.ts';
+import {
+  ACTIVE_STUDENT_ID_SQL,
+  loadActiveStudent,
+  type ActiveStudent,
+  type RequestedStudent,
+} from '../students/activeStudent.ts';
 import { toPaperSolutions } from './paperContent.ts';
 import type { PaperVersion } from './paperDelivery.ts';
 import { loadStoredPaper, paperSummaryColumns } from './papers.queries.ts';
@@ -27,13 +32,13 @@ const selectPracticePaper = definePreparedQuery<
 );
 
 const selectAttemptPaper = definePreparedQuery<
-  [attemptId: string, studentId: string],
+  [accountId: string, studentId: string | null, attemptId: string],
   PaperVersion
 >(
   'select-attempt-paper-version',
   `select papers.id, papers.version from attempts
   join papers on papers.id = attempts.paper_id
-  where attempts.id = $1 and attempts.student_id = $2`,
+  where attempts.id = $3 and attempts.student_id = (${ACTIVE_STUDENT_ID_SQL})`,
 );
 
 const selectVisibleImage = definePreparedQuery<
@@ -92,11 +97,18 @@ export async function authorizePracticePaper(
 
 export async function authorizeAttemptPaper(
   database: Database,
-  student: ActiveStudent,
+  { accountId, studentId }: RequestedStudent,
   attemptId: string,
 ): Promise<PaperVersion> {
-  const [paper] = await selectAttemptPaper(database, attemptId, student.id);
+  const [paper] = await selectAttemptPaper(
+    database,
+    accountId,
+    studentId,
+    attemptId,
+  );
   if (!paper) {
+    // Throws when the student, and not the attempt, is the cause.
+    await loadActiveStudent(database, accountId, studentId);
     throw new NotFoundError('attempt', attemptId);
   }
   return paper;

@@ -8,14 +8,23 @@ export type ActiveStudent = Pick<
   'id' | 'accountId' | 'name' | 'classLevel' | 'school' | 'city' | 'state'
 >;
 
+/** A student whose ownership is not checked yet. A null `studentId` is the account's first student. */
+export interface RequestedStudent {
+  accountId: string;
+  studentId: string | null;
+}
+
 /** Selects student $2 of account $1, or the account's first student when $2 is null. */
-export const ACTIVE_STUDENT_SQL = `
+const ACTIVE_STUDENT_SQL = `
   select id, account_id as "accountId", name, class_level as "classLevel", school, city, state,
     deletion_request_id is not null as "isDeletionPending"
   from students
   where account_id = $1 and ($2::uuid is null or id = $2)
   order by sequence_number
   limit 1`;
+
+/** Lets a busy route authorize the student in its own statement. It selects no row where `loadActiveStudent` throws. */
+export const ACTIVE_STUDENT_ID_SQL = `select id from (${ACTIVE_STUDENT_SQL}) as student where not "isDeletionPending"`;
 
 const selectActiveStudent = definePreparedQuery<
   [accountId: string, studentId: string | null],
