@@ -79,12 +79,16 @@ export async function listCandidates(
         (select identifier from accounts where id = page.account_id) as identifier,
         (select count(chosen_index) from responses where attempt_id = page."attemptId") as "answeredCount"
       from (
-        select candidates.*, students.account_id, students.name, students.school, students.city, students.state
-        from ${buildCandidatesSql(session, now)}
-        join students on students.id = candidates."studentId"
-        left join accounts on accounts.id = students.account_id
-        where ${status ? buildStatusCondition(status) : sql`true`} and ${search ? buildSearchCondition(search) : sql`true`}
-        order by students.name, students.id
+        select * from (
+          select candidates.*, students.account_id, students.name, students.school, students.city, students.state
+          from ${buildCandidatesSql(session, now)}
+          join students on students.id = candidates."studentId"
+          left join accounts on accounts.id = students.account_id
+          where ${status ? buildStatusCondition(status) : sql`true`} and ${search ? buildSearchCondition(search) : sql`true`}
+          -- Hides the limit from the planner, which would otherwise look up every student in name order for a rare status.
+          offset 0
+        ) as matches
+        order by name, "studentId"
         limit ${limit} offset ${offset}
       ) as page
       order by name, "studentId"`,
