@@ -9,8 +9,8 @@ type QuestionTextVariants = Record<
 
 /** Class 1 and 2 get larger type, as does every class on a tablet or a computer. */
 export function useTextVariants(classLevel: number): QuestionTextVariants {
-  const { isMedium } = useBreakpoint();
-  return isMedium || classLevel <= MAX_EARLY_READER_CLASS
+  const { isWide } = useBreakpoint();
+  return isWide || classLevel <= MAX_EARLY_READER_CLASS
     ? {
         question: 'largeQuestion',
         option: 'largeOption',
