@@ -34,6 +34,9 @@ module.exports = {
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
   ],
+  // On two cores the default is one process, whose heap grows with every test file.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   // React Native loads components lazily, so a file's first test includes their Babel transform.
   testTimeout: 120_000,
 };

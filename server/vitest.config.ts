@@ -8,6 +8,8 @@ export default defineConfig({
     setupFiles: ['zod/compile'],
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,
+    // Each worker holds up to 10 of PostgreSQL's 100 default connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
