@@ -7,7 +7,7 @@ type QuestionTextVariants = Record<
   TextVariant
 >;
 
-/** Class 1 and 2 get larger type, as does every class on a tablet or a computer. */
+/** Class 1 and 2 get larger type, as does every class in a wide window. */
 export function useTextVariants(classLevel: number): QuestionTextVariants {
   const { isWide } = useBreakpoint();
   return isWide || classLevel <= MAX_EARLY_READER_CLASS
