@@ -56,7 +56,7 @@ it.each([
 ])(
   'labels an enrolment with status %s as "%s"',
   async (status, expectedLabel) => {
-    await openHome([{ startsAt: '2026-12-13T04:30:00Z', status }]);
+    await openHome([{ startsAt: '2027-01-16T04:30:00Z', status }]);
 
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
   },
