@@ -14,6 +14,7 @@ import {
   failRequests,
   openPath,
   pressButton,
+  pressControl,
   pressKeys,
   setOffline,
   waitForText,
@@ -50,7 +51,7 @@ function createStarterPaperSteps(
     ),
     captureQuestion('longest'),
     openLargestQuestion(messages, ({ image }) => image?.width ?? 0),
-    pressKeys('c'),
+    pressControl('radio', 'A.'),
     captureQuestion('figure'),
   ];
 }

@@ -6,7 +6,7 @@ import { useMarkNoticeRead } from '../../hooks/queries/useNotices';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { spacing } from '../../theme';
+import { contentWidths, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/formatDate';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -76,7 +76,9 @@ export function NoticeArticle({ notice }: NoticeProps): ReactElement {
           {body}
         </AppText>
       </Card>
-      <NoticeAction notice={notice} />
+      <View style={styles.action}>
+        <NoticeAction notice={notice} />
+      </View>
     </>
   );
 }
@@ -84,5 +86,6 @@ export function NoticeArticle({ notice }: NoticeProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  action: { width: '100%', maxWidth: contentWidths.form, alignSelf: 'center' },
   source: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '../../services/api';
 import {
   createThemedStyles,
@@ -16,6 +16,12 @@ import { useTextVariants } from './textVariants';
 
 const MAX_IMAGE_HEIGHT = 260;
 const MAX_SHORT_OPTION_LENGTH = 48;
+/** In a shorter window, a full-size figure pushes all but the first option out of view. */
+const SHORT_WINDOW = {
+  height: 700,
+  maxImageHeight: 144,
+  maxHalfWidthOptionLength: 5,
+};
 
 export type QuestionContent = Pick<
   Schemas['Question'],
@@ -43,7 +49,9 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isMedium } = useBreakpoint();
+  const { isCompact, isMedium } = useBreakpoint();
+  const isShortWindow =
+    useWindowDimensions().height < SHORT_WINDOW.height && !isMedium;
   const variants = useTextVariants(classLevel);
   const hasOnlyImageOptions = question.options.every(option => option === '');
   const hasShortOptions = question.options.every(
@@ -53,7 +61,17 @@ export function QuestionView({
   const hasFractionOptions =
     hasShortOptions &&
     question.options.some(option => option.includes('\\frac'));
-  const hasTwoColumns = hasOnlyImageOptions || (isMedium && hasShortOptions);
+  const fitsOptionsUnderFigure =
+    isShortWindow &&
+    !isCompact &&
+    question.image !== null &&
+    question.options.every(
+      option => option.length <= SHORT_WINDOW.maxHalfWidthOptionLength,
+    );
+  const hasTwoColumns =
+    hasOnlyImageOptions ||
+    fitsOptionsUnderFigure ||
+    (isMedium && hasShortOptions);
 
   function getOptionState(index: number): OptionState {
     if (correctIndexes?.includes(index)) {
@@ -74,7 +92,12 @@ export function QuestionView({
       />
       {question.image && (
         <View style={styles.imageCard}>
-          <PaperImage image={question.image} maxHeight={MAX_IMAGE_HEIGHT} />
+          <PaperImage
+            image={question.image}
+            maxHeight={
+              isShortWindow ? SHORT_WINDOW.maxImageHeight : MAX_IMAGE_HEIGHT
+            }
+          />
           <ImageZoomButton
             image={question.image}
             label={t('questions.zoomImage')}
