@@ -10,6 +10,8 @@ import { StartupError } from '../config.ts';
 
 /** Longer than a load balancer's usual 60 s, so that it never reuses a connection that this side is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+/** A burst of connections overflows Node's default of 511, and a dropped SYN is retransmitted only after a second. */
+const LISTEN_BACKLOG = 4096;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -47,7 +49,7 @@ export async function startHttpServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...options },
     app,
   );
-  await once(server.listen(port, host), 'listening').catch(
+  await once(server.listen(port, host, LISTEN_BACKLOG), 'listening').catch(
     (error: NodeJS.ErrnoException) => {
       throw new StartupError(
         `Cannot listen on ${host}:${port} (${error.code}). Stop the process that uses this address, or configure another.`,

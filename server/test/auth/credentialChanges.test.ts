@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { FIXTURE_PASSWORD } from '../../dev/fixtures.ts';
+import { hashPassword } from '../../src/modules/auth/passwords.ts';
 import { createAuthHelpers, sendInParallel } from '../support/authHelpers.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
@@ -20,6 +21,19 @@ async function resetPassword(accountIdentifier) {
     ...answer,
     password: 'new-password',
   });
+}
+
+async function sendWithFullHashQueue(sendRequest) {
+  let isAnswered = false;
+  const hashLoops = Array.from({ length: 51 }, async () => {
+    while (!isAnswered) {
+      await hashPassword('other-password');
+    }
+  });
+  const response = await sendRequest();
+  isAnswered = true;
+  await Promise.all(hashLoops);
+  return response;
 }
 
 function changePassword(values) {
@@ -50,6 +64,22 @@ describe('password reset', () => {
     expect(
       (await signIn(identifier, { password: 'new-password' })).status,
     ).toBe(200);
+  });
+
+  it('keeps the code valid when the hash queue is full', async () => {
+    const answer = getCodeAnswer(
+      await anonymousClient.post('/auth/password/forgot', { identifier }),
+    );
+    const sendReset = () =>
+      anonymousClient.post('/auth/password/reset', {
+        ...answer,
+        password: 'new-password',
+      });
+
+    const refusal = await sendWithFullHashQueue(sendReset);
+    const retry = await sendReset();
+
+    expect([refusal.status, retry.status]).toEqual([503, 200]);
   });
 
   it('replaces the earlier sessions with a new one', async () => {

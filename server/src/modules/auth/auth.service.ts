@@ -145,6 +145,8 @@ export async function resetPassword(
   body: CodeAnswer & SessionOptions & { password: string },
 ): Promise<AccountSession> {
   const { dependencies } = context;
+  // Hashed first, so that a 503 from the hash queue does not consume the challenge.
+  const passwordHash = await hashPassword(body.password);
   const { identifier } = await consumeChallenge(context, 'passwordReset', body);
   const account = await findAccountByIdentifier(
     dependencies.database,
@@ -156,7 +158,6 @@ export async function resetPassword(
       'the verified identifier has no account',
     );
   }
-  const passwordHash = await hashPassword(body.password);
   await runTransaction(dependencies.database, transaction =>
     replacePassword(transaction, account.id, passwordHash),
   );

@@ -91,8 +91,9 @@ export async function resetStaffPassword(
   context: AuthContext,
   body: StaffPasswordReset,
 ): Promise<Staff> {
-  const staff = await verifyStaffCode(context, 'staffPasswordReset', body);
+  // Hashed first, so that a 503 from the hash queue does not consume the challenge.
   const passwordHash = await hashPassword(body.password);
+  const staff = await verifyStaffCode(context, 'staffPasswordReset', body);
   await runTransaction(context.dependencies.database, async transaction => {
     await transaction
       .update(staffMembers)
