@@ -1,5 +1,3 @@
-import { performance } from 'node:perf_hooks';
-import { setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { PooledDatabase } from '../db/database.ts';
 import { ServiceUnavailableError } from './errors.ts';
@@ -11,7 +9,6 @@ type EnqueueTask = <Result>(runTask: () => Promise<Result>) => Promise<Result>;
 
 const MAX_WAITING_QUERY_COUNTS = { low: 200, normal: 600, high: 2000 };
 const RETRY_AFTER_SECONDS = { low: 15, normal: 5, high: 2 };
-const MAX_THROTTLE_DELAY_MS = 200;
 
 /**
  * Throws 503 when too many queries wait for a database connection.
@@ -51,27 +48,4 @@ export function createBoundedQueue({
     }
     return queue(runTask);
   };
-}
-
-/** The delay after a task of `durationMs` that limits its duty cycle to 1 - `utilization`. */
-export function calculateThrottleDelayMs(
-  durationMs: number,
-  utilization: number,
-): number {
-  return Math.min(
-    (durationMs * utilization) / (1 - utilization),
-    MAX_THROTTLE_DELAY_MS,
-  );
-}
-
-/** Delays the end of a thread-pool task, so that a serial queue uses only the share of a core that the event loop leaves idle. */
-export async function throttleTask<Result>(
-  runTask: () => Promise<Result>,
-): Promise<Result> {
-  const startUsage = performance.eventLoopUtilization();
-  const result = await runTask();
-  const { active, idle, utilization } =
-    performance.eventLoopUtilization(startUsage);
-  await setTimeout(calculateThrottleDelayMs(active + idle, utilization));
-  return result;
 }

@@ -1,8 +1,5 @@
 import { afterEach, expect, it, vi } from 'vitest';
-import {
-  calculateThrottleDelayMs,
-  createBoundedQueue,
-} from '../../src/http/overload.ts';
+import { createBoundedQueue } from '../../src/http/overload.ts';
 import { startExamAttempt } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
@@ -68,15 +65,3 @@ it('refuses only the tasks that exceed a bounded queue', async () => {
 
   expect(outcomes).toEqual(['a', 'b', 'c', 503]);
 });
-
-it.each([
-  [0, 0],
-  [0.5, 50],
-  [0.75, 150],
-  [1, 200],
-])(
-  'at an event loop utilization of %d, delays a 50 ms task by %d ms',
-  (utilization, expectedDelayMs) => {
-    expect(calculateThrottleDelayMs(50, utilization)).toBe(expectedDelayMs);
-  },
-);

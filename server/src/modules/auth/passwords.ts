@@ -1,5 +1,5 @@
 import { argon2id, hash, verify } from 'argon2';
-import { createBoundedQueue, throttleTask } from '../../http/overload.ts';
+import { createBoundedQueue } from '../../http/overload.ts';
 
 const HASH_OPTIONS = {
   type: argon2id,
@@ -8,17 +8,12 @@ const HASH_OPTIONS = {
   parallelism: 1,
 } as const;
 
-// At the longest throttle delay, a full queue still drains within the app's 15 s request timeout.
+// A burst of sign-ins leaves two of libuv's four threads to other requests.
 const enqueueHash = createBoundedQueue({
   name: 'password hash',
-  concurrency: 1,
-  maxPendingCount: 50,
+  concurrency: 2,
+  maxPendingCount: 400,
 });
-
-/** Throttled, so that a burst of sign-ins leaves the process's core to the saves of a running exam. */
-function scheduleHash<Result>(runHash: () => Promise<Result>): Promise<Result> {
-  return enqueueHash(() => throttleTask(runHash));
-}
 
 /** Keyboards encode one Devanagari letter in different ways. */
 function normalizePassword(password: string): string {
@@ -26,7 +21,7 @@ function normalizePassword(password: string): string {
 }
 
 export async function hashPassword(password: string): Promise<string> {
-  return scheduleHash(() => hash(normalizePassword(password), HASH_OPTIONS));
+  return enqueueHash(() => hash(normalizePassword(password), HASH_OPTIONS));
 }
 
 /** Takes as long without a `passwordHash` as with one, so that timing does not reveal whether an account exists. */
@@ -38,5 +33,5 @@ export async function verifyPassword(
     await hashPassword(password);
     return false;
   }
-  return scheduleHash(() => verify(passwordHash, normalizePassword(password)));
+  return enqueueHash(() => verify(passwordHash, normalizePassword(password)));
 }
