@@ -79,8 +79,10 @@ export const consoleScenes: Scenes = {
     openPath('/admin/papers/:sampleSetId'),
     captureFullPage('editor'),
     pressControl('tab', 'Settings'),
+    waitForText('A section can have its own marks'),
     captureFullPage('settings'),
     pressControl('tab', 'Preview'),
+    waitForText('Each card is about'),
     captureState('preview'),
   ],
   'console-import': [
