@@ -146,18 +146,16 @@ describe('recipients', () => {
         }),
       )
       .returning();
-    await database
-      .insert(pushSubscriptions)
-      .values(
-        sessions.map(({ id }) => ({
-          accountSessionId: id,
-          accountId,
-          channel: 'apns',
-          token: id,
-          language: 'en',
-          registeredAt: now,
-        })),
-      );
+    await database.insert(pushSubscriptions).values(
+      sessions.map(({ id }) => ({
+        accountSessionId: id,
+        accountId,
+        channel: 'apns',
+        token: id,
+        language: 'en',
+        registeredAt: now,
+      })),
+    );
 
     await publishNotice();
 
