@@ -1,10 +1,16 @@
 import { starterExams } from '../locales/en/starterExams';
 import { i18n } from './index';
 
-const STARTER_KEYS = Object.keys(starterExams) as (keyof typeof starterExams)[];
+// A syllabus and a paper capitalize the same section name differently.
+const KEY_BY_LOWERCASE_TEXT = new Map(
+  Object.entries(starterExams).map(([key, text]) => [
+    text.toLowerCase(),
+    key as keyof typeof starterExams,
+  ]),
+);
 
-/** Translates an exam's or a paper's title, subject or description while it equals the starter one. */
+/** Translates a title, subject, description or section name while `text` equals the starter one. */
 export function translateExamText(text: string): string {
-  const key = STARTER_KEYS.find(candidate => starterExams[candidate] === text);
-  return key ? i18n.t(`starterExams.${key}`) : text;
+  const key = KEY_BY_LOWERCASE_TEXT.get(text.toLowerCase());
+  return key && i18n.language !== 'en' ? i18n.t(`starterExams.${key}`) : text;
 }

@@ -78,7 +78,7 @@ function MarkingCard({
           color="secondaryText"
           align="center"
         >
-          {`${section.name}: `}
+          {`${translateExamText(section.name)}: `}
           {t('attempt.mockStart.sectionSummary', {
             count: section.questionCount,
             correct: formatSignedNumber(section.marksCorrect),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSyllabus } from '../../hooks/queries/useExams';
+import { translateExamText } from '../../i18n/examText';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -35,7 +36,7 @@ export function SyllabusSection({
             {sections.map(({ name, topics }, sectionIndex) => (
               <View key={sectionIndex} style={styles.section}>
                 <AppText variant="label" headingLevel={3}>
-                  {name}
+                  {translateExamText(name)}
                 </AppText>
                 <View style={styles.topics}>
                   {topics.map((topic, topicIndex) => (
