@@ -16,7 +16,8 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: createLaunchOptions(),
+    launchOptions: createHeadlessShellOptions(),
+    viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     locale: 'en-IN',
     // Not IST, so that a time formatted in the device's zone fails its test.
@@ -25,17 +26,16 @@ export default defineConfig({
   },
   projects: [
     {
-      name: 'web',
-      testIgnore: '**/e2e/admin/**',
-      use: { viewport: { width: 390, height: 844 } },
+      // The headless shell has no camera permissions and no notifications.
+      name: 'devices',
+      testMatch: '**/e2e/{notices,proctoring}/*.spec.ts',
+      use: { launchOptions: createLaunchOptions() },
     },
+    { name: 'web', testIgnore: '**/e2e/{admin,notices,proctoring}/**' },
     {
       name: 'admin',
       testDir: 'admin',
-      use: {
-        launchOptions: createHeadlessShellOptions(),
-        viewport: { width: 1280, height: 800 },
-      },
+      use: { viewport: { width: 1280, height: 800 } },
     },
   ],
 });

@@ -7,9 +7,13 @@ import {
   type ExamSessionRow,
 } from '../../server/src/db/schema/index.ts';
 import { createLaunchOptions } from '../support/chromium.ts';
+import {
+  listFakeMediaArguments,
+  QUIET_ROOM_DBFS,
+  writeFakeMedia,
+} from '../support/fakeMedia.ts';
 import { clickButton } from '../support/pageSteps.ts';
 import { expect, test as baseTest } from '../support/test.ts';
-import { writeCameraFrame, writeTone } from './fakeMedia.ts';
 
 export { expect };
 
@@ -28,42 +32,32 @@ interface ProctoringFixtures {
   listEvents(type: ProctorEventRow['type']): Promise<ProctorEventRow[]>;
 }
 
-/** Runs the real browser Proctor on Chromium's fake devices, which read their files when they open. */
+/** Runs the real browser Proctor on Chromium's fake devices. */
 export const test = baseTest.extend<
   ProctoringFixtures,
-  { mediaPaths: { camera: string; microphone: string } }
+  { mediaDirectory: string }
 >({
   faceCount: [1, { option: true }],
-  toneDbfs: [-42, { option: true }],
+  toneDbfs: [QUIET_ROOM_DBFS, { option: true }],
   permissions: ['camera', 'microphone'],
 
-  mediaPaths: [
+  mediaDirectory: [
     async ({}, provide) => {
       const directory = await mkdtemp(path.join(tmpdir(), 'padak-media-'));
-      await provide({
-        camera: path.join(directory, 'camera.mjpeg'),
-        microphone: path.join(directory, 'microphone.wav'),
-      });
+      await provide(directory);
       await rm(directory, { recursive: true });
     },
     { scope: 'worker' },
   ],
 
-  launchOptions: ({ mediaPaths }, provide) =>
-    provide(
-      createLaunchOptions([
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-video-capture=${mediaPaths.camera}`,
-        `--use-file-for-fake-audio-capture=${mediaPaths.microphone}`,
-      ]),
-    ),
+  launchOptions: ({ mediaDirectory }, provide) =>
+    provide(createLaunchOptions(listFakeMediaArguments(mediaDirectory))),
 
   openPreExam: async (
-    { browser, page, server, signInStudent, mediaPaths, faceCount, toneDbfs },
+    { page, server, signInStudent, mediaDirectory, faceCount, toneDbfs },
     provide,
   ) => {
-    await writeCameraFrame(browser, mediaPaths.camera, faceCount);
-    await writeTone(mediaPaths.microphone, toneDbfs);
+    await writeFakeMedia(mediaDirectory, faceCount, toneDbfs);
     await provide(async sessionValues => {
       const student = await server.fixtures.createStudent();
       const { session } = await server.fixtures.createScheduledExam({

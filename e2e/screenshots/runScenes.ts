@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import {
@@ -9,9 +8,12 @@ import {
   type Request,
 } from '@playwright/test';
 import type { TestServer } from '../../server/test/support/testServer.ts';
-import { writeCameraFrame, writeTone } from '../proctoring/fakeMedia.ts';
 import { OUTPUT_DIRECTORY } from '../support/buildApps.ts';
 import { createHeadlessShellOptions } from '../support/chromium.ts';
+import {
+  listFakeMediaArguments,
+  writeFakeMedia,
+} from '../support/fakeMedia.ts';
 import {
   captureVariants,
   resizeWindow,
@@ -24,7 +26,6 @@ import { combineSteps } from './scene.ts';
 import type { SceneData } from './sceneData.ts';
 import { listScenes, type Scene } from './scenes/index.ts';
 
-const QUIET_ROOM_DBFS = -42;
 /** More than the cores, because a scene also waits for frames and retry delays. */
 const MAX_WORKER_COUNT = Math.min(availableParallelism() + 2, 8);
 
@@ -34,24 +35,13 @@ interface RunOptions {
   filters: Filters;
 }
 
-async function launchBrowser(workerIndex: number): Promise<Browser> {
-  const cameraPath = path.join(OUTPUT_DIRECTORY, `camera-${workerIndex}.mjpeg`);
-  const microphonePath = path.join(
-    OUTPUT_DIRECTORY,
-    `microphone-${workerIndex}.wav`,
-  );
-  const browser = await chromium.launch(
+function launchBrowser(): Promise<Browser> {
+  return chromium.launch(
     createHeadlessShellOptions([
-      '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
-      `--use-file-for-fake-video-capture=${cameraPath}`,
-      `--use-file-for-fake-audio-capture=${microphonePath}`,
+      ...listFakeMediaArguments(OUTPUT_DIRECTORY),
     ]),
   );
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await writeCameraFrame(browser, cameraPath, 1);
-  await writeTone(microphonePath, QUIET_ROOM_DBFS);
-  return browser;
 }
 
 function trackPendingRequests(page: Page): Set<Request> {
@@ -134,8 +124,8 @@ export async function runScenes(options: RunOptions): Promise<number> {
   const sceneIterator = scenes.values();
   let problemCount = 0;
 
-  async function runWorker(workerIndex: number): Promise<void> {
-    const browser = await launchBrowser(workerIndex);
+  async function runWorker(): Promise<void> {
+    const browser = await launchBrowser();
     for (const scene of sceneIterator) {
       const problems = await runScene(browser, scene, options);
       problemCount += problems.length;
@@ -148,9 +138,8 @@ export async function runScenes(options: RunOptions): Promise<number> {
     await browser.close();
   }
 
+  await writeFakeMedia(OUTPUT_DIRECTORY);
   const workerCount = Math.min(scenes.length, MAX_WORKER_COUNT);
-  await Promise.all(
-    Array.from({ length: workerCount }, (_, index) => runWorker(index)),
-  );
+  await Promise.all(Array.from({ length: workerCount }, runWorker));
   return problemCount;
 }

@@ -1,6 +1,12 @@
-import { writeFile } from 'node:fs/promises';
-import type { Browser } from '@playwright/test';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
 
+export const QUIET_ROOM_DBFS = -42;
+
+/** Chromium's fake camera repeats a single JPEG whose name ends in .mjpeg. */
+const CAMERA_FILE_NAME = 'camera.mjpeg';
+const MICROPHONE_FILE_NAME = 'microphone.wav';
 const FRAME_SIZE = { width: 640, height: 480 };
 const SAMPLE_RATE = 48_000;
 const TONE_HZ = 440;
@@ -22,9 +28,7 @@ function drawFace(centerX: number, skinColor: string): string {
     </g>`;
 }
 
-/** Chromium's fake camera repeats a single JPEG whose name ends in .mjpeg. */
-export async function writeCameraFrame(
-  browser: Browser,
+async function writeCameraFrame(
   filePath: string,
   faceCount: number,
 ): Promise<void> {
@@ -34,23 +38,15 @@ export async function writeCameraFrame(
       index === 0 ? '#c68e63' : '#a9714b',
     ),
   );
-  const page = await browser.newPage({
-    viewport: FRAME_SIZE,
-    deviceScaleFactor: 1,
-    isMobile: false,
-  });
-  await page.setContent(
-    `<body style="margin: 0; background: #c9cedd"><svg width="${FRAME_SIZE.width}" height="${FRAME_SIZE.height}">${faces.join('')}</svg>`,
-  );
-  await writeFile(filePath, await page.screenshot({ type: 'jpeg' }));
-  await page.close();
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${FRAME_SIZE.width}" height="${FRAME_SIZE.height}">${faces.join('')}</svg>`;
+  await sharp(Buffer.from(svg))
+    .flatten({ background: '#c9cedd' })
+    .jpeg()
+    .toFile(filePath);
 }
 
 /** Writes one second of a sine tone with the given RMS level, as 16-bit mono WAV. Chromium loops it. */
-export async function writeTone(
-  filePath: string,
-  levelDbfs: number,
-): Promise<void> {
+async function writeTone(filePath: string, levelDbfs: number): Promise<void> {
   const amplitude = Math.SQRT2 * 10 ** (levelDbfs / 20) * 32_767;
   const samples = Int16Array.from(
     { length: SAMPLE_RATE },
@@ -78,4 +74,23 @@ export async function writeTone(
       samples,
     ].map(part => (typeof part === 'string' ? part : Buffer.from(part.buffer))),
   );
+}
+
+/** The fake devices read these files each time a page opens them. */
+export async function writeFakeMedia(
+  directory: string,
+  faceCount = 1,
+  toneDbfs = QUIET_ROOM_DBFS,
+): Promise<void> {
+  await mkdir(directory, { recursive: true });
+  await writeCameraFrame(path.join(directory, CAMERA_FILE_NAME), faceCount);
+  await writeTone(path.join(directory, MICROPHONE_FILE_NAME), toneDbfs);
+}
+
+export function listFakeMediaArguments(directory: string): string[] {
+  return [
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${path.join(directory, CAMERA_FILE_NAME)}`,
+    `--use-file-for-fake-audio-capture=${path.join(directory, MICROPHONE_FILE_NAME)}`,
+  ];
 }
