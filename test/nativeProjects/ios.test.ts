@@ -60,16 +60,15 @@ describe('iOS project', () => {
     expect(XMLValidator.validate(storyboard)).toBe(true);
   });
 
-  it.each(['NSCameraUsageDescription', 'NSMicrophoneUsageDescription'])(
-    'has %s in English and Hindi',
-    key => {
-      const { en, hi } = JSON.parse(readSource('Padak/InfoPlist.xcstrings'))
-        .strings[key].localizations;
+  it.each(
+    Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription')),
+  )('has %s in English and Hindi', key => {
+    const { en, hi } = JSON.parse(readSource('Padak/InfoPlist.xcstrings'))
+      .strings[key].localizations;
 
-      expect(en.stringUnit.value).toBe(infoPlist[key]);
-      expect(hi.stringUnit.value).toContain('पदक');
-    },
-  );
+    expect(en.stringUnit.value).toBe(infoPlist[key]);
+    expect(hi.stringUnit.value).toContain('पदक');
+  });
 
   it('refuses cleartext connections outside the local network', () => {
     expect(infoPlist.NSAppTransportSecurity).toEqual({
