@@ -72,7 +72,7 @@ const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
   exam_in_progress: 'This student is sitting an exam. Try again when it ends.',
 };
 
-export interface FieldMessage {
+interface FieldMessage {
   field: string;
   message: string;
 }

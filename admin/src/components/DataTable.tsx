@@ -90,7 +90,7 @@ interface CellTextProps {
   isBold?: boolean;
 }
 
-/** A cell's value, with a quieter line under it. */
+/** A cell's value, with `secondary` dimmed under it. */
 export function CellText({
   primary,
   secondary,

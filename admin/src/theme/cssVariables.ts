@@ -18,7 +18,7 @@ const TONES_BY_COLOR_NAME: Record<string, Tone> = {
 
 function buildVariables(
   colors: Colors,
-  emphasize: (color: string, amount: number) => string,
+  adjustForHover: (color: string, amount: number) => string,
 ): Record<string, string> {
   const toneVariables = Object.entries(TONES_BY_COLOR_NAME).flatMap(
     ([name, tone]) => {
@@ -26,7 +26,10 @@ function buildVariables(
       return [
         [`--mantine-color-${name}-text`, foreground],
         [`--mantine-color-${name}-light`, background],
-        [`--mantine-color-${name}-light-hover`, emphasize(background, 0.05)],
+        [
+          `--mantine-color-${name}-light-hover`,
+          adjustForHover(background, 0.05),
+        ],
         [`--mantine-color-${name}-light-color`, foreground],
       ];
     },

@@ -16,7 +16,7 @@ dayjs.extend(relativeTime, {
 });
 
 /** An ISO string or epoch milliseconds. */
-export type Instant = string | number;
+type Instant = string | number;
 
 const IST_OFFSET_MINUTES = 330;
 

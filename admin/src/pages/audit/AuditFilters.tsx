@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { api } from '../../api/client';
 import { SelectFilter } from '../../components/Filters';
 import type { Filters } from '../../hooks/useUrlFilters';
-import { describeAction } from './auditWording';
+import { describeAction } from './auditLabels';
 
 export const AUDIT_FILTER_SCHEMAS = {
   staffId: z.uuid(),

@@ -6,6 +6,7 @@ import { Link } from 'react-router';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { CellText, type Column } from '../../components/DataTable';
+import { DateTimeCell } from '../../components/DateTimeCell';
 import { DetailList } from '../../components/DetailList';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,18 +15,14 @@ import { Page } from '../../components/Page';
 import { PagedTable } from '../../components/PagedTable';
 import { usePaging } from '../../hooks/usePaging';
 import { hasActiveFilter, useUrlFilters } from '../../hooks/useUrlFilters';
-import {
-  formatDate,
-  formatTime,
-  parseIstInputValue,
-} from '../../utils/formatDate';
+import { parseIstInputValue } from '../../utils/formatDate';
 import { AUDIT_FILTER_SCHEMAS, AuditFilters } from './AuditFilters';
 import {
   describeAction,
   describeTarget,
   getTargetPath,
   listDetails,
-} from './auditWording';
+} from './auditLabels';
 
 type AuditEntry = Schemas['AuditEntry'];
 
@@ -57,12 +54,7 @@ function listColumns(
     {
       header: 'When',
       width: 150,
-      render: ({ at }) => (
-        <CellText
-          primary={formatDate(at)}
-          secondary={`${formatTime(at, { hasSeconds: true })} IST`}
-        />
-      ),
+      render: ({ at }) => <DateTimeCell instant={at} hasSeconds />,
     },
     {
       header: 'Who',

@@ -10,7 +10,10 @@ interface CodeFormProps {
   email: string;
   challenge: Schemas['CodeChallenge'];
   submitLabel: string;
-  onSubmit(answer: { challengeId: string; code: string }): Promise<unknown>;
+  onSubmit(verification: {
+    challengeId: string;
+    code: string;
+  }): Promise<unknown>;
   onBack(): void;
 }
 

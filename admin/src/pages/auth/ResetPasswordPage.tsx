@@ -50,8 +50,8 @@ export function ResetPasswordPage(): ReactElement {
           email={email}
           challenge={requestCode.data}
           submitLabel="Change password"
-          onSubmit={answer =>
-            resetPassword.mutateAsync({ body: { ...answer, password } })
+          onSubmit={verification =>
+            resetPassword.mutateAsync({ body: { ...verification, password } })
           }
           onBack={requestCode.reset}
         />

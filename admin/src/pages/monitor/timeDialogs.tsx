@@ -15,7 +15,7 @@ import { MinutesInput } from '../../components/MinutesInput';
 import { formatTime } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 import { notifySuccess } from '../../utils/notify';
-import { validateMinutes } from '../sessions/schedule';
+import { validateMinutes } from '../../utils/validateMinutes';
 
 const MAX_GRANTED_MINUTES = 240;
 

@@ -6,12 +6,12 @@ export const MONITOR_REFETCH_INTERVAL_MS = 10_000;
 
 export function useMonitorCounts(
   sessionId: string,
-  refetchInterval = MONITOR_REFETCH_INTERVAL_MS,
+  refetchIntervalMs = MONITOR_REFETCH_INTERVAL_MS,
 ): UseQueryResult<Schemas['MonitorCounts'], unknown> {
   return api.useQuery(
     'get',
     '/admin/sessions/{id}/monitor',
     { params: { path: { id: sessionId } } },
-    { refetchInterval },
+    { refetchInterval: refetchIntervalMs },
   );
 }

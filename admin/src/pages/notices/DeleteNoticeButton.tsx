@@ -22,7 +22,7 @@ export function DeleteNoticeButton({
   });
   return (
     <>
-      <Button variant="default" c="red" mt={-8} onClick={dialog.open}>
+      <Button variant="default" c="red" onClick={dialog.open}>
         Delete notice…
       </Button>
       {isConfirming && (

@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { CellText, type Column } from '../../components/DataTable';
+import { DateTimeCell } from '../../components/DateTimeCell';
 import { EmptyState } from '../../components/EmptyState';
 import { ExamIcon } from '../../components/ExamLabel';
 import { Page } from '../../components/Page';
@@ -19,7 +20,6 @@ import { PagedTable } from '../../components/PagedTable';
 import { StatusBadge } from '../../components/StatusBadge';
 import { usePaging } from '../../hooks/usePaging';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { formatDate, formatTime } from '../../utils/formatDate';
 import { listKeys, listOptions } from '../../utils/options';
 import { describeAudience, getNoticeStatus } from './noticeLabels';
 
@@ -66,12 +66,7 @@ const COLUMNS: Column<Schemas['StaffNotice']>[] = [
   {
     header: 'Time',
     width: 130,
-    render: ({ publishedAt }) => (
-      <CellText
-        primary={formatDate(publishedAt)}
-        secondary={`${formatTime(publishedAt)} IST`}
-      />
-    ),
+    render: ({ publishedAt }) => <DateTimeCell instant={publishedAt} />,
   },
   {
     header: 'Status',

@@ -59,7 +59,7 @@ export function NoticePreview({
           </Text>
         </Paper>
       </Stack>
-      {children}
+      <Stack gap="xs">{children}</Stack>
     </SectionCard>
   );
 }

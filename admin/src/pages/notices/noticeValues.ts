@@ -1,7 +1,7 @@
 import type { FormErrors } from '@mantine/form';
 import type { Schemas } from '../../api/types';
 
-export interface NoticeText {
+interface NoticeText {
   title: string;
   body: string;
 }

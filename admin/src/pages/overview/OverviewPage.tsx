@@ -11,7 +11,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { formatDateTime } from '../../utils/formatDate';
 import { ReadinessGrid } from './ReadinessGrid';
 import { isFullyReady } from './readinessSteps';
-import { WaitingWork } from './WaitingWork';
+import { PendingTasksCard } from './PendingTasksCard';
 
 function NoExams(): ReactElement {
   return (
@@ -58,7 +58,7 @@ export function OverviewPage(): ReactElement {
       <QueryView query={overviewQuery}>
         {overview => (
           <>
-            <WaitingWork overview={overview} />
+            <PendingTasksCard overview={overview} />
             <QueryView query={examsQuery}>
               {({ items }) =>
                 items.length > 0 ? (

@@ -3,7 +3,7 @@ import { formatDate } from '../../utils/formatDate';
 
 type Readiness = Schemas['Readiness'];
 
-export interface ReadinessStep {
+interface ReadinessStep {
   label: string;
   status: 'ready' | 'incomplete' | 'missing';
   statusText: string;

@@ -19,6 +19,7 @@ import { NoMatches } from '../../components/NoMatches';
 import { Page } from '../../components/Page';
 import { PagedTable } from '../../components/PagedTable';
 import { usePaging } from '../../hooks/usePaging';
+import { hasActiveFilter } from '../../hooks/useUrlFilters';
 import { formatDate } from '../../utils/formatDate';
 import { formatNumber } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
@@ -27,7 +28,7 @@ import { PaperStatusBadge } from './PaperStatusBadge';
 import { NewPaperDialog } from './settings/NewPaperDialog';
 import { usePaperFilters } from './usePaperFilters';
 
-const columns: Column<Schemas['AdminPaperSummary']>[] = [
+const COLUMNS: Column<Schemas['AdminPaperSummary']>[] = [
   {
     header: 'Paper',
     render: paper => (
@@ -111,7 +112,7 @@ export function PaperListPage(): ReactElement {
       />
     </>
   );
-  const emptyState = Object.values(filters).some(Boolean) ? (
+  const emptyState = hasActiveFilter(filters) ? (
     <NoMatches title="No papers match" />
   ) : (
     <EmptyState
@@ -151,7 +152,7 @@ export function PaperListPage(): ReactElement {
         label="Papers"
         query={papersQuery}
         paging={paging}
-        columns={columns}
+        columns={COLUMNS}
         minWidth={840}
         getRowKey={paper => paper.id}
         getRowLink={paper => `/papers/${paper.id}`}

@@ -6,7 +6,7 @@ import {
 } from '../../hooks/useUrlFilters';
 import { PAPER_KINDS } from './paperLabels';
 
-const filterSchemas = {
+const FILTER_SCHEMAS = {
   search: z.string().max(120),
   examId: z.uuid(),
   classLevel: classLevelFilterSchema,
@@ -14,11 +14,11 @@ const filterSchemas = {
   status: z.enum(['draft', 'published']),
 };
 
-type PaperFilters = Filters<typeof filterSchemas>;
+type PaperFilters = Filters<typeof FILTER_SCHEMAS>;
 
 export function usePaperFilters(): [
   PaperFilters,
   (changes: PaperFilters) => void,
 ] {
-  return useUrlFilters(filterSchemas);
+  return useUrlFilters(FILTER_SCHEMAS);
 }

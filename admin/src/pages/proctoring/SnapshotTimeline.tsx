@@ -24,10 +24,11 @@ function describeEvent({ at, type, level, deviceModel }: ReviewEvent): string {
 
 /** Unlike scrollIntoView, this never scrolls the page. */
 function centerThumbnail(thumbnail: HTMLElement | null): void {
-  const strip = thumbnail?.parentElement;
-  if (thumbnail && strip) {
-    strip.scrollLeft =
-      thumbnail.offsetLeft - (strip.clientWidth - thumbnail.clientWidth) / 2;
+  const scrollContainer = thumbnail?.parentElement;
+  if (thumbnail && scrollContainer) {
+    scrollContainer.scrollLeft =
+      thumbnail.offsetLeft -
+      (scrollContainer.clientWidth - thumbnail.clientWidth) / 2;
   }
 }
 

@@ -29,11 +29,11 @@ const FILTER_SCHEMAS = {
   show: z.enum(listKeys(SHOW_FILTERS)),
 };
 
-function formatFigure(value: number | null): string {
+function formatOptionalNumber(value: number | null): string {
   return value === null ? '–' : formatNumber(value);
 }
 
-function ChangedFigure({
+function RevisedNumber({
   value,
   previousValue,
 }: {
@@ -42,7 +42,7 @@ function ChangedFigure({
 }): ReactElement {
   return (
     <CellText
-      primary={formatFigure(value)}
+      primary={formatOptionalNumber(value)}
       secondary={
         previousValue !== null &&
         previousValue !== value &&
@@ -72,7 +72,7 @@ const COLUMNS: Column<CandidateResult>[] = [
   {
     header: 'Rank',
     render: result => (
-      <ChangedFigure
+      <RevisedNumber
         value={result.rankNational}
         previousValue={result.previousRankNational}
       />
@@ -97,7 +97,7 @@ const COLUMNS: Column<CandidateResult>[] = [
     header: 'Score',
     align: 'right',
     render: result => (
-      <ChangedFigure
+      <RevisedNumber
         value={result.score}
         previousValue={result.previousScore}
       />
@@ -112,12 +112,12 @@ const COLUMNS: Column<CandidateResult>[] = [
   {
     header: 'State rank',
     align: 'right',
-    render: result => formatFigure(result.rankState),
+    render: result => formatOptionalNumber(result.rankState),
   },
   {
     header: 'Class rank',
     align: 'right',
-    render: result => formatFigure(result.rankClass),
+    render: result => formatOptionalNumber(result.rankClass),
   },
   { header: 'Status', render: renderStatus },
 ];

@@ -11,7 +11,7 @@ import classes from './Results.module.css';
 import { describePendingChanges } from './resultVersions';
 import { useSetSessionResults } from './useSessionResults';
 
-const IMPACT_FIGURES = [
+const IMPACT_COUNTS = [
   { label: 'Scores that rise', field: 'scoreRaisedCount' },
   { label: 'Scores that fall', field: 'scoreLoweredCount' },
   { label: 'Ranks that move', field: 'rankChangedCount' },
@@ -42,7 +42,7 @@ export function Republication({
       actions={preview && <Button onClick={dialog.open}>Republish…</Button>}
     >
       <SimpleGrid cols={{ base: 2, sm: 4 }} spacing="xs">
-        {IMPACT_FIGURES.map(({ label, field }) => (
+        {IMPACT_COUNTS.map(({ label, field }) => (
           <div
             key={field}
             role="group"

@@ -7,10 +7,10 @@ import type { Schemas } from '../../api/types';
 import { QueryView } from '../../components/QueryView';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { ItemAnalysisPanel } from './ItemAnalysisPanel';
-import { useItemAnalysis } from './itemStatistics';
 import { RankTable } from './RankTable';
 import { listViewableVersions } from './resultVersions';
 import { ScoreSummary } from './ScoreSummary';
+import { useItemAnalysis } from './useItemAnalysis';
 import { VersionTable } from './VersionTable';
 
 type ResultVersion = Schemas['ResultVersion'];

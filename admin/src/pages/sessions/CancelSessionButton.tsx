@@ -33,7 +33,7 @@ export function CancelSessionButton({
   });
   return (
     <>
-      <Button variant="default" c="red" mt={-8} onClick={dialog.open}>
+      <Button variant="default" c="red" onClick={dialog.open}>
         Cancel session…
       </Button>
       {isConfirming && (

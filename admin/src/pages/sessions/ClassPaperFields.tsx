@@ -50,13 +50,13 @@ export function ClassPaperFields({
   });
   const eligibleLevels = listClassLevels(exam.minClass, exam.maxClass);
   const { classLevels, paperIds } = form.values;
-  const areAllChosen = classLevels.length === eligibleLevels.length;
+  const areAllSelected = classLevels.length === eligibleLevels.length;
 
-  function setClassChosen(classLevel: number, isChosen: boolean): void {
+  function setClassSelected(classLevel: number, isSelected: boolean): void {
     form.setFieldValue(
       'classLevels',
       eligibleLevels.filter(level =>
-        level === classLevel ? isChosen : classLevels.includes(level),
+        level === classLevel ? isSelected : classLevels.includes(level),
       ),
     );
   }
@@ -67,12 +67,12 @@ export function ClassPaperFields({
         <Checkbox
           label={<b>All classes</b>}
           data-path="classLevels"
-          checked={areAllChosen}
-          indeterminate={classLevels.length > 0 && !areAllChosen}
+          checked={areAllSelected}
+          indeterminate={classLevels.length > 0 && !areAllSelected}
           onChange={() =>
             form.setFieldValue(
               'classLevels',
-              areAllChosen ? [] : eligibleLevels,
+              areAllSelected ? [] : eligibleLevels,
             )
           }
         />
@@ -83,7 +83,7 @@ export function ClassPaperFields({
         )}
       </Group>
       {eligibleLevels.map(classLevel => {
-        const isChosen = classLevels.includes(classLevel);
+        const isSelected = classLevels.includes(classLevel);
         const upcomingSession = upcomingQuery.data?.items.find(
           session => session.classLevel === classLevel,
         );
@@ -92,10 +92,10 @@ export function ClassPaperFields({
             <Checkbox
               label={`Class ${classLevel}`}
               w={100}
-              checked={isChosen}
-              onChange={() => setClassChosen(classLevel, !isChosen)}
+              checked={isSelected}
+              onChange={() => setClassSelected(classLevel, !isSelected)}
             />
-            {isChosen && (
+            {isSelected && (
               <PaperSelect
                 aria-label={`Paper for Class ${classLevel}`}
                 flex="1 1 9rem"
@@ -116,7 +116,7 @@ export function ClassPaperFields({
               <Text
                 size="xs"
                 flex="1 1 8rem"
-                c={isChosen ? 'yellow' : 'dimmed'}
+                c={isSelected ? 'yellow' : 'dimmed'}
               >
                 Already scheduled for {formatDate(upcomingSession.startsAt)}
               </Text>

@@ -56,7 +56,7 @@ export function SessionFormLayout({
           ) : (
             <Text c="dimmed">Enter the start to see how the day unfolds.</Text>
           )}
-          {footer}
+          {footer && <Stack gap="xs">{footer}</Stack>}
         </SectionCard>
       </Grid.Col>
     </Grid>

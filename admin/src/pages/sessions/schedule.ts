@@ -1,4 +1,5 @@
 import { formatDateTime } from '../../utils/formatDate';
+import { validateMinutes } from '../../utils/validateMinutes';
 
 const MINUTE_MS = 60_000;
 const GRACE_MS = 2 * MINUTE_MS;
@@ -77,15 +78,6 @@ export function mayMissOfflineAnswers({
     resultsAt !== null &&
     resultsAt < lastDeadline + GRACE_MS + OFFLINE_UPLOAD_MARGIN_MS
   );
-}
-
-export function validateMinutes(
-  minutes: number | string,
-  maxMinutes: number,
-): string | null {
-  return Number(minutes) >= 1 && Number(minutes) <= maxMinutes
-    ? null
-    : `Enter 1 to ${maxMinutes} minutes.`;
 }
 
 function validateResultsTime(

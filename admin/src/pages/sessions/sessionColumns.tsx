@@ -1,12 +1,12 @@
 import { Badge, Text } from '@mantine/core';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import type { Column } from '../../components/DataTable';
+import { DateTimeCell } from '../../components/DateTimeCell';
 import { ExamLabel } from '../../components/ExamLabel';
 import {
   StatusBadge,
   type StatusAppearance,
 } from '../../components/StatusBadge';
-import { formatDate, formatTime } from '../../utils/formatDate';
 import { formatNumber } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
 
@@ -30,15 +30,10 @@ export const examColumn: SessionColumn = {
   ),
 };
 
-export const startColumn: Column<{ startsAt: string }> = {
+export const startColumn: SessionColumn = {
   header: 'Start',
   width: 130,
-  render: ({ startsAt }) => (
-    <CellText
-      primary={formatDate(startsAt)}
-      secondary={`${formatTime(startsAt)} IST`}
-    />
-  ),
+  render: ({ startsAt }) => <DateTimeCell instant={startsAt} />,
 };
 
 export const enrolledColumn: SessionColumn = {

@@ -21,7 +21,7 @@ export function ExportMenu({ paper }: { paper: Paper }): ReactElement {
     ({ image, optionImages }) => image || optionImages.some(Boolean),
   );
   return (
-    <Menu position="bottom-end" shadow="md">
+    <Menu position="bottom-end">
       <Menu.Target>
         <Button
           variant="default"

@@ -41,7 +41,10 @@ function UnpublishDialog({ paper, onClose }: DialogProps): ReactElement {
 
 function DeleteDialog({ paper, onClose }: DialogProps): ReactElement {
   const navigate = useNavigate();
-  const deletePaper = api.useMutation('delete', '/admin/papers/{id}');
+  const deletePaper = api.useMutation('delete', '/admin/papers/{id}', {
+    // A refetch of this paper would fail, and the list refetches when it mounts.
+    meta: { skipsInvalidation: true },
+  });
   return (
     <ConfirmDialog
       title="Delete this draft?"
@@ -51,7 +54,7 @@ function DeleteDialog({ paper, onClose }: DialogProps): ReactElement {
       onSubmit={async () => {
         await deletePaper.mutateAsync({ params: { path: { id: paper.id } } });
         notifySuccess('Draft deleted.');
-        await navigate('/papers');
+        await navigate('/papers', { replace: true });
       }}
     >
       “{paper.title}” and its {formatCount(paper.questionCount, 'question')}{' '}
@@ -87,7 +90,7 @@ export function PaperActions({ paper }: { paper: Paper }): ReactElement {
       ) : (
         <Button onClick={() => setDialog('publish')}>Publish…</Button>
       )}
-      <Menu position="bottom-end" shadow="md">
+      <Menu position="bottom-end">
         <Menu.Target>
           <ActionIcon
             variant="default"

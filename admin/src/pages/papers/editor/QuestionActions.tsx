@@ -64,7 +64,7 @@ export function QuestionActions({
           moveQuestion(questionId, { sectionId, index: index + 1 })
         }
       />
-      <Menu position="bottom-end" shadow="md">
+      <Menu position="bottom-end">
         <Menu.Target>
           <ActionIcon
             variant="subtle"

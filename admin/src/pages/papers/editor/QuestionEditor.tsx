@@ -19,8 +19,8 @@ import {
   useSelectQuestion,
 } from './questionSelection';
 import {
-  toQuestionInput,
-  toQuestionValues,
+  buildQuestionInput,
+  buildQuestionValues,
   validateQuestion,
   type QuestionValues,
 } from './questionValues';
@@ -42,7 +42,7 @@ export function QuestionEditor({
   const sectionId = question?.sectionId ?? initialSectionId;
   const versionedForm = useVersionedForm(
     question?.version ?? 0,
-    toQuestionValues(question),
+    buildQuestionValues(question),
     validateQuestion,
   );
   const { form, baseVersion, markSaved } = versionedForm;
@@ -61,7 +61,7 @@ export function QuestionEditor({
   );
 
   async function saveQuestion(values: QuestionValues): Promise<void> {
-    const input = toQuestionInput(values);
+    const input = buildQuestionInput(values);
     const savedPaper = question
       ? await updateMutation.mutateAsync({
           params: { path: { id: paper.id, questionId: question.id } },

@@ -5,7 +5,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { Schemas } from '../../../api/types';
 import { notifyProblem } from '../../../utils/notify';
 import { IconAction } from '../IconAction';
-import { IMAGE_TYPES, useUploadImage } from '../paperQueries';
+import { IMAGE_TYPES, useUploadImage } from '../fileUploads';
 import { QuestionImage } from '../preview/QuestionImage';
 import type { QuestionValues } from './questionValues';
 

@@ -2,7 +2,7 @@ import { useSearchParams } from 'react-router';
 import type { Paper } from '../paperQueries';
 
 /** A saved question's id, or the section of a new question. */
-export type QuestionSelection = { question: string } | { newIn: string };
+type QuestionSelection = { question: string } | { newIn: string };
 
 /** Selecting is a navigation, so that UnsavedChangesPrompt can block it. */
 export function useSelectQuestion(): (selection?: QuestionSelection) => void {

@@ -13,7 +13,7 @@ export interface QuestionValues extends Pick<
   skill: Schemas['Skill'] | '';
 }
 
-export function toQuestionValues(
+export function buildQuestionValues(
   question: Schemas['AdminQuestion'] | undefined,
 ): QuestionValues {
   const options = question?.options ?? DEFAULT_OPTIONS;
@@ -31,7 +31,7 @@ export function toQuestionValues(
   };
 }
 
-export function toQuestionInput({
+export function buildQuestionInput({
   correctIndex,
   topic,
   skill,

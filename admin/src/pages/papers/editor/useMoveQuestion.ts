@@ -2,7 +2,7 @@ import { api } from '../../../api/client';
 import { notifyProblem } from '../../../utils/notify';
 import { usePaperMutationOptions } from '../paperQueries';
 
-export interface QuestionPosition {
+interface QuestionPosition {
   sectionId: string;
   index: number;
 }

@@ -57,7 +57,7 @@ export function ColumnMappingCard({
 }: ColumnMappingCardProps): ReactElement {
   const fields = options.columns ?? table.columns.map(({ field }) => field);
 
-  /** The column that had `field` until now gives it up. */
+  /** Unmaps any other column that is mapped to `field`. */
   function mapColumn(columnIndex: number, field: ColumnField | null): void {
     const columns = fields
       .map(other => (other === field ? null : other))

@@ -6,7 +6,7 @@ import type { Schemas } from '../../../api/types';
 import { UnsavedChangesPrompt } from '../../../components/dialogs/UnsavedChangesPrompt';
 import { formatCount } from '../../../utils/formatNumber';
 import { notifyProblem, notifySuccess } from '../../../utils/notify';
-import { createUploadRequest } from '../paperQueries';
+import { createUploadRequest } from '../fileUploads';
 import { useNewPaperForm } from '../settings/settingsValues';
 import { CheckStep } from './CheckStep';
 import { ChooseFileStep } from './ChooseFileStep';
@@ -28,7 +28,7 @@ function FileImport({
   const navigate = useNavigate();
   const [options, setOptions] = useState<ImportOptions>({});
   const [skipInvalidRows, setSkipInvalidRows] = useState(false);
-  const [isChecked, setIsChecked] = useState(false);
+  const [areRowsConfirmed, setAreRowsConfirmed] = useState(false);
   const isSaved = useRef(false);
   const newPaperForm = useNewPaperForm();
   const previewQuery = useImportPreview(file, options);
@@ -65,12 +65,15 @@ function FileImport({
 
   return (
     <>
-      <ImportSteps activeIndex={isChecked ? 2 : 1} createsPaper={!paperId} />
-      {isChecked ? (
+      <ImportSteps
+        activeIndex={areRowsConfirmed ? 2 : 1}
+        createsPaper={!paperId}
+      />
+      {areRowsConfirmed ? (
         <NewPaperStep
           form={newPaperForm}
           submitLabel={importLabel}
-          onBack={() => setIsChecked(false)}
+          onBack={() => setAreRowsConfirmed(false)}
           onSubmit={newPaper => importQuestions({ newPaper })}
         />
       ) : (
@@ -100,7 +103,7 @@ function FileImport({
             ) : (
               <Button
                 disabled={!canContinue}
-                onClick={() => setIsChecked(true)}
+                onClick={() => setAreRowsConfirmed(true)}
               >
                 Continue
               </Button>

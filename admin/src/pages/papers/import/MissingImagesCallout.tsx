@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { getProblemMessage } from '../../../api/problemMessages';
 import { Callout } from '../../../components/Callout';
 import { formatCount } from '../../../utils/formatNumber';
-import { IMAGE_TYPES, useUploadImage } from '../paperQueries';
+import { IMAGE_TYPES, useUploadImage } from '../fileUploads';
 import type { ImportOptions } from './useImportPreview';
 
 type NamedImages = NonNullable<ImportOptions['images']>;

@@ -7,7 +7,7 @@ import { SectionCard } from '../../../components/SectionCard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { SettingsFields } from '../settings/SettingsFields';
 import {
-  toPaperSettings,
+  buildPaperSettings,
   type SettingsValues,
 } from '../settings/settingsValues';
 
@@ -25,7 +25,7 @@ export function NewPaperStep({
   onSubmit,
 }: NewPaperStepProps): ReactElement {
   const { handleSubmit, isSubmitting, error } = useFormSubmit(form, values =>
-    onSubmit(toPaperSettings(values)),
+    onSubmit(buildPaperSettings(values)),
   );
   return (
     <Box component="form" noValidate maw={680} onSubmit={handleSubmit}>

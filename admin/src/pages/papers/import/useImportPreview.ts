@@ -6,7 +6,7 @@ import {
 import { useId } from 'react';
 import { fetchClient } from '../../../api/client';
 import type { Schemas } from '../../../api/types';
-import { createUploadRequest } from '../paperQueries';
+import { createUploadRequest } from '../fileUploads';
 
 export type ImportOptions = Schemas['ImportOptions'];
 export type ImportPreview = Schemas['ImportPreview'];

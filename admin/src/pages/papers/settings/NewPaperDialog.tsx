@@ -3,7 +3,7 @@ import { useNavigate } from 'react-router';
 import { api } from '../../../api/client';
 import { FormDialog } from '../../../components/dialogs/FormDialog';
 import { SettingsFields } from './SettingsFields';
-import { toPaperSettings, useNewPaperForm } from './settingsValues';
+import { buildPaperSettings, useNewPaperForm } from './settingsValues';
 
 export function NewPaperDialog({ onClose }: { onClose(): void }): ReactElement {
   const navigate = useNavigate();
@@ -18,7 +18,7 @@ export function NewPaperDialog({ onClose }: { onClose(): void }): ReactElement {
       onClose={onClose}
       onSubmit={async values => {
         const paper = await createPaper.mutateAsync({
-          body: toPaperSettings(values),
+          body: buildPaperSettings(values),
         });
         await navigate(`/papers/${paper.id}`);
       }}

@@ -9,22 +9,22 @@ import { SaveBar } from '../SaveBar';
 import { useVersionedForm } from '../useVersionedForm';
 import { SectionsCard } from './SectionsCard';
 import {
-  paperRules,
-  toSectionInput,
-  toSectionValues,
+  PAPER_RULES,
+  buildSectionInput,
+  buildSectionValues,
   type PaperValues,
 } from './sectionValues';
 import { SettingsFields } from './SettingsFields';
-import { toPaperSettings, toSettingsValues } from './settingsValues';
+import { buildPaperSettings, buildSettingsValues } from './settingsValues';
 
 export function SettingsTab({ paper }: { paper: Paper }): ReactElement {
   const versionedForm = useVersionedForm<PaperValues>(
     paper.settingsVersion,
     {
-      ...toSettingsValues(paper),
-      sections: paper.sections.map(toSectionValues),
+      ...buildSettingsValues(paper),
+      sections: paper.sections.map(buildSectionValues),
     },
-    paperRules,
+    PAPER_RULES,
   );
   const { form, baseVersion } = versionedForm;
   const updatePaper = api.useMutation(
@@ -36,10 +36,10 @@ export function SettingsTab({ paper }: { paper: Paper }): ReactElement {
     await updatePaper.mutateAsync({
       params: { path: { id: paper.id } },
       body: {
-        ...toPaperSettings(values),
+        ...buildPaperSettings(values),
         settingsVersion: baseVersion,
         sections: values.sections.map(section =>
-          toSectionInput(section, paper),
+          buildSectionInput(section, paper),
         ),
       },
     });

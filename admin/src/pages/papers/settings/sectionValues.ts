@@ -1,7 +1,7 @@
 import type { FormRulesRecord } from '@mantine/form';
 import type { Schemas } from '../../../api/types';
 import {
-  settingsRules,
+  SETTINGS_RULES,
   validateMarksCorrect,
   type NumberValue,
   type SettingsValues,
@@ -25,25 +25,25 @@ function validateSectionName(
   name: string,
   { sections }: PaperValues,
 ): string | null {
-  const foldName = (text: string): string => text.trim().toLowerCase();
-  if (foldName(name) === '') {
+  const normalizeName = (text: string): string => text.trim().toLowerCase();
+  if (normalizeName(name) === '') {
     return 'Enter a name.';
   }
   const sameNameCount = sections.filter(
-    section => foldName(section.name) === foldName(name),
+    section => normalizeName(section.name) === normalizeName(name),
   ).length;
   return sameNameCount > 1 ? 'Another section has this name.' : null;
 }
 
-export const paperRules: FormRulesRecord<PaperValues> = {
-  ...settingsRules,
+export const PAPER_RULES: FormRulesRecord<PaperValues> = {
+  ...SETTINGS_RULES,
   sections: {
     name: validateSectionName,
     marksCorrect: value => (value === '' ? null : validateMarksCorrect(value)),
   },
 };
 
-export function toSectionValues(
+export function buildSectionValues(
   section: Schemas['AdminPaperSection'],
 ): SectionValues {
   return {
@@ -54,7 +54,7 @@ export function toSectionValues(
 }
 
 /** A section whose id is not in `paper` is sent as a new one. */
-export function toSectionInput(
+export function buildSectionInput(
   section: SectionValues,
   paper: Schemas['AdminPaper'],
 ): Schemas['SectionInput'] {

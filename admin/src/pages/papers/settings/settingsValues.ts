@@ -21,14 +21,16 @@ export function validateMarksCorrect(value: NumberValue): string | null {
   return Number(value) > 0 ? null : 'Enter more than 0.';
 }
 
-export const settingsRules = {
+export const SETTINGS_RULES = {
   title: isNotEmpty('Enter a title.'),
   examId: isNotEmpty('Choose an exam.'),
   classLevel: isNotEmpty('Choose a class.'),
   marksCorrect: validateMarksCorrect,
 };
 
-export function toSettingsValues(paper: Schemas['AdminPaper']): SettingsValues {
+export function buildSettingsValues(
+  paper: Schemas['AdminPaper'],
+): SettingsValues {
   return {
     title: paper.title,
     examId: paper.examId,
@@ -41,7 +43,7 @@ export function toSettingsValues(paper: Schemas['AdminPaper']): SettingsValues {
   };
 }
 
-export function toPaperSettings(
+export function buildPaperSettings(
   values: SettingsValues,
 ): Schemas['PaperSettings'] {
   return {
@@ -67,6 +69,6 @@ export function useNewPaperForm(): UseFormReturnType<SettingsValues> {
       durationMinutes: 60,
       shuffleQuestions: false,
     },
-    validate: settingsRules,
+    validate: SETTINGS_RULES,
   });
 }

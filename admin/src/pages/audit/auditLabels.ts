@@ -7,7 +7,7 @@ type AuditEntry = Schemas['AuditEntry'];
 
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
-const ACTION_PHRASES: Partial<Record<string, string>> = {
+const ACTION_LABELS: Partial<Record<string, string>> = {
   'staff.signedIn': 'Signed in',
   'staff.passwordReset': 'Reset their password',
   'staff.invited': 'Invited a colleague',
@@ -84,7 +84,7 @@ function splitCamelCase(name: string): string {
 
 export function describeAction(action: string): string {
   return (
-    ACTION_PHRASES[action] ??
+    ACTION_LABELS[action] ??
     capitalizeText(splitCamelCase(action).replace('.', ': '))
   );
 }

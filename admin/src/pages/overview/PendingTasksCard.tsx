@@ -14,9 +14,9 @@ import { Callout, ProblemAlert } from '../../components/Callout';
 import { CellText } from '../../components/DataTable';
 import { SectionCard } from '../../components/SectionCard';
 import classes from './Overview.module.css';
-import { listWaitingTasks } from './waitingTasks';
+import { listPendingTasks } from './pendingTasks';
 
-export function WaitingWork({
+export function PendingTasksCard({
   overview,
 }: {
   overview: Schemas['Overview'];
@@ -28,7 +28,7 @@ export function WaitingWork({
     'get',
     '/admin/pending-republications',
   );
-  const tasks = listWaitingTasks(
+  const tasks = listPendingTasks(
     overview,
     reviewsQuery.data?.items ?? [],
     republicationsQuery.data?.items ?? [],

@@ -15,7 +15,7 @@ import { formatCount } from '../../utils/formatNumber';
 import { formatSession } from '../../utils/formatSession';
 import { describePendingChanges } from '../results/resultVersions';
 
-export interface WaitingTask {
+interface PendingTask {
   icon: LucideIcon;
   color: MantineColor;
   title: string;
@@ -23,8 +23,8 @@ export interface WaitingTask {
   path: string;
 }
 
-interface SessionCause extends Pick<WaitingTask, 'icon' | 'color'> {
-  phrase: string;
+interface SessionCause extends Pick<PendingTask, 'icon' | 'color'> {
+  titleSuffix: string;
   sectionPath: string;
 }
 
@@ -33,19 +33,19 @@ const SESSION_CAUSES: Record<Schemas['WaitingSession']['cause'], SessionCause> =
     paperMissing: {
       icon: FileX,
       color: 'red',
-      phrase: 'without a paper',
+      titleSuffix: 'without a paper',
       sectionPath: '/sessions',
     },
     paperUnpublished: {
       icon: FileX,
       color: 'red',
-      phrase: 'with an unpublished paper',
+      titleSuffix: 'with an unpublished paper',
       sectionPath: '/sessions',
     },
     resultsHeld: {
       icon: CirclePause,
       color: 'yellow',
-      phrase: 'with results on hold',
+      titleSuffix: 'with results on hold',
       sectionPath: '/results',
     },
   };
@@ -53,22 +53,22 @@ const SESSION_CAUSES: Record<Schemas['WaitingSession']['cause'], SessionCause> =
 /** One task per cause. It leads to the earliest session. */
 function listSessionTasks(
   waitingSessions: Schemas['WaitingSession'][],
-): WaitingTask[] {
+): PendingTask[] {
   return Object.entries(SESSION_CAUSES).flatMap(
-    ([cause, { icon, color, phrase, sectionPath }]) => {
+    ([cause, { icon, color, titleSuffix, sectionPath }]) => {
       const sessions = waitingSessions.filter(
         session => session.cause === cause,
       );
-      const [first] = sessions;
-      if (!first) {
+      const [firstSession] = sessions;
+      if (!firstSession) {
         return [];
       }
       return {
         icon,
         color,
-        title: `${formatCount(sessions.length, 'session')} ${phrase}`,
-        detail: `${sessions.length > 1 ? 'First: ' : ''}${formatSession(first.examTitle, first)}`,
-        path: `${sectionPath}/${first.id}`,
+        title: `${formatCount(sessions.length, 'session')} ${titleSuffix}`,
+        detail: `${sessions.length > 1 ? 'First: ' : ''}${formatSession(firstSession.examTitle, firstSession)}`,
+        path: `${sectionPath}/${firstSession.id}`,
       };
     },
   );
@@ -76,12 +76,12 @@ function listSessionTasks(
 
 function findReviewTask(
   reviewSessions: Schemas['ReviewSession'][],
-): WaitingTask | false {
+): PendingTask | false {
   const sessions = reviewSessions.filter(
     ({ pendingCount }) => pendingCount > 0,
   );
-  const [first] = sessions;
-  if (!first) {
+  const [firstSession] = sessions;
+  if (!firstSession) {
     return false;
   }
   const attemptCount = sessions.reduce(
@@ -94,15 +94,15 @@ function findReviewTask(
     color: 'yellow',
     title: `${formatCount(attemptCount, 'flagged attempt')} to review`,
     detail: isSingleSession
-      ? formatSession(first.examTitle, first)
+      ? formatSession(firstSession.examTitle, firstSession)
       : `In ${sessions.length} sessions`,
-    path: isSingleSession ? `/proctoring/${first.id}` : '/proctoring',
+    path: isSingleSession ? `/proctoring/${firstSession.id}` : '/proctoring',
   };
 }
 
 function buildRepublicationTask(
   republication: Schemas['PendingRepublication'],
-): WaitingTask {
+): PendingTask {
   return {
     icon: RefreshCw,
     color: 'yellow',
@@ -113,11 +113,11 @@ function buildRepublicationTask(
 }
 
 /** Most urgent first. */
-export function listWaitingTasks(
+export function listPendingTasks(
   overview: Schemas['Overview'],
   reviewSessions: Schemas['ReviewSession'][],
   republications: Schemas['PendingRepublication'][],
-): WaitingTask[] {
+): PendingTask[] {
   const {
     attemptsInProgressCount,
     waitingSessions,
