@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { sizes, useTheme } from '../theme';
 
@@ -11,15 +11,13 @@ interface IconProps {
 }
 
 /** A decorative icon: the control or text beside it carries the label. */
-export function Icon({
-  icon: Glyph,
-  size = sizes.icon,
-  color,
-}: IconProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={color ?? colors.text} />
-    </View>
-  );
-}
+export const Icon = memo(
+  ({ icon: Glyph, size = sizes.icon, color }: IconProps): ReactElement => {
+    const { colors } = useTheme();
+    return (
+      <View aria-hidden>
+        <Glyph size={size} color={color ?? colors.text} />
+      </View>
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 export interface TypeStyle {
   fontFamily: string;
@@ -70,7 +70,8 @@ const devanagariTypography: Typography = {
   caption: createTypeStyle('Poppins-Regular', 13, 20),
 };
 
+// A browser applies a style sheet as class names, which costs less than inline styles.
 export const typographyByLanguage = {
-  en: latinTypography,
-  hi: devanagariTypography,
+  en: StyleSheet.create(latinTypography),
+  hi: StyleSheet.create(devanagariTypography),
 };

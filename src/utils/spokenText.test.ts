@@ -10,6 +10,7 @@ it.each([
   ['a^2 + b^3 = 2^{10}', 'a squared plus b cubed equals 2 to the power 10'],
   ['\\angle A = 60^\\circ', 'angle A equals 60 degrees'],
   ['6 \\times 4 \\div 2 \\leq 12', '6 times 4 divided by 2 is at most 12'],
+  ['2 \\pi r', '2 pi r'],
   ['5\\,\\text{cm}', '5 cm'],
 ])('speaks %s as "%s"', (tex, expected) => {
   expect(describeFormula(tex)).toBe(expected);

@@ -61,20 +61,21 @@ function describeStructures(tex: string): string {
   return described === tex ? tex : describeStructures(described);
 }
 
-/** Converts `tex` to text for a screen reader. A command with no translation is read by its name. */
+/** A command with no translation is read by its name. */
+function describeSymbol(command: string): string {
+  const key = SYMBOL_COMMANDS[command] ?? command;
+  return i18n.t(`questions.math.symbols.${key}`, { defaultValue: command });
+}
+
+/** Converts `tex` to text for a screen reader. */
 export function describeFormula(tex: string): string {
-  const symbols: Partial<Record<string, string>> = i18n.t(
-    'questions.math.symbols',
-    { returnObjects: true },
-  );
   const simplified = tex
     .replace(SILENT_COMMAND, ' ')
     .replace(/\^(?:\{\\circ\}|\\circ)/g, '\\degree ');
   return describeStructures(simplified)
     .replace(
       /\\([a-zA-Z]+)|[+\-=<>]/g,
-      (symbol, command = symbol) =>
-        ` ${symbols[SYMBOL_COMMANDS[command] ?? command] ?? command} `,
+      (symbol, command = symbol) => ` ${describeSymbol(command)} `,
     )
     .replace(/[\s{}_\\]+/g, ' ')
     .trim();

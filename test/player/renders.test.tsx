@@ -59,3 +59,13 @@ it('opens the palette without rendering the question again', async () => {
   expect(paths.filter(path => path.at(-1) === 'PaletteCell')).toHaveLength(10);
   expect(paths.filter(path => path.includes('CurrentQuestion'))).toEqual([]);
 });
+
+it('opens the next question without rendering it again', async () => {
+  await startExam({ exam: { paper: { sections: [{ questions: 2 }] } } });
+  await runTimers(2000);
+
+  const paths = await recordRenders(() => pressButton('Next'));
+
+  expect(screen.getByText('What is 2 + 10?')).toBeOnTheScreen();
+  expect(paths.filter(path => path.includes('QuestionView'))).toEqual([]);
+});

@@ -1,8 +1,15 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -14,7 +21,35 @@ import { Badge } from '../Badge';
 import { QuestionHeading } from '../questions/QuestionHeading';
 import { QuestionView } from '../questions/QuestionView';
 import { SwipeView } from '../questions/SwipeView';
-import { selectCurrentResponse } from './questionStatus';
+import { useMoveBy } from './useMoveBy';
+
+function MarksBadges({
+  marksCorrect,
+  marksWrong,
+}: Pick<Schemas['Paper'], 'marksCorrect' | 'marksWrong'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Badge
+        tone="success"
+        label={t('attempt.player.marksCorrect', {
+          count: marksCorrect,
+          marks: formatSignedNumber(marksCorrect),
+        })}
+      />
+      {marksWrong < 0 && (
+        <Badge
+          tone="error"
+          label={t('attempt.player.marksWrong', {
+            marks: formatSignedNumber(marksWrong),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+const MemoizedMarksBadges = memo(MarksBadges);
 
 interface AnswerableQuestionProps {
   paper: Schemas['Paper'];
@@ -26,7 +61,7 @@ function AnswerableQuestion({
   question,
 }: AnswerableQuestionProps): ReactElement {
   const chosenIndex = useAttempt(
-    state => selectCurrentResponse(state)?.chosenIndex ?? null,
+    state => state.responses[question.id]?.chosenIndex ?? null,
   );
   const chooseOption = useAttempt(state => state.chooseOption);
   return (
@@ -40,59 +75,67 @@ function AnswerableQuestion({
   );
 }
 
+const MemoizedAnswerableQuestion = memo(AnswerableQuestion);
+
 interface CurrentQuestionProps {
   paper: Schemas['Paper'];
   contentStyle: StyleProp<ViewStyle>;
 }
 
+/** A background render prepares both adjacent questions, so that Next and Previous only reveal one. */
 export function CurrentQuestion({
   paper,
   contentStyle,
 }: CurrentQuestionProps): ReactElement | null {
-  const { t } = useTranslation();
   const questions = useAttempt(state => state.questions);
-  const index = useAttempt(state => state.currentIndex);
-  const goToQuestion = useAttempt(state => state.goToQuestion);
+  const currentIndex = useAttempt(state => state.currentIndex);
+  const deferredIndex = useDeferredValue(currentIndex);
+  const moveBy = useMoveBy();
   const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [index]);
+  }, [currentIndex]);
 
-  const question = questions[index];
-  if (!question) {
+  const section = questions[currentIndex]?.section;
+  if (section === undefined) {
     return null;
   }
   const { marksCorrect, marksWrong } =
-    paper.sections.find(({ name }) => name === question.section) ?? paper;
+    paper.sections.find(({ name }) => name === section) ?? paper;
+
+  function renderQuestion(
+    question: Schemas['Question'],
+    index: number,
+  ): ReactElement | null {
+    const isCurrent = index === currentIndex;
+    if (!isCurrent && Math.abs(index - deferredIndex) > 1) {
+      return null;
+    }
+    return (
+      <View key={question.id} style={!isCurrent && styles.hidden}>
+        <MemoizedAnswerableQuestion paper={paper} question={question} />
+      </View>
+    );
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
       persistentScrollbar
       contentContainerStyle={[styles.content, contentStyle]}
     >
-      <SwipeView onSwipe={step => goToQuestion(index + step)}>
+      <SwipeView onSwipe={moveBy}>
         <QuestionHeading
-          index={index}
+          index={currentIndex}
           questionCount={questions.length}
-          section={question.section}
+          section={section}
         >
-          <Badge
-            tone="success"
-            label={t('attempt.player.marksCorrect', {
-              count: marksCorrect,
-              marks: formatSignedNumber(marksCorrect),
-            })}
+          <MemoizedMarksBadges
+            marksCorrect={marksCorrect}
+            marksWrong={marksWrong}
           />
-          {marksWrong < 0 && (
-            <Badge
-              tone="error"
-              label={t('attempt.player.marksWrong', {
-                marks: formatSignedNumber(marksWrong),
-              })}
-            />
-          )}
         </QuestionHeading>
-        <AnswerableQuestion paper={paper} question={question} />
+        {questions.map(renderQuestion)}
       </SwipeView>
     </ScrollView>
   );
@@ -100,4 +143,5 @@ export function CurrentQuestion({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  hidden: { display: 'none' },
 });

@@ -3,6 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { useTheme } from '../../theme';
 import { formatNumber, formatSignedNumber } from '../../utils/formatNumber';
@@ -65,7 +66,7 @@ export function MockInstructions({
         {paper.sections.map(section => (
           <ListRow
             key={section.name}
-            title={section.name}
+            title={translateExamText(section.name)}
             subtitle={t('attempt.mockStart.sectionSummary', {
               count: section.questionIds.length,
               correct: formatSignedNumber(section.marksCorrect),

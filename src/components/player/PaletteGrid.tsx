@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -119,7 +120,7 @@ export function PaletteGrid({ onSelect }: PaletteGridProps): ReactElement {
         ([section, entries]) => (
           <View key={section} style={styles.section}>
             <AppText variant="label" headingLevel={3}>
-              {section}
+              {translateExamText(section)}
             </AppText>
             <View style={[styles.cells, { columnGap }]}>
               {entries.map(entry => (

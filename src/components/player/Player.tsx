@@ -10,7 +10,7 @@ import { ExamProctoring } from '../proctoring/ExamProctoring';
 import { AnswerProgress } from './AnswerProgress';
 import { CurrentQuestion } from './CurrentQuestion';
 import { ExamExitGuard, MockExitGuard } from './ExitGuards';
-import { PalettePanel, PaletteSheet } from './Palette';
+import { PalettePanel } from './PalettePanel';
 import { PlayerControls } from './PlayerControls';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerShortcuts } from './PlayerShortcuts';
@@ -23,14 +23,12 @@ interface PlayerProps {
 }
 
 interface PlayerContentProps extends PlayerProps {
-  onOpenPalette: () => void;
   onSubmit: () => void;
 }
 
 function PlayerContent({
   attempt,
   paper,
-  onOpenPalette,
   onSubmit,
 }: PlayerContentProps): ReactElement {
   const styles = useStyles();
@@ -59,7 +57,7 @@ function PlayerContent({
             ]}
           >
             <PlayerShortcuts onSubmit={onSubmit} />
-            <PlayerControls onOpenPalette={onOpenPalette} onFinish={onSubmit} />
+            <PlayerControls kind={attempt.kind} onSubmit={onSubmit} />
           </View>
         </View>
         {isWide && <PalettePanel hasCamera={attempt.proctored} />}
@@ -68,20 +66,17 @@ function PlayerContent({
   );
 }
 
-// Opening the palette or a dialog must not wait for a render of the question.
+// Opening the submit dialog must not wait for a render of the question.
 const MemoizedPlayerContent = memo(PlayerContent);
 
 /** Subscribes to neither the time nor the answers: each part reads what it shows. */
 export function Player({ attempt, paper }: PlayerProps): ReactElement {
   const styles = useStyles();
   const { top, right, left } = useSafeAreaInsets();
-  const { isWide } = useBreakpoint();
   const submitAttempt = useAttempt(state => state.submitAttempt);
-  const [overlay, setOverlay] = useState<'palette' | 'submit' | null>(null);
-  const closeOverlay = useCallback(() => setOverlay(null), []);
-  const openPalette = useCallback(() => setOverlay('palette'), []);
-  const requestSubmit = useCallback(() => setOverlay('submit'), []);
-  useScreenProtection(attempt.kind === 'exam' && !attempt.proctored);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const requestSubmit = useCallback(() => setIsConfirming(true), []);
+  useScreenProtection(attempt.kind === 'exam');
 
   return (
     <View
@@ -94,18 +89,11 @@ export function Player({ attempt, paper }: PlayerProps): ReactElement {
       <MemoizedPlayerContent
         attempt={attempt}
         paper={paper}
-        onOpenPalette={openPalette}
-        onSubmit={requestSubmit}
-      />
-      <PaletteSheet
-        isVisible={overlay === 'palette' && !isWide}
-        onClose={closeOverlay}
-        kind={attempt.kind}
         onSubmit={requestSubmit}
       />
       <SubmitDialog
-        isVisible={overlay === 'submit'}
-        onClose={closeOverlay}
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
         kind={attempt.kind}
       />
       {attempt.kind === 'exam' ? (

@@ -3,74 +3,84 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eraser from 'lucide-react-native/icons/eraser';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
+import type { LocalAttempt } from '../../services/attempts/types';
 import { sizes, spacing, useBreakpoint } from '../../theme';
-import { Button } from '../Button';
+import { Button, type ButtonProps } from '../Button';
 import { IconButton } from '../IconButton';
+import { PaletteButton } from './PaletteButton';
 import { selectCurrentResponse } from './questionStatus';
+import { useMoveBy } from './useMoveBy';
 
 interface PlayerControlsProps {
-  onOpenPalette: () => void;
-  onFinish: () => void;
+  kind: LocalAttempt['kind'];
+  onSubmit: () => void;
 }
 
-function ResponseButtons(): ReactElement {
-  const { t } = useTranslation();
+function ResponseButton(props: ButtonProps): ReactElement {
   const { isWide } = useBreakpoint();
+  return (
+    <Button
+      variant={isWide ? 'secondary' : 'text'}
+      size={isWide ? 'regular' : 'small'}
+      style={styles.shrinkable}
+      {...props}
+    />
+  );
+}
+
+function MarkButton(): ReactElement {
+  const { t } = useTranslation();
   const isMarked = useAttempt(
     state => selectCurrentResponse(state)?.markedForReview === true,
   );
+  const toggleMarkForReview = useAttempt(state => state.toggleMarkForReview);
+  return (
+    <ResponseButton
+      label={t(isMarked ? 'attempt.player.unmark' : 'attempt.player.mark')}
+      icon={isMarked ? BookmarkCheck : Bookmark}
+      color="marked"
+      onPress={toggleMarkForReview}
+    />
+  );
+}
+
+function ClearButton(): ReactElement {
+  const { t } = useTranslation();
   const isAnswered = useAttempt(
     state => typeof selectCurrentResponse(state)?.chosenIndex === 'number',
   );
-  const toggleMarkForReview = useAttempt(state => state.toggleMarkForReview);
   const clearAnswer = useAttempt(state => state.clearAnswer);
-  const appearance = isWide
-    ? ({ variant: 'secondary' } as const)
-    : ({ variant: 'text', size: 'small' } as const);
   return (
-    <View style={styles.row}>
-      <Button
-        {...appearance}
-        label={t(isMarked ? 'attempt.player.unmark' : 'attempt.player.mark')}
-        icon={isMarked ? BookmarkCheck : Bookmark}
-        color="marked"
-        onPress={toggleMarkForReview}
-        style={styles.shrinkable}
-      />
-      <Button
-        {...appearance}
-        label={t('attempt.player.clear')}
-        icon={Eraser}
-        isDisabled={!isAnswered}
-        onPress={clearAnswer}
-        style={styles.shrinkable}
-      />
-    </View>
+    <ResponseButton
+      label={t('attempt.player.clear')}
+      icon={Eraser}
+      isDisabled={!isAnswered}
+      onPress={clearAnswer}
+    />
   );
 }
 
 function NavigationButtons({
-  onOpenPalette,
-  onFinish,
+  kind,
+  onSubmit,
 }: PlayerControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { isCompact, isMedium, isWide } = useBreakpoint();
-  const index = useAttempt(state => state.currentIndex);
+  const { isCompact, isMedium } = useBreakpoint();
+  const isFirst = useAttempt(state => state.currentIndex === 0);
   const isLast = useAttempt(
     state => state.currentIndex === state.questions.length - 1,
   );
-  const goToQuestion = useAttempt(state => state.goToQuestion);
+  const moveBy = useMoveBy();
   const buttonStyle = isMedium ? styles.wideButton : styles.fill;
   const previous = {
     label: t('common.previous'),
     icon: ChevronLeft,
-    isDisabled: index === 0,
-    onPress: () => goToQuestion(index - 1),
+    isDisabled: isFirst,
+    onPress: () => moveBy(-1),
   };
   return (
     <View style={styles.row}>
@@ -83,19 +93,11 @@ function NavigationButtons({
       ) : (
         <Button {...previous} variant="secondary" style={buttonStyle} />
       )}
-      {!isWide && (
-        <IconButton
-          icon={LayoutGrid}
-          label={t('attempt.palette.title')}
-          variant="outlined"
-          onPress={onOpenPalette}
-          style={styles.squareButton}
-        />
-      )}
+      <PaletteButton kind={kind} onSubmit={onSubmit} />
       <Button
         label={t(isLast ? 'attempt.player.finish' : 'common.next')}
         trailingIcon={isLast ? undefined : ChevronRight}
-        onPress={isLast ? onFinish : () => goToQuestion(index + 1)}
+        onPress={isLast ? onSubmit : () => moveBy(1)}
         style={buttonStyle}
       />
     </View>
@@ -106,7 +108,10 @@ export function PlayerControls(props: PlayerControlsProps): ReactElement {
   const { isMedium } = useBreakpoint();
   return (
     <View style={isMedium ? [styles.row, styles.wrapped] : styles.column}>
-      <ResponseButtons />
+      <View style={styles.row}>
+        <MarkButton />
+        <ClearButton />
+      </View>
       <NavigationButtons {...props} />
     </View>
   );

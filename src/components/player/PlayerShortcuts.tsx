@@ -4,6 +4,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useBreakpoint } from '../../theme';
 import { OPTION_LETTERS } from '../questions/OptionButton';
 import { KeyboardShortcuts } from './KeyboardShortcuts';
+import { useMoveBy } from './useMoveBy';
 
 export function PlayerShortcuts({
   onSubmit,
@@ -12,14 +13,13 @@ export function PlayerShortcuts({
 }): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useBreakpoint();
-  const index = useAttempt(state => state.currentIndex);
   const optionCount = useAttempt(
     state => state.questions[state.currentIndex]?.options.length,
   );
   const chooseOption = useAttempt(state => state.chooseOption);
   const clearAnswer = useAttempt(state => state.clearAnswer);
   const toggleMarkForReview = useAttempt(state => state.toggleMarkForReview);
-  const goToQuestion = useAttempt(state => state.goToQuestion);
+  const moveBy = useMoveBy();
   const letters = OPTION_LETTERS.slice(0, optionCount);
   return (
     <KeyboardShortcuts
@@ -35,8 +35,8 @@ export function PlayerShortcuts({
             () => chooseOption(optionIndex),
           ]),
         ),
-        ArrowLeft: () => goToQuestion(index - 1),
-        ArrowRight: () => goToQuestion(index + 1),
+        ArrowLeft: () => moveBy(-1),
+        ArrowRight: () => moveBy(1),
         Backspace: clearAnswer,
         KeyM: toggleMarkForReview,
         KeyS: onSubmit,

@@ -3,6 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 import { createThemedStyles, radius } from '../../theme';
 import type { QuestionStatus } from './questionStatus';
 
+const BORDER_WIDTH = 1;
 const RING_OFFSET = 4;
 
 /** Corner radii as fractions of the shape's size. */
@@ -45,17 +46,19 @@ export function StatusShape({
   const styles = useStyles();
   const dotSize = Math.max(10, size * 0.38);
   return (
-    <View style={{ width: size, height: size }}>
+    <View
+      style={[
+        styles.shape,
+        styles[status],
+        { width: size, height: size, ...getCornerStyle(status, size, 0) },
+      ]}
+    >
       {isCurrent && (
         <View
           style={[styles.ring, getCornerStyle(status, size, RING_OFFSET)]}
         />
       )}
-      <View
-        style={[styles.shape, styles[status], getCornerStyle(status, size, 0)]}
-      >
-        {children}
-      </View>
+      {children}
       {status === 'answeredMarked' && (
         <View style={[styles.dot, { width: dotSize, height: dotSize }]} />
       )}
@@ -64,9 +67,13 @@ export function StatusShape({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  shape: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  shape: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
+  },
   notVisited: {
-    borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.mutedSurface,
   },
@@ -76,7 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   answeredMarked: { backgroundColor: colors.solid.purple },
   ring: {
     position: 'absolute',
-    inset: -RING_OFFSET,
+    inset: -RING_OFFSET - BORDER_WIDTH,
     borderWidth: 2,
     borderColor: colors.text,
   },

@@ -1,5 +1,5 @@
-import { useShallow } from 'zustand/react/shallow';
-import { useAttempt } from '../../hooks/useAttempt';
+import { startTransition, useEffect, useState } from 'react';
+import { useRuntime } from '../../hooks/useRuntime';
 import type { QuestionResponse } from '../../services/attempts/types';
 import type { AttemptState } from '../../store/attemptStore';
 
@@ -44,8 +44,17 @@ function selectStatusCounts(
   return counts;
 }
 
+/** Updates in a background render, so that a tapped option is painted before the totals. */
 export function useStatusCounts(): Record<QuestionStatus, number> {
-  return useAttempt(useShallow(selectStatusCounts));
+  const { attemptStore } = useRuntime();
+  const [state, setState] = useState(attemptStore.getState);
+  useEffect(() => {
+    setState(attemptStore.getState());
+    return attemptStore.subscribe(nextState =>
+      startTransition(() => setState(nextState)),
+    );
+  }, [attemptStore]);
+  return selectStatusCounts(state);
 }
 
 interface AnswerCounts {

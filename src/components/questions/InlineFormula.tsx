@@ -15,25 +15,22 @@ interface InlineFormulaProps {
   tex: string;
   formula: Schemas['Formula'];
   fontSize: number;
-  /** A wider formula is scaled down. */
-  maxWidth: number;
 }
 
+/** A formula that is wider than its line is scaled down. */
 export function InlineFormula({
   tex,
   formula,
   fontSize,
-  maxWidth,
 }: InlineFormulaProps): ReactElement {
   const { colors } = useTheme();
-  const emSize = Math.min(fontSize * FORMULA_SCALE, maxWidth / formula.widthEm);
-  const width = formula.widthEm * emSize;
+  const emSize = fontSize * FORMULA_SCALE;
   const height = formula.heightEm * emSize;
   const depth = formula.depthEm * emSize;
   // The baseline of a box with no in-flow child is its bottom edge, in Yoga and in CSS.
   // So the box ends at the formula's baseline, and the drawing extends into the margin.
   const boxStyle = {
-    width,
+    width: formula.widthEm * emSize,
     height: height - depth,
     marginBottom: depth + LINE_CLEARANCE,
   };
@@ -49,7 +46,7 @@ export function InlineFormula({
           color={colors.text}
           stroke={colors.text}
           strokeWidth={GLYPH_STROKE_WIDTH}
-          width={width}
+          width="100%"
           height={height}
         />
       </View>
@@ -58,6 +55,6 @@ export function InlineFormula({
 }
 
 const styles = StyleSheet.create({
-  box: { marginTop: LINE_CLEARANCE },
-  drawing: { position: 'absolute', top: 0, left: 0 },
+  box: { flexShrink: 1, marginTop: LINE_CLEARANCE },
+  drawing: { position: 'absolute', top: 0, right: 0, left: 0 },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../services/api';
@@ -91,7 +91,8 @@ export const OptionButton = memo(
       state === 'correct' || state === 'wrong'
         ? t(`questions.verdicts.${state}`)
         : undefined;
-    const description = [getSpokenText(text), image?.description, verdict]
+    const spokenText = useMemo(() => getSpokenText(text), [text]);
+    const description = [spokenText, image?.description, verdict]
       .filter(Boolean)
       .join(', ');
     return (

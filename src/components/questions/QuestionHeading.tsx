@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { translateExamText } from '../../i18n/examText';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -32,7 +33,7 @@ export function QuestionHeading({
           {position}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {section}
+          {translateExamText(section)}
         </AppText>
       </View>
       <View style={[styles.row, styles.badges]}>{children}</View>

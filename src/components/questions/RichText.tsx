@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '../../services/api';
 import { spacing, useTheme, type TextVariant } from '../../theme';
@@ -6,6 +6,7 @@ import {
   groupIntoLines,
   splitSegments,
   type Segment,
+  type Word,
 } from '../../utils/richText';
 import { AppText, MAX_FONT_SCALE } from '../AppText';
 import { InlineFormula } from './InlineFormula';
@@ -27,8 +28,7 @@ function getSegmentText(segment: Segment): string {
  * around a tall inline view nor lets one extend below the baseline.
  */
 function WordFlow({ text, formulas, variant }: RichTextProps): ReactElement {
-  const { fontScale, width: windowWidth } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
+  const { fontScale } = useWindowDimensions();
   const fontSize =
     useTheme().typography[variant].fontSize *
     Math.min(fontScale, MAX_FONT_SCALE);
@@ -36,14 +36,12 @@ function WordFlow({ text, formulas, variant }: RichTextProps): ReactElement {
   function renderSegment(segment: Segment, index: number): ReactElement {
     const formula = segment.kind === 'formula' && formulas[segment.tex];
     if (formula) {
-      // One em is left for the punctuation that follows the formula.
       return (
         <InlineFormula
           key={index}
           tex={segment.tex}
           formula={formula}
           fontSize={fontSize}
-          maxWidth={width - fontSize}
         />
       );
     }
@@ -55,20 +53,23 @@ function WordFlow({ text, formulas, variant }: RichTextProps): ReactElement {
     );
   }
 
+  function renderWord(word: Word, index: number): ReactElement {
+    const [firstSegment] = word;
+    if (firstSegment && word.length === 1) {
+      return renderSegment(firstSegment, index);
+    }
+    return (
+      <View key={index} style={styles.word}>
+        {word.map(renderSegment)}
+      </View>
+    );
+  }
+
   return (
-    <View
-      accessible
-      onLayout={event =>
-        setWidth(event.nativeEvent.layout.width || windowWidth)
-      }
-    >
+    <View accessible>
       {groupIntoLines(splitSegments(text)).map((words, lineIndex) => (
         <View key={lineIndex} style={styles.line}>
-          {words.map((word, wordIndex) => (
-            <View key={wordIndex} style={styles.word}>
-              {word.map(renderSegment)}
-            </View>
-          ))}
+          {words.map(renderWord)}
         </View>
       ))}
     </View>
@@ -96,5 +97,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
   },
   word: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline' },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
 });

@@ -1,58 +1,15 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
-import type { LocalAttempt } from '../../services/attempts/types';
 import { createThemedStyles, radius, spacing } from '../../theme';
-import type { ModalControls } from '../AppModal';
-import { Button } from '../Button';
 import { Divider } from '../Divider';
 import { CameraPreview } from '../proctoring/CameraPreview';
 import { SelectionScrollView } from '../SelectionScrollView';
-import { Sheet } from '../Sheet';
 import { PaletteGrid } from './PaletteGrid';
 import { PaletteLegend } from './PaletteLegend';
 
-interface PaletteSheetProps extends ModalControls {
-  kind: LocalAttempt['kind'];
-  onSubmit: () => void;
-}
-
-export function PaletteSheet({
-  kind,
-  onSubmit,
-  isVisible,
-  onClose,
-}: PaletteSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const goToQuestion = useAttempt(state => state.goToQuestion);
-  const selectQuestion = useCallback(
-    (index: number) => {
-      goToQuestion(index);
-      onClose();
-    },
-    [goToQuestion, onClose],
-  );
-  return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title={t('attempt.palette.title')}
-      footer={
-        <Button
-          label={t(`attempt.submit.confirm.${kind}`)}
-          variant="inverse"
-          onPress={onSubmit}
-        />
-      }
-    >
-      <PaletteLegend />
-      <Divider />
-      <PaletteGrid onSelect={selectQuestion} />
-    </Sheet>
-  );
-}
-
+/** The palette of a wide window, beside the question. */
 export function PalettePanel({
   hasCamera,
 }: {
