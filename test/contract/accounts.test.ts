@@ -213,12 +213,13 @@ describeContract('accounts and deletion', backend => {
 
   it("shows an account's pending deletion on the account and its student", async () => {
     const { api } = await backend.signInStudent();
+    const { identifier } = await api.get('/account');
 
     const { id } = await api.post('/deletion-requests', {
       body: { password: FIXTURE_PASSWORD },
     });
 
-    expect(await api.get('/account')).toMatchObject({
+    expect((await signIn(identifier)).account).toMatchObject({
       pendingDeletion: {
         id,
         scope: 'account',

@@ -2,6 +2,7 @@ import type { Request } from 'express';
 import type { StaffRole } from '../db/schema/index.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { verifyAccessToken } from '../modules/auth/accessToken.ts';
+import { loadSessionAccountId } from '../modules/auth/accountSessions.ts';
 import {
   findSessionStaff,
   STAFF_SESSION_COOKIE,
@@ -10,6 +11,7 @@ import {
 import {
   loadActiveStudent,
   type ActiveStudent,
+  type RequestedStudent,
 } from '../modules/students/activeStudent.ts';
 import { getCookie } from './cookies.ts';
 import {
@@ -19,23 +21,29 @@ import {
 } from './errors.ts';
 import { idSchema } from './schemas.ts';
 
-/** Who may call a route: anyone, a signed-in account, one of its students, or staff with one of these roles. */
-export type Access = 'public' | 'account' | 'student' | readonly StaffRole[];
+/** What a route's handler receives, by the route's `access`. */
+interface CallerByAccess {
+  public: object;
+  account: { accountId: string };
+  student: { student: ActiveStudent };
+  /** Spares a busy route a query: its own statement must authorize the student with `ACTIVE_STUDENT_ID_SQL`. */
+  requestedStudent: { requestedStudent: RequestedStudent };
+}
 
-export type Caller<RouteAccess extends Access> = RouteAccess extends 'public'
-  ? object
-  : RouteAccess extends 'account'
-    ? { accountId: string }
-    : RouteAccess extends 'student'
-      ? { accountId: string; student: ActiveStudent }
-      : { staff: Staff };
+/** Who may call a route: anyone, a signed-in account, one of its students, or staff with one of these roles. */
+export type Access = keyof CallerByAccess | readonly StaffRole[];
+
+export type Caller<RouteAccess extends Access> =
+  RouteAccess extends keyof CallerByAccess
+    ? CallerByAccess[RouteAccess]
+    : { staff: Staff };
 
 export const ALL_STAFF_ROLES = ['administrator', 'author', 'reviewer'] as const;
 
 const studentHeaderSchema = idSchema.optional();
 
 /** Null selects the account's first student. */
-export function getRequestedStudentId(request: Request): string | null {
+function getRequestedStudentId(request: Request): string | null {
   const result = studentHeaderSchema.safeParse(request.get('X-Student-Id'));
   if (!result.success) {
     throw new ValidationError([
@@ -45,7 +53,7 @@ export function getRequestedStudentId(request: Request): string | null {
   return result.data ?? null;
 }
 
-function authorizeAccount(
+function getAccountSessionId(
   { config, clock }: Dependencies,
   request: Request,
 ): string {
@@ -96,16 +104,18 @@ export async function authorizeRequest(
   if (typeof access !== 'string') {
     return { staff: await authorizeStaff(dependencies, request, access) };
   }
-  const accountId = authorizeAccount(dependencies, request);
+  const { database } = dependencies;
+  const accountSessionId = getAccountSessionId(dependencies, request);
   if (access === 'account') {
-    return { accountId };
+    return {
+      accountId: await loadSessionAccountId(database, accountSessionId),
+    };
   }
-  return {
-    accountId,
-    student: await loadActiveStudent(
-      dependencies.database,
-      accountId,
-      getRequestedStudentId(request),
-    ),
+  const requestedStudent = {
+    accountSessionId,
+    studentId: getRequestedStudentId(request),
   };
+  return access === 'requestedStudent'
+    ? { requestedStudent }
+    : { student: await loadActiveStudent(database, requestedStudent) };
 }

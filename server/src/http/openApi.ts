@@ -28,6 +28,12 @@ function describeSecurity({ access }: Route): RouteConfig['security'] {
     : [{ staffSession: [...access] }];
 }
 
+function describeHeaders({ access }: Route): z.ZodObject | undefined {
+  return access === 'student' || access === 'requestedStudent'
+    ? studentHeadersSchema
+    : undefined;
+}
+
 function describeBody({ body, upload }: Route): ZodRequestBody | undefined {
   if (upload) {
     const fileSchema = z.object({
@@ -92,7 +98,7 @@ export function buildOpenApiDocument(routes: Route[]): object {
       request: {
         params: route.params,
         query: route.query,
-        headers: route.access === 'student' ? studentHeadersSchema : undefined,
+        headers: describeHeaders(route),
         body: describeBody(route),
       },
       responses: {

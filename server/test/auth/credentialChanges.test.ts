@@ -8,21 +8,10 @@ import { setUpServer } from '../support/setUpServer.ts';
 const server = await setUpServer();
 const { anonymousClient, clock, fixtures, sentMessages, signInNewStudent } =
   server;
-const { getCodeAnswer, refreshTokens, signIn } = createAuthHelpers(server);
+const { getCodeAnswer, refreshTokens, resetPassword, signIn } =
+  createAuthHelpers(server);
 const identifier = 'lakshmi@example.com';
 let client;
-
-async function resetPassword(accountIdentifier) {
-  const answer = getCodeAnswer(
-    await anonymousClient.post('/auth/password/forgot', {
-      identifier: accountIdentifier,
-    }),
-  );
-  return anonymousClient.post('/auth/password/reset', {
-    ...answer,
-    password: 'new-password',
-  });
-}
 
 function changePassword(values) {
   return client.post('/account/password', {
@@ -255,10 +244,11 @@ describe('identifier change', () => {
   it('is cancelled by a password reset', async () => {
     const answer = getCodeAnswer(await requestIdentifierChange());
 
-    await resetPassword(identifier);
+    const { body } = await resetPassword(identifier);
 
-    expect(
-      (await client.post('/account/identifier/verify', answer)).body.code,
-    ).toBe('code_expired');
+    const response = await anonymousClient
+      .post('/account/identifier/verify', answer)
+      .auth(body.accessToken, { type: 'bearer' });
+    expect(response.body.code).toBe('code_expired');
   });
 });

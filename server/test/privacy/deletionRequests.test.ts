@@ -16,7 +16,7 @@ const {
 const { refreshTokens, signIn } = createAuthHelpers(server);
 let student;
 let client;
-let siblingClient;
+let sibling;
 
 function requestDeletion(values) {
   return client.post('/deletion-requests', {
@@ -25,14 +25,25 @@ function requestDeletion(values) {
   });
 }
 
+/** Signs in again, because the request ends every session. */
+async function requestAccountDeletion() {
+  const { body } = await requestDeletion().expect(201);
+  client = await signInStudent(student);
+  return body;
+}
+
 function getStatus(receiptCode) {
   return anonymousClient.post('/deletion-requests/status', { receiptCode });
+}
+
+function listSiblingEnrolments() {
+  return client.get('/enrolments').set('X-Student-Id', sibling.id);
 }
 
 beforeEach(async () => {
   student = await fixtures.createStudent({ identifier: 'lakshmi@example.com' });
   client = await signInStudent(student);
-  siblingClient = await signInNewStudent({
+  sibling = await fixtures.createStudent({
     accountId: student.accountId,
     name: 'Kabir Rao',
   });
@@ -81,7 +92,7 @@ describe('request', () => {
     expect((await client.get('/enrolments')).body.code).toBe(
       'deletion_pending',
     );
-    expect((await siblingClient.get('/enrolments')).status).toBe(200);
+    expect((await listSiblingEnrolments()).status).toBe(200);
   });
 
   it("freezes the student's profile", async () => {
@@ -108,11 +119,9 @@ describe('request', () => {
   });
 
   it('for the account blocks every student', async () => {
-    await requestDeletion();
+    await requestAccountDeletion();
 
-    expect((await siblingClient.get('/enrolments')).body.code).toBe(
-      'deletion_pending',
-    );
+    expect((await listSiblingEnrolments()).body.code).toBe('deletion_pending');
   });
 
   it('for the account ends every session', async () => {
@@ -207,7 +216,7 @@ describe('withdrawal', () => {
   });
 
   it('shows on the receipt', async () => {
-    const { body: request } = await requestDeletion();
+    const request = await requestAccountDeletion();
 
     await client.delete(`/deletion-requests/${request.id}`);
 
@@ -218,7 +227,7 @@ describe('withdrawal', () => {
 
   it("of the account's request keeps a student's own request", async () => {
     await requestDeletion({ studentId: student.id });
-    const { body: accountRequest } = await requestDeletion();
+    const accountRequest = await requestAccountDeletion();
 
     await client.delete(`/deletion-requests/${accountRequest.id}`);
 
@@ -229,7 +238,7 @@ describe('withdrawal', () => {
   });
 
   it('is refused for another account', async () => {
-    const { body: request } = await requestDeletion();
+    const request = await requestAccountDeletion();
     const otherClient = await signInNewStudent();
 
     expect(
@@ -238,7 +247,7 @@ describe('withdrawal', () => {
   });
 
   it('prevents completion', async () => {
-    const { body: request } = await requestDeletion();
+    const request = await requestAccountDeletion();
     await client.delete(`/deletion-requests/${request.id}`);
 
     const response = await (

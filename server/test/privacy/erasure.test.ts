@@ -180,10 +180,13 @@ describe('a completed account deletion', () => {
     ]).toEqual(['completed', 'completed']);
   });
 
-  it('refuses an access token that has not expired yet', async () => {
-    await completeDeletion(await requestDeletion());
+  it('ends a session that began while it was pending', async () => {
+    const request = await requestDeletion();
+    const client = await server.signInStudent(candidate.student);
 
-    expect((await candidate.client.get('/account')).status).toBe(401);
+    await completeDeletion(request);
+
+    expect((await client.get('/account')).status).toBe(401);
   });
 
   it('is audited', async () => {

@@ -12,17 +12,23 @@ export interface AuthHelpers {
   getCodeAnswer(response: Response): CodeAnswer;
   signIn(identifier: string, options?: object): Promise<Response>;
   refreshTokens(refreshToken: string): Promise<Response>;
+  /** Requests a code and sets the password to `new-password`. */
+  resetPassword(identifier: string): Promise<Response>;
 }
 
 export function createAuthHelpers({
   anonymousClient,
   sentMessages,
 }: TestServer): AuthHelpers {
-  return {
-    getCodeAnswer: response => ({
+  function getCodeAnswer(response: Response): CodeAnswer {
+    return {
       challengeId: response.body.challengeId,
       code: sentMessages.at(-1)?.code,
-    }),
+    };
+  }
+
+  return {
+    getCodeAnswer,
     signIn: (identifier, options) =>
       anonymousClient.post('/auth/login', {
         identifier,
@@ -31,6 +37,15 @@ export function createAuthHelpers({
       }),
     refreshTokens: refreshToken =>
       anonymousClient.post('/auth/refresh', { refreshToken }),
+    async resetPassword(identifier) {
+      const answer = getCodeAnswer(
+        await anonymousClient.post('/auth/password/forgot', { identifier }),
+      );
+      return anonymousClient.post('/auth/password/reset', {
+        ...answer,
+        password: 'new-password',
+      });
+    },
   };
 }
 

@@ -21,6 +21,7 @@ import { startHttpServer } from '../../src/http/listen.ts';
 import { runJobsOnce } from '../../src/jobs/worker.ts';
 import { createLogger } from '../../src/logger.ts';
 import { signAccessToken } from '../../src/modules/auth/accessToken.ts';
+import { createAccountSession } from '../../src/modules/auth/accountSessions.ts';
 import {
   createStaffSession,
   STAFF_SESSION_COOKIE,
@@ -109,10 +110,16 @@ export async function startTestServer(
     sentMessages,
     anonymousClient: createApiClient(origin),
     async signInStudent(student) {
+      const signedInAt = addYears(clock.getNow(), 5);
+      const session = await createAccountSession(
+        database,
+        { accountId: student.accountId, isPersistent: true },
+        signedInAt,
+      );
       const accessToken = signAccessToken(
         config.TOKEN_SECRET,
-        student.accountId,
-        addYears(clock.getNow(), 5),
+        session,
+        signedInAt,
       );
       return createApiClient(origin, {
         Authorization: `Bearer ${accessToken}`,

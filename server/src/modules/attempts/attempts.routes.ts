@@ -1,4 +1,3 @@
-import { getRequestedStudentId } from '../../http/access.ts';
 import { createListSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
@@ -21,18 +20,16 @@ export const attemptRoutes = [
     operationId: 'saveResponses',
     method: 'post',
     path: '/attempts/:id/responses',
-    summary:
-      'Save changed responses of the student in X-Student-Id. An empty batch is a heartbeat',
-    // The save statement checks the student itself, which spares the busiest route a round trip.
-    access: 'account',
+    summary: 'Save changed responses. An empty batch is a heartbeat',
+    access: 'requestedStudent',
     priority: 'high',
     params: idParamsSchema,
     body: saveInputSchema,
     response: syncStateSchema,
-    handle: ({ dependencies, accountId, request, params, body, now }) =>
+    handle: ({ dependencies, requestedStudent, params, body, now }) =>
       saveResponses(
         dependencies.database,
-        { accountId, studentId: getRequestedStudentId(request) },
+        requestedStudent,
         params.id,
         body,
         now,

@@ -32,7 +32,7 @@ type Batch = [attemptId: string, responsesJson: string];
  */
 export const saveBeforeDeadline = definePreparedQuery<
   [
-    accountId: string,
+    accountSessionId: string,
     studentId: string | null,
     ...Batch,
     deviceId: string,

@@ -158,7 +158,7 @@ export async function storeResponses(
 
 export async function saveResponses(
   database: PooledDatabase,
-  { accountId, studentId }: RequestedStudent,
+  requestedStudent: RequestedStudent,
   attemptId: string,
   input: SaveInput,
   now: Date,
@@ -170,8 +170,8 @@ export async function saveResponses(
   ]);
   const [saved] = await saveBeforeDeadline(
     database,
-    accountId,
-    studentId,
+    requestedStudent.accountSessionId,
+    requestedStudent.studentId,
     attemptId,
     serializeNewestResponses(responses),
     deviceId,
@@ -182,7 +182,7 @@ export async function saveResponses(
     return { ...saved, serverTime: now, deviceId, finalized: false };
   }
 
-  const student = await loadActiveStudent(database, accountId, studentId);
+  const student = await loadActiveStudent(database, requestedStudent);
   await runTransaction(database, async transaction =>
     storeResponses(
       transaction,

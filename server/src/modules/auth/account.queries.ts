@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { accounts, type AccountRow } from '../../db/schema/index.ts';
 import { UnauthorizedError } from '../../http/errors.ts';
 
-/** An access token stays valid for some minutes after its account is deleted. */
+/** A deletion can complete after the request was authorized. */
 function requireAccount([account]: AccountRow[]): AccountRow {
   if (!account) {
     throw new UnauthorizedError(

@@ -12,12 +12,14 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import {
+  definePreparedQuery,
   getFirstRow,
   runTransaction,
   type Database,
   type PooledDatabase,
 } from '../../db/database.ts';
 import { accountSessions, refreshTokens } from '../../db/schema/index.ts';
+import { UnauthorizedError } from '../../http/errors.ts';
 import { generateOpaqueToken, hashOpaqueToken } from './opaqueToken.ts';
 
 const PERSISTENT_SESSION_IDLE_DAYS = 365;
@@ -32,6 +34,29 @@ export interface AccountSession {
   isPersistent: boolean;
   expiresAt: Date;
   refreshToken: string;
+}
+
+const selectSessionAccountId = definePreparedQuery<
+  [accountSessionId: string],
+  { accountId: string }
+>(
+  'select_session_account_id',
+  'select account_id as "accountId" from account_sessions where id = $1',
+);
+
+/** Throws 401 when the session has ended. */
+export async function loadSessionAccountId(
+  database: Database,
+  accountSessionId: string,
+): Promise<string> {
+  const [session] = await selectSessionAccountId(database, accountSessionId);
+  if (!session) {
+    throw new UnauthorizedError(
+      'unauthenticated',
+      `account session ${accountSessionId} has ended`,
+    );
+  }
+  return session.accountId;
 }
 
 function calculateExpiry(isPersistent: boolean, now: Date): Date {

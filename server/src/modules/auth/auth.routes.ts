@@ -45,7 +45,7 @@ async function buildSignInResult(
     context.now,
   );
   return {
-    ...(await issueTokens(context, session, context.body.useCookie)),
+    ...issueTokens(context, session, context.body.useCookie),
     account,
   };
 }

@@ -1,13 +1,17 @@
 import { eq } from 'drizzle-orm';
 import { runTransaction, type Database } from '../../db/database.ts';
-import { accounts, codeChallenges } from '../../db/schema/index.ts';
+import {
+  accounts,
+  codeChallenges,
+  type AccountRow,
+} from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   ConflictError,
   UnauthorizedError,
   ValidationError,
 } from '../../http/errors.ts';
-import { findAccountByIdentifier } from './account.queries.ts';
+import { findAccountByIdentifier, lockAccount } from './account.queries.ts';
 import {
   createAccountSession,
   endAllAccountSessions,
@@ -27,12 +31,24 @@ import { checkPassword, confirmAccountPassword } from './passwordCheck.ts';
 import { hashPassword } from './passwords.ts';
 import { resetCounters, type Counter } from './rateLimits.ts';
 
+function createCredentialsError(): UnauthorizedError {
+  return new UnauthorizedError(
+    'invalid_credentials',
+    'identifier and password match no account',
+  );
+}
+
+/** Refuses when `passwordHash`, which the caller verified, was replaced meanwhile: the session would outlast that change. */
 function startSession(
   { dependencies, now }: AuthContext,
-  accountId: string,
+  { id: accountId, passwordHash }: Pick<AccountRow, 'id' | 'passwordHash'>,
   { deviceId, useCookie, rememberMe = false }: SessionOptions,
 ): Promise<AccountSession> {
   return runTransaction(dependencies.database, async transaction => {
+    const account = await lockAccount(transaction, accountId);
+    if (account.passwordHash !== passwordHash) {
+      throw createCredentialsError();
+    }
     if (deviceId) {
       await recordKnownDevice(transaction, accountId, deviceId, now);
     }
@@ -95,14 +111,13 @@ export async function completeSignUp(
       'the verified identifier already has an account',
     );
   }
-  return startSession(context, account.id, body);
+  return startSession(context, account, body);
 }
 
-/** Returns the id of the account that the credentials match. */
 export async function authenticateAccount(
   context: AuthContext,
   body: Credentials & SessionOptions,
-): Promise<string> {
+): Promise<AccountRow> {
   const { dependencies, request } = context;
   const { identifier, password, deviceId } = body;
   const account = await findAccountByIdentifier(
@@ -125,12 +140,9 @@ export async function authenticateAccount(
     password,
   );
   if (!account || !isCorrect) {
-    throw new UnauthorizedError(
-      'invalid_credentials',
-      'identifier and password match no account',
-    );
+    throw createCredentialsError();
   }
-  return account.id;
+  return account;
 }
 
 export async function signIn(
@@ -166,7 +178,7 @@ export async function resetPassword(
     ['wrongPasswords', identifier],
     ['wrongPasswords', identifier, body.deviceId],
   ]);
-  return startSession(context, account.id, body);
+  return startSession(context, { id: account.id, passwordHash }, body);
 }
 
 export async function changePassword(

@@ -55,16 +55,12 @@ export function clearSessionCookies({
 }
 
 /** Returns the tokens for the response body. With `useCookie`, the refresh token is set as a cookie instead. */
-export async function issueTokens(
+export function issueTokens(
   { dependencies: { config }, now, response }: ResponseContext,
   session: AccountSession,
   useCookie = false,
-): Promise<z.input<typeof tokensSchema>> {
-  const accessToken = signAccessToken(
-    config.TOKEN_SECRET,
-    session.accountId,
-    now,
-  );
+): z.input<typeof tokensSchema> {
+  const accessToken = signAccessToken(config.TOKEN_SECRET, session, now);
   if (!useCookie) {
     return { accessToken, refreshToken: session.refreshToken };
   }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { getRequestedStudentId } from '../../http/access.ts';
 import { createListSchema, createSinglePage } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema, idSchema } from '../../http/schemas.ts';
@@ -86,23 +85,22 @@ export const paperRoutes = [
     operationId: 'getAttemptPaper',
     method: 'get',
     path: '/attempts/:id/paper',
-    summary: 'Get the questions of an attempt by the student in X-Student-Id',
-    // The attempt's query checks the student itself.
-    access: 'account',
+    summary: 'Get the questions of an attempt',
+    access: 'requestedStudent',
     priority: 'high',
     params: idParamsSchema,
     response: paperSchema,
     produces: 'application/json',
     async handle({
       dependencies: { database },
-      accountId,
+      requestedStudent,
       params,
       request,
       response,
     }) {
       const paper = await authorizeAttemptPaper(
         database,
-        { accountId, studentId: getRequestedStudentId(request) },
+        requestedStudent,
         params.id,
       );
       await sendPaper(database, paper, { request, response });

@@ -26,16 +26,16 @@ const selectPracticePaper = definePreparedQuery<
   [paperId: string, classLevel: number],
   PaperVersion & { kind: PaperKind }
 >(
-  'select-practice-paper',
+  'select_practice_paper',
   `select id, version, kind from papers
   where id = $1 and class_level = $2 and kind <> 'exam' and published_at is not null`,
 );
 
 const selectAttemptPaper = definePreparedQuery<
-  [accountId: string, studentId: string | null, attemptId: string],
+  [accountSessionId: string, studentId: string | null, attemptId: string],
   PaperVersion
 >(
-  'select-attempt-paper-version',
+  'select_attempt_paper_version',
   `select papers.id, papers.version from attempts
   join papers on papers.id = attempts.paper_id
   where attempts.id = $3 and attempts.student_id = (${ACTIVE_STUDENT_ID_SQL})`,
@@ -45,7 +45,7 @@ const selectVisibleImage = definePreparedQuery<
   [paperId: string, classLevel: number, studentId: string, imageId: string],
   { id: string }
 >(
-  'select-visible-paper-image',
+  'select_visible_paper_image',
   `select id from papers
   where id = $1
     and (
@@ -97,18 +97,18 @@ export async function authorizePracticePaper(
 
 export async function authorizeAttemptPaper(
   database: Database,
-  { accountId, studentId }: RequestedStudent,
+  requestedStudent: RequestedStudent,
   attemptId: string,
 ): Promise<PaperVersion> {
   const [paper] = await selectAttemptPaper(
     database,
-    accountId,
-    studentId,
+    requestedStudent.accountSessionId,
+    requestedStudent.studentId,
     attemptId,
   );
   if (!paper) {
     // Throws when the student, and not the attempt, is the cause.
-    await loadActiveStudent(database, accountId, studentId);
+    await loadActiveStudent(database, requestedStudent);
     throw new NotFoundError('attempt', attemptId);
   }
   return paper;

@@ -66,10 +66,10 @@ export const privacyRoutes = [
     status: 201,
     response: deletionReceiptSchema,
     async handle(context) {
-      const accountId = await authenticateAccount(context, context.body);
+      const account = await authenticateAccount(context, context.body);
       return requestDeletion(
         context.dependencies.database,
-        accountId,
+        account.id,
         null,
         context.now,
       );
