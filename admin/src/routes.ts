@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 import type { RouteObject } from 'react-router';
 import { NotFoundPage, RouteErrorPage } from './components/MessagePages';
-import { SignedInLayout, StartupLoader } from './shell/SignedInLayout';
+import { SignedInLayout } from './shell/SignedInLayout';
+import { StartupErrorPage, StartupLoader } from './shell/startupPages';
 
 /** A route whose page, the export `name` of a module, loads on the first visit. */
 function definePage<Name extends string>(
@@ -151,7 +152,7 @@ const staffPages = [
 export const routes: RouteObject[] = [
   {
     HydrateFallback: StartupLoader,
-    ErrorBoundary: RouteErrorPage,
+    ErrorBoundary: StartupErrorPage,
     children: [
       ...publicPages,
       {

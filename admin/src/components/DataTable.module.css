@@ -10,6 +10,24 @@
       no-repeat;
 }
 
+.cell[data-align='right'] {
+  text-align: right;
+}
+
+.cell[data-kind='title'],
+.cell[data-kind='text'] {
+  min-width: 10rem;
+  overflow-wrap: anywhere;
+}
+
+.cell[data-kind='actions'] {
+  text-align: right;
+}
+
+.cell[data-kind='actions'] > * {
+  min-width: max-content;
+}
+
 .linkedRow {
   position: relative;
 }
@@ -39,4 +57,63 @@
 .rowLink:focus-visible::after {
   outline: 2px solid var(--padak-focus-ring);
   outline-offset: -2px;
+}
+
+@media (width < 75em) {
+  .cell:not(:first-child) {
+    padding-left: 0.375rem;
+  }
+
+  .cell:not(:last-child) {
+    padding-right: 0.375rem;
+  }
+}
+
+@media (width < 48em) {
+  .stackingTable,
+  .stackingTable tbody {
+    display: block;
+  }
+
+  .stackingTable thead,
+  .stackingTable .cell:empty {
+    display: none;
+  }
+
+  .stackingTable tr {
+    display: flex;
+    flex-wrap: wrap;
+    gap: var(--mantine-spacing-xs) var(--mantine-spacing-sm);
+    padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+  }
+
+  .stackingTable .cell {
+    flex: 1 1 0;
+    min-width: fit-content;
+    padding: 0;
+    text-align: left;
+  }
+
+  .stackingTable .cell[data-kind='title'] {
+    order: -2;
+    flex-basis: 100%;
+  }
+
+  .stackingTable .cell[data-kind='text'] {
+    order: -1;
+    flex-basis: 100%;
+  }
+
+  .stackingTable .cell[data-kind='actions'] {
+    align-self: end;
+    text-align: right;
+  }
+
+  .stackingTable .cell:not([data-kind='title'], [data-kind='actions'])::before {
+    content: attr(data-header);
+    display: block;
+    color: var(--mantine-color-dimmed);
+    font-size: 0.75rem;
+    font-weight: 700;
+  }
 }

@@ -1,11 +1,15 @@
-import { Table, Text, VisuallyHidden } from '@mantine/core';
+import { Table, VisuallyHidden } from '@mantine/core';
 import type { Key, ReactElement, ReactNode } from 'react';
 import { Link, type LinkProps } from 'react-router';
 import classes from './DataTable.module.css';
 
 export interface Column<Row> {
   header: string;
-  isHeaderHidden?: boolean;
+  /**
+   * On a narrow screen a row is stacked: `title` and then `text` take a line each, and the other cells share lines.
+   * The header of `actions` is for screen readers only.
+   */
+  kind?: 'title' | 'text' | 'actions';
   align?: 'right';
   width?: number | string;
   render(row: Row): ReactNode;
@@ -20,8 +24,8 @@ export interface DataTableProps<Row> {
   getRowLink?(row: Row): LinkProps['to'];
   /** With `getRowLink`: the row that is open beside the table. Links then keep the scroll position. */
   selectedRowKey?: Key;
-  /** Below this width the table scrolls sideways. */
-  minWidth?: number;
+  /** The columns fit the narrowest screen, so the rows are never stacked. */
+  isCompact?: boolean;
 }
 
 export function DataTable<Row>({
@@ -31,7 +35,7 @@ export function DataTable<Row>({
   getRowKey,
   getRowLink,
   selectedRowKey,
-  minWidth = 720,
+  isCompact,
 }: DataTableProps<Row>): ReactElement {
   return (
     <div
@@ -40,12 +44,21 @@ export function DataTable<Row>({
       aria-label={label}
       tabIndex={0}
     >
-      <Table aria-label={label} miw={minWidth}>
+      <Table
+        aria-label={label}
+        className={isCompact ? undefined : classes.stackingTable}
+      >
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ header, isHeaderHidden, align, width }) => (
-              <Table.Th key={header} scope="col" ta={align} w={width}>
-                {isHeaderHidden ? (
+            {columns.map(({ header, kind, align, width }) => (
+              <Table.Th
+                key={header}
+                scope="col"
+                className={classes.cell}
+                mod={{ align }}
+                w={width}
+              >
+                {kind === 'actions' ? (
                   <VisuallyHidden>{header}</VisuallyHidden>
                 ) : (
                   header
@@ -62,7 +75,15 @@ export function DataTable<Row>({
               aria-current={getRowKey(row) === selectedRowKey || undefined}
             >
               {columns.map((column, columnIndex) => (
-                <Table.Td key={column.header} ta={column.align}>
+                <Table.Td
+                  key={column.header}
+                  className={classes.cell}
+                  mod={{
+                    kind: column.kind,
+                    align: column.align,
+                    header: column.header,
+                  }}
+                >
                   {getRowLink && columnIndex === 0 ? (
                     <Link
                       to={getRowLink(row)}
@@ -80,32 +101,6 @@ export function DataTable<Row>({
           ))}
         </Table.Tbody>
       </Table>
-    </div>
-  );
-}
-
-interface CellTextProps {
-  primary: ReactNode;
-  secondary?: ReactNode;
-  isBold?: boolean;
-}
-
-/** A cell's value, with `secondary` dimmed under it. */
-export function CellText({
-  primary,
-  secondary,
-  isBold,
-}: CellTextProps): ReactElement {
-  return (
-    <div>
-      <Text component="div" fw={isBold ? 700 : undefined}>
-        {primary}
-      </Text>
-      {secondary && (
-        <Text component="div" size="xs" c="dimmed">
-          {secondary}
-        </Text>
-      )}
     </div>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatDate, formatTime } from '../utils/formatDate';
-import { CellText } from './DataTable';
+import { CellText } from './CellText';
 
 export function DateTimeCell({
   instant,

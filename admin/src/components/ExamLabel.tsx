@@ -13,7 +13,7 @@ import {
 } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { getExamColors } from '../../../src/theme/examColors';
-import { CellText } from './DataTable';
+import { CellText } from './CellText';
 
 const ICONS_BY_EXAM_CODE: Partial<Record<string, LucideIcon>> = {
   MATH: Calculator,

@@ -38,7 +38,7 @@ export function SearchInput({
       leftSection={<Search size={16} />}
       maxLength={100}
       flex="1 1 14rem"
-      maw={380}
+      maw={{ xs: 380 }}
       value={typedText ?? value ?? ''}
       onChange={event => {
         setTypedText(event.currentTarget.value);
@@ -69,7 +69,7 @@ export function SelectFilter<Value extends string | number>({
   return (
     <NativeSelect
       aria-label={label}
-      maw={260}
+      maw={{ xs: 260 }}
       value={value ?? ''}
       onChange={event =>
         onChange(

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ListPage } from '../api/types';
 import type { Paging } from '../hooks/usePaging';
 import { DataTable, type DataTableProps } from './DataTable';
+import classes from './PagedTable.module.css';
 import { QueryView } from './QueryView';
 import { RowsSkeleton } from './Skeletons';
 
@@ -29,9 +30,9 @@ export function PagedTable<Row>({
   return (
     <Card padding={0} aria-busy={query.isPlaceholderData}>
       {toolbar && (
-        <Group gap="xs" p="md" pb="xs">
+        <Group gap="xs" p="md" pb="xs" className={classes.toolbar}>
           {toolbar}
-          {query.isPlaceholderData && <Loader size="xs" />}
+          {query.isPlaceholderData && <Loader size="xs" visibleFrom="xs" />}
         </Group>
       )}
       <QueryView query={query} skeleton={<RowsSkeleton />}>

@@ -1,6 +1,6 @@
 import { Avatar, Group } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { CellText } from './DataTable';
+import { CellText } from './CellText';
 
 const AVATAR_COLORS = ['yellow', 'green', 'blue'];
 

@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Card } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CloudOff, SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,7 +8,49 @@ import { formatTime } from '../utils/formatDate';
 import { Callout } from './Callout';
 import { EmptyState } from './EmptyState';
 import { NotFoundPage } from './MessagePages';
+import { Page } from './Page';
 import { CardSkeleton, PageSkeleton } from './Skeletons';
+
+interface FailedQueryProps {
+  query: UseQueryResult<unknown, unknown>;
+}
+
+function RetryButton({ query }: FailedQueryProps): ReactElement {
+  return (
+    <Button
+      variant="default"
+      size="xs"
+      loading={query.isFetching}
+      onClick={() => query.refetch()}
+    >
+      Retry
+    </Button>
+  );
+}
+
+function LoadFailure({ query }: FailedQueryProps): ReactElement {
+  return (
+    <div role="alert">
+      <EmptyState
+        icon={hasErrorCode(query.error, 'not_found') ? SearchX : CloudOff}
+        color="red"
+        title="This didn’t load"
+        message={getProblemMessage(query.error)}
+        action={<RetryButton query={query} />}
+      />
+    </div>
+  );
+}
+
+export function LoadFailurePage({ query }: FailedQueryProps): ReactElement {
+  return (
+    <Page title="Something went wrong">
+      <Card>
+        <LoadFailure query={query} />
+      </Card>
+    </Page>
+  );
+}
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data, unknown>;
@@ -22,21 +64,11 @@ export function QueryView<Data>({
   skeleton = <CardSkeleton />,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const retryButton = (
-    <Button
-      variant="default"
-      size="xs"
-      loading={query.isFetching}
-      onClick={() => query.refetch()}
-    >
-      Retry
-    </Button>
-  );
   if (query.data !== undefined) {
     return (
       <>
         {query.isError && (
-          <Callout tone="warning" action={retryButton}>
+          <Callout tone="warning" action={<RetryButton query={query} />}>
             Not updated since {formatTime(query.dataUpdatedAt)} IST.{' '}
             {getProblemMessage(query.error)}
           </Callout>
@@ -45,21 +77,7 @@ export function QueryView<Data>({
       </>
     );
   }
-  if (query.isError) {
-    const icon = hasErrorCode(query.error, 'not_found') ? SearchX : CloudOff;
-    return (
-      <div role="alert">
-        <EmptyState
-          icon={icon}
-          color="red"
-          title="This didn’t load"
-          message={getProblemMessage(query.error)}
-          action={retryButton}
-        />
-      </div>
-    );
-  }
-  return skeleton;
+  return query.isError ? <LoadFailure query={query} /> : skeleton;
 }
 
 /** A QueryView for the resource that the URL names. Its children render the whole Page. */
@@ -67,11 +85,12 @@ export function PageQueryView<Data>({
   query,
   children,
 }: Omit<QueryViewProps<Data>, 'skeleton'>): ReactElement {
-  if (
-    query.data === undefined &&
-    hasErrorCode(query.error, 'not_found', 'invalid_request')
-  ) {
-    return <NotFoundPage />;
+  if (query.isLoadingError) {
+    return hasErrorCode(query.error, 'not_found', 'invalid_request') ? (
+      <NotFoundPage />
+    ) : (
+      <LoadFailurePage query={query} />
+    );
   }
   return (
     <QueryView query={query} skeleton={<PageSkeleton />}>

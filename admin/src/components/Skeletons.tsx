@@ -1,4 +1,4 @@
-import { Card, Group, Skeleton, Stack } from '@mantine/core';
+import { Card, Group, Skeleton, Stack, VisuallyHidden } from '@mantine/core';
 import type { ReactElement } from 'react';
 
 export function RowsSkeleton({
@@ -31,6 +31,7 @@ export function CardSkeleton(): ReactElement {
 export function PageSkeleton(): ReactElement {
   return (
     <Stack>
+      <VisuallyHidden component="h1">Loading</VisuallyHidden>
       <Stack gap="xs">
         <Skeleton height={28} width={260} />
         <Skeleton height={14} width={180} />

@@ -1,5 +1,7 @@
 .rail {
   --padak-focus-ring: var(--mantine-color-white);
+
+  position: relative;
   color: var(--mantine-color-white);
   background-color: var(--padak-rail);
 }
@@ -26,7 +28,8 @@
   font-size: var(--mantine-font-size-sm);
 }
 
-.entry:hover {
+.entry:hover,
+.closeButton:hover {
   background-color: var(--padak-rail-hover);
 }
 
@@ -34,6 +37,13 @@
   color: var(--mantine-color-black);
   background-color: var(--mantine-primary-color-filled);
   font-weight: 700;
+}
+
+.closeButton {
+  position: absolute;
+  top: var(--mantine-spacing-sm);
+  right: var(--mantine-spacing-sm);
+  color: inherit;
 }
 
 .main {

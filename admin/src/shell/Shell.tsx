@@ -6,6 +6,7 @@ import {
   Drawer,
   Flex,
   Group,
+  useMatches,
 } from '@mantine/core';
 import { useDisclosure, useNetwork } from '@mantine/hooks';
 import { useRef, type ReactElement } from 'react';
@@ -51,6 +52,7 @@ function CurrentPage(): ReactElement {
 
 export function Shell(): ReactElement {
   const [isDrawerOpen, drawer] = useDisclosure();
+  const hasSideBar = useMatches({ base: false, md: true });
   const { online } = useNetwork();
   const mainRef = useRef<HTMLElement>(null);
   return (
@@ -87,9 +89,17 @@ export function Shell(): ReactElement {
           onClick={drawer.open}
         />
       </Group>
-      <Drawer.Root opened={isDrawerOpen} onClose={drawer.close} size={260}>
+      <Drawer.Root
+        opened={isDrawerOpen && !hasSideBar}
+        onClose={drawer.close}
+        size={260}
+      >
         <Drawer.Overlay />
-        <Drawer.Content aria-label="Menu">
+        <Drawer.Content
+          aria-label="Menu"
+          classNames={{ content: classes.rail }}
+        >
+          <Drawer.CloseButton size="xl" className={classes.closeButton} />
           <SideBar onNavigate={drawer.close} />
         </Drawer.Content>
       </Drawer.Root>

@@ -10,7 +10,7 @@ import classes from './Shell.module.css';
 export function SideBar({ onNavigate }: { onNavigate?(): void }): ReactElement {
   const { role } = useCurrentStaff();
   return (
-    <nav aria-label="Console" className={`${classes.rail} ${classes.sideBar}`}>
+    <nav aria-label="Console" className={classes.sideBar}>
       <Box px={6} pb={4}>
         <Logo />
       </Box>

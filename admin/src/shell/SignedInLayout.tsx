@@ -1,21 +1,13 @@
-import { Center, Loader } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Navigate, useLocation } from 'react-router';
 import { hasErrorCode } from '../api/ApiError';
 import { currentStaffQueryOptions } from '../api/queryClient';
-import { QueryView } from '../components/QueryView';
+import { LoadFailurePage } from '../components/QueryView';
 import { CurrentStaffContext } from '../hooks/useCurrentStaff';
 import { SessionExpiredDialog } from '../pages/auth/SessionExpiredDialog';
 import { Shell } from './Shell';
-
-export function StartupLoader(): ReactElement {
-  return (
-    <Center h="100dvh">
-      <Loader role="progressbar" aria-label="Loading" />
-    </Center>
-  );
-}
+import { StartupLayout, StartupLoader } from './startupPages';
 
 /** When the session expires, the page stays mounted under a sign-in dialog, so that no typed text is lost. */
 export function SignedInLayout(): ReactElement {
@@ -39,9 +31,11 @@ export function SignedInLayout(): ReactElement {
       />
     );
   }
-  return (
-    <QueryView query={staffQuery} skeleton={<StartupLoader />}>
-      {() => null}
-    </QueryView>
+  return staffQuery.isError ? (
+    <StartupLayout>
+      <LoadFailurePage query={staffQuery} />
+    </StartupLayout>
+  ) : (
+    <StartupLoader />
   );
 }

@@ -5,7 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import type { Column } from '../../components/DataTable';
 import { DateTimeCell } from '../../components/DateTimeCell';
 import { DetailList } from '../../components/DetailList';
 import { Dialog } from '../../components/dialogs/Dialog';
@@ -58,6 +59,7 @@ function listColumns(
     },
     {
       header: 'Who',
+      kind: 'text',
       render: ({ staff }) => (
         <CellText
           primary={staff?.name ?? 'Padak'}
@@ -67,13 +69,13 @@ function listColumns(
     },
     {
       header: 'What',
+      kind: 'title',
       width: '48%',
       render: entry => <EntrySummary entry={entry} />,
     },
     {
       header: 'Details',
-      isHeaderHidden: true,
-      align: 'right',
+      kind: 'actions',
       render: entry =>
         listDetails(entry.details).length > 0 && (
           <Button

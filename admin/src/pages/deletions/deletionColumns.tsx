@@ -2,7 +2,8 @@ import { Badge, Button, Group, Text } from '@mantine/core';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import type { Column } from '../../components/DataTable';
 import { StudentLink } from '../../components/StudentLink';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate, formatRelativeTime } from '../../utils/formatDate';
@@ -56,6 +57,7 @@ export function listPendingRequestColumns(
   return [
     {
       header: 'Students',
+      kind: 'title',
       render: ({ students, identifier }) => {
         const links = students.map(({ id, name }) => (
           <Text key={id}>
@@ -75,8 +77,7 @@ export function listPendingRequestColumns(
     { header: 'Due', render: request => <DueDate dueAt={request.dueAt} /> },
     {
       header: 'Actions',
-      isHeaderHidden: true,
-      align: 'right',
+      kind: 'actions',
       render: request => (
         <Button
           variant="default"

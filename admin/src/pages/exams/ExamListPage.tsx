@@ -17,6 +17,7 @@ import { ExamDialog } from './ExamDialog';
 const COLUMNS: Column<Schemas['Exam']>[] = [
   {
     header: 'Exam',
+    kind: 'title',
     width: 340,
     render: exam => (
       <ExamLabel
@@ -32,6 +33,7 @@ const COLUMNS: Column<Schemas['Exam']>[] = [
   },
   {
     header: 'Description',
+    kind: 'text',
     render: exam => (
       <Text size="xs" c="dimmed" lineClamp={2}>
         {exam.description}

@@ -31,14 +31,13 @@ function createActionColumn(
 ): Column<Candidate> {
   return {
     header: 'Actions',
-    isHeaderHidden: true,
-    align: 'right',
+    kind: 'actions',
     render: candidate =>
       candidate.status !== 'absent' && (
         <Button
           variant="default"
           size="xs"
-          miw="max-content"
+
           onClick={() => onSelect(candidate)}
         >
           {candidate.status === 'submitted' ? 'Reopen…' : 'Extra time…'}
@@ -100,7 +99,7 @@ export function CandidateTable({
         label="Candidates"
         query={candidatesQuery}
         paging={paging}
-        minWidth={900}
+
         columns={
           session.phase === 'published'
             ? columns

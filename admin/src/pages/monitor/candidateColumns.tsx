@@ -2,7 +2,8 @@ import { ActionIcon, Group } from '@mantine/core';
 import { Flag } from 'lucide-react';
 import { Link } from 'react-router';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import type { Column } from '../../components/DataTable';
 import { StatusBadge } from '../../components/StatusBadge';
 import { StudentLink } from '../../components/StudentLink';
 import { formatTime } from '../../utils/formatDate';
@@ -34,6 +35,7 @@ export function listCandidateColumns(sessionId: string): CandidateColumn[] {
   return [
     {
       header: 'Student',
+      kind: 'title',
       render: ({ studentId, name, identifier, school }) => (
         <CellText
           primary={<StudentLink id={studentId} name={name} />}

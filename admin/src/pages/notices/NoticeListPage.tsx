@@ -11,7 +11,8 @@ import { Link } from 'react-router';
 import { z } from 'zod';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import type { Column } from '../../components/DataTable';
 import { DateTimeCell } from '../../components/DateTimeCell';
 import { EmptyState } from '../../components/EmptyState';
 import { ExamIcon } from '../../components/ExamLabel';
@@ -40,9 +41,10 @@ const FILTER_SCHEMAS = { source: z.enum(listKeys(SOURCES)) };
 const COLUMNS: Column<Schemas['StaffNotice']>[] = [
   {
     header: 'Notice',
+    kind: 'title',
     width: '50%',
     render: ({ title, body, exam }) => (
-      <Group gap="sm" wrap="nowrap" style={{ overflowWrap: 'anywhere' }}>
+      <Group gap="sm" wrap="nowrap">
         {exam ? (
           <ExamIcon examCode={exam.code} />
         ) : (
@@ -62,7 +64,7 @@ const COLUMNS: Column<Schemas['StaffNotice']>[] = [
       </Group>
     ),
   },
-  { header: 'Audience', render: describeAudience },
+  { header: 'Audience', kind: 'text', render: describeAudience },
   {
     header: 'Time',
     width: 130,

@@ -11,7 +11,7 @@ import { Link } from 'react-router';
 import { api, MAX_PAGE_SIZE } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { Callout, ProblemAlert } from '../../components/Callout';
-import { CellText } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
 import { SectionCard } from '../../components/SectionCard';
 import classes from './Overview.module.css';
 import { listPendingTasks } from './pendingTasks';

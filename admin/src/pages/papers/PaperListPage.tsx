@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { Link, useLocation } from 'react-router';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { ExamLabel } from '../../components/ExamLabel';
 import {
@@ -31,6 +32,7 @@ import { usePaperFilters } from './usePaperFilters';
 const COLUMNS: Column<Schemas['AdminPaperSummary']>[] = [
   {
     header: 'Paper',
+    kind: 'title',
     render: paper => (
       <ExamLabel
         examCode={paper.examCode}
@@ -153,7 +155,7 @@ export function PaperListPage(): ReactElement {
         query={papersQuery}
         paging={paging}
         columns={COLUMNS}
-        minWidth={840}
+
         getRowKey={paper => paper.id}
         getRowLink={paper => `/papers/${paper.id}`}
         toolbar={toolbar}

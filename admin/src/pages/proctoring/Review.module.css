@@ -4,6 +4,12 @@
   gap: var(--mantine-spacing-sm);
 }
 
+@media (min-width: 48em) {
+  .layout:has(> :nth-child(2)) {
+    grid-template-columns: 21rem minmax(0, 1fr);
+  }
+}
+
 @media (min-width: 75em) {
   .layout:has(> :nth-child(2)) {
     grid-template-columns: minmax(26rem, 1fr) minmax(0, 1.7fr);

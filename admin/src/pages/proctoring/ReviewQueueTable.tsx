@@ -47,7 +47,7 @@ export function ReviewQueueTable({
       label="Review queue"
       query={queue.query}
       paging={queue.paging}
-      minWidth={0}
+      isCompact
       columns={COLUMNS}
       getRowKey={item => item.attemptId}
       getRowLink={item => queue.getAttemptLink(item.attemptId)}

@@ -18,6 +18,7 @@ import { joinParts } from '../../utils/formatText';
 const COLUMNS: Column<Schemas['ReviewSession']>[] = [
   {
     header: 'Session',
+    kind: 'title',
     render: ({ examCode, examTitle, classLevel, startsAt, proctored }) => (
       <ExamLabel
         examCode={examCode}

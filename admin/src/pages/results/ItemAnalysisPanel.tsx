@@ -49,7 +49,6 @@ export function ItemAnalysisPanel({
           rows={[...suspectedItems, ...otherItems]}
           columns={listItemColumns(formulas, setSelectedItem)}
           getRowKey={item => item.questionId}
-          minWidth={860}
         />
       </Card>
       {selectedItem && (

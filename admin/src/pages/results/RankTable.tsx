@@ -5,7 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchInput, SelectFilter } from '../../components/Filters';
 import { PagedTable } from '../../components/PagedTable';
@@ -80,6 +81,7 @@ const COLUMNS: Column<CandidateResult>[] = [
   },
   {
     header: 'Student',
+    kind: 'title',
     render: ({ studentId, studentName, school, city, state }) => (
       <CellText
         primary={
@@ -142,7 +144,7 @@ export function RankTable({ versionId }: { versionId: string }): ReactElement {
       label="Ranks"
       query={ranksQuery}
       paging={paging}
-      minWidth={860}
+
       columns={COLUMNS}
       getRowKey={result => result.attemptId}
       toolbar={

@@ -2,7 +2,8 @@ import { Badge, Card, Group } from '@mantine/core';
 import { History } from 'lucide-react';
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
-import { CellText, DataTable, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import { DataTable, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { formatDateTime } from '../../utils/formatDate';
 import { formatCount, formatNumber } from '../../utils/formatNumber';
@@ -13,6 +14,7 @@ function listColumns(currentVersion: ResultVersion): Column<ResultVersion>[] {
   return [
     {
       header: 'Version',
+      kind: 'title',
       render: version => (
         <Group gap="xs">
           <b>Version {version.version}</b>
@@ -31,6 +33,7 @@ function listColumns(currentVersion: ResultVersion): Column<ResultVersion>[] {
     },
     {
       header: 'Reason',
+      kind: 'text',
       width: '30%',
       render: version => version.reason ?? 'First publication',
     },

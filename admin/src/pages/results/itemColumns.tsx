@@ -2,7 +2,8 @@ import { Badge, Button, Group, Progress, Stack, Text } from '@mantine/core';
 import { Check } from 'lucide-react';
 import { Fragment, type ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import type { Column } from '../../components/DataTable';
 import { RichText } from '../../components/RichText';
 import { formatNumber, formatPercent } from '../../utils/formatNumber';
 import { getOptionLetter } from '../../utils/optionLetters';
@@ -99,10 +100,12 @@ export function listItemColumns(
   return [
     {
       header: 'Question',
+      kind: 'title',
       render: item => <QuestionCell item={item} formulas={formulas} />,
     },
     {
       header: 'Answers chosen',
+      kind: 'text',
       width: 210,
       render: item => <OptionCounts item={item} />,
     },
@@ -134,13 +137,12 @@ export function listItemColumns(
     },
     {
       header: 'Actions',
-      isHeaderHidden: true,
-      align: 'right',
+      kind: 'actions',
       render: item => (
         <Button
           variant="default"
           size="xs"
-          miw="max-content"
+
           onClick={() => onCorrect(item)}
         >
           Correct key…

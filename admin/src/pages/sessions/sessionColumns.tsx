@@ -21,6 +21,7 @@ export const PHASES: Record<Schemas['SessionPhase'], StatusAppearance> = {
 
 export const examColumn: SessionColumn = {
   header: 'Session',
+  kind: 'title',
   render: ({ exam, classLevel, proctored }) => (
     <ExamLabel
       examCode={exam.code}
@@ -44,6 +45,7 @@ export const enrolledColumn: SessionColumn = {
 
 export const paperColumn: SessionColumn = {
   header: 'Paper',
+  kind: 'text',
   render: ({ paper }) =>
     paper?.publishedAt ? (
       <Text lineClamp={2}>{paper.title}</Text>

@@ -39,6 +39,7 @@ function MemberStatus({
 const COLUMNS: Column<Schemas['StaffMember']>[] = [
   {
     header: 'Name',
+    kind: 'title',
     render: ({ name, email }) => <PersonLabel name={name} subtitle={email} />,
   },
   { header: 'Role', render: member => capitalizeText(member.role) },
@@ -46,8 +47,7 @@ const COLUMNS: Column<Schemas['StaffMember']>[] = [
   { header: 'Added', render: member => formatDate(member.createdAt) },
   {
     header: 'Actions',
-    isHeaderHidden: true,
-    align: 'right',
+    kind: 'actions',
     render: member => <StaffMemberMenu member={member} />,
   },
 ];

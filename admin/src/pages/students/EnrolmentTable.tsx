@@ -27,6 +27,7 @@ function listColumns(studentId: string): Column<Enrolment>[] {
   return [
     {
       header: 'Session',
+      kind: 'title',
       render: ({ examCode, examTitle, classLevel, startsAt }) => (
         <ExamLabel
           examCode={examCode}
@@ -37,29 +38,31 @@ function listColumns(studentId: string): Column<Enrolment>[] {
     },
     {
       header: 'Status',
-      render: ({ status, sessionId, attemptId }) => (
-        <Group gap="xs" wrap="nowrap" justify="space-between">
-          <StatusBadge {...ENROLMENT_STATUSES[status]} />
-          <Group gap={4} wrap="nowrap" miw="max-content">
-            {attemptId && (
-              <Button
-                component={Link}
-                to={`/proctoring/${sessionId}?attemptId=${attemptId}`}
-                variant="default"
-                size="xs"
-              >
-                Review
-              </Button>
-            )}
+      render: ({ status }) => <StatusBadge {...ENROLMENT_STATUSES[status]} />,
+    },
+    {
+      header: 'Actions',
+      kind: 'actions',
+      render: ({ sessionId, attemptId }) => (
+        <Group gap={4} wrap="nowrap" justify="flex-end">
+          {attemptId && (
             <Button
               component={Link}
-              to={`/monitor/${sessionId}?search=${studentId}`}
+              to={`/proctoring/${sessionId}?attemptId=${attemptId}`}
               variant="default"
               size="xs"
             >
-              Monitor
+              Review
             </Button>
-          </Group>
+          )}
+          <Button
+            component={Link}
+            to={`/monitor/${sessionId}?search=${studentId}`}
+            variant="default"
+            size="xs"
+          >
+            Monitor
+          </Button>
         </Group>
       ),
     },
@@ -87,7 +90,6 @@ export function EnrolmentTable({
         rows={student.enrolments}
         columns={listColumns(student.id)}
         getRowKey={enrolment => enrolment.id}
-        minWidth={520}
       />
     </Card.Section>
   );

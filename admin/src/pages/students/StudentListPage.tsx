@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import { CellText, type Column } from '../../components/DataTable';
+import { CellText } from '../../components/CellText';
+import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { ClassFilter, SearchInput } from '../../components/Filters';
 import { NoMatches } from '../../components/NoMatches';
@@ -28,6 +29,7 @@ const FILTER_SCHEMAS = {
 const COLUMNS: Column<Schemas['AdminStudentSummary']>[] = [
   {
     header: 'Student',
+    kind: 'title',
     render: ({ name, identifier }) => (
       <PersonLabel name={name} subtitle={identifier} />
     ),
@@ -35,6 +37,7 @@ const COLUMNS: Column<Schemas['AdminStudentSummary']>[] = [
   { header: 'Class', render: student => student.classLevel },
   {
     header: 'School',
+    kind: 'text',
     render: ({ school, city, state }) => (
       <CellText primary={school} secondary={`${city}, ${state}`} />
     ),

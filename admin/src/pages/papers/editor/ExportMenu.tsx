@@ -2,7 +2,7 @@ import { Button, Menu } from '@mantine/core';
 import { Download } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { API_PREFIX } from '../../../api/client';
-import { CellText } from '../../../components/DataTable';
+import { CellText } from '../../../components/CellText';
 import { FILE_FORMATS, FORMAT_LABELS } from '../paperLabels';
 import type { Paper } from '../paperQueries';
 

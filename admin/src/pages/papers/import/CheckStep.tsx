@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { FileSpreadsheet } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Callout } from '../../../components/Callout';
-import { CellText } from '../../../components/DataTable';
+import { CellText } from '../../../components/CellText';
 import { QueryView } from '../../../components/QueryView';
 import { formatNumber } from '../../../utils/formatNumber';
 import { joinParts } from '../../../utils/formatText';

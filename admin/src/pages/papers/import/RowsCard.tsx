@@ -2,11 +2,8 @@ import { Badge, Card, Switch, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../../api/types';
-import {
-  CellText,
-  DataTable,
-  type Column,
-} from '../../../components/DataTable';
+import { CellText } from '../../../components/CellText';
+import { DataTable, type Column } from '../../../components/DataTable';
 import { RichText } from '../../../components/RichText';
 import { SectionCard } from '../../../components/SectionCard';
 import { formatCount } from '../../../utils/formatNumber';
@@ -54,6 +51,7 @@ function listColumns({ formulas, table }: ImportPreview): Column<Row>[] {
     { header: table ? 'Row' : 'Line', width: 64, render: ({ row }) => row },
     {
       header: 'Question',
+      kind: 'title',
       render: row => <QuestionCell row={row} formulas={formulas} />,
     },
     {
