@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { createThemedStyles, radius, spacing } from '../theme';
+import { createThemedStyles, radius, sizes, spacing } from '../theme';
 import {
   AnimatedView,
   createAnimationStyle,
@@ -8,6 +8,7 @@ import {
 } from './animation';
 import { ListCard } from './ListCard';
 
+const CHIP_WIDTHS = [64, 104, 88];
 const PULSE_ANIMATION = createAnimationStyle({
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
   animationDuration: '800ms',
@@ -39,6 +40,23 @@ export function Skeleton({
   );
 }
 
+/** The shape of a `ChipGroup`. */
+export function ChipsSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.chips}>
+      {CHIP_WIDTHS.map(width => (
+        <Skeleton
+          key={width}
+          width={width}
+          height={36}
+          borderRadius={radius.pill}
+        />
+      ))}
+    </View>
+  );
+}
+
 /** The shape of a `ListCard` whose rows have an icon tile and two lines. */
 export function ListSkeleton({
   rowCount = 3,
@@ -63,6 +81,12 @@ export function ListSkeleton({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   block: { backgroundColor: colors.skeleton },
+  chips: {
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

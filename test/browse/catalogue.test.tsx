@@ -23,6 +23,22 @@ it("shows an exam's classes and next date", async () => {
   expect(screen.getByText('Class 1–10 · 31 Jan')).toBeOnTheScreen();
 });
 
+it('skips the date of a session that the student has already sat', async () => {
+  const server = createFakeServer();
+  const signedInAs = server.fixtures.createAccount();
+  const { id: sessionId, examId } = server.fixtures.createSession();
+  server.fixtures.createEnrolment({
+    studentId: signedInAs.students[0].id,
+    sessionId,
+    status: 'submitted',
+  });
+  server.fixtures.createSession({ examId, startsAt: '2027-02-14T04:30:00Z' });
+
+  await openLink('exams', { server, signedInAs });
+
+  expect(await screen.findByText('Class 1–10 · 14 Feb')).toBeOnTheScreen();
+});
+
 it("filters by the student's class", async () => {
   await openCatalogue();
 

@@ -1,22 +1,34 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import Award from 'lucide-react-native/icons/award';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Catalogue } from '../../hooks/queries/useExams';
 import { useActiveStudent } from '../../hooks/useAccount';
+import { useFocusedServerTime } from '../../hooks/useFocusedServerTime';
 import type { Schemas } from '../../services/api';
 import { isExamForClass } from '../../services/exams/eligibility';
+import {
+  findEnrolledSession,
+  findNextSession,
+} from '../../services/exams/nextSession';
 import { spacing, useBreakpoint } from '../../theme';
 import { ChipGroup } from '../ChipGroup';
 import { Columns } from '../Columns';
 import { EmptyState } from '../EmptyState';
-import { Skeleton } from '../Skeleton';
+import { ChipsSkeleton, Skeleton } from '../Skeleton';
 import { ExamCard } from './ExamCard';
 
 const FILTERS = ['all', 'eligible', 'enrolled'] as const;
 
 function ExamGrid({ children }: { children: ReactNode }): ReactElement {
-  const { isMedium } = useBreakpoint();
+  const { isCompact, isMedium } = useBreakpoint();
+  // A compact ExamCard has its icon beside its text, and needs a whole row.
   return (
-    <Columns minColumnWidth={150} gap={isMedium ? spacing.md : 10}>
+    <Columns
+      minColumnWidth={150}
+      maxColumnCount={isCompact ? 1 : 2}
+      gap={isMedium ? spacing.md : 10}
+    >
       {children}
     </Columns>
   );
@@ -24,42 +36,36 @@ function ExamGrid({ children }: { children: ReactNode }): ReactElement {
 
 export function ExamCatalogueSkeleton(): ReactElement {
   return (
-    <ExamGrid>
-      {Array.from({ length: 8 }, (_, index) => (
-        <Skeleton key={index} height={136} />
-      ))}
-    </ExamGrid>
+    <>
+      <ChipsSkeleton />
+      <ExamGrid>
+        {Array.from({ length: 8 }, (_, index) => (
+          <Skeleton key={index} height={136} />
+        ))}
+      </ExamGrid>
+    </>
   );
 }
 
-interface ExamCatalogueProps {
-  exams: Schemas['Exam'][];
-  sessions: Schemas['ExamSession'][];
-  enrolments: Schemas['Enrolment'][];
-}
-
 export function ExamCatalogue({
-  exams,
-  sessions,
-  enrolments,
-}: ExamCatalogueProps): ReactElement {
+  catalogue,
+}: {
+  catalogue: Catalogue;
+}): ReactElement {
   const { t } = useTranslation();
   const { classLevel } = useActiveStudent();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const nowMs = useFocusedServerTime(millisecondsInMinute);
+  const { exams } = catalogue;
 
-  function findEnrolledSession(
-    examId: string,
-  ): Schemas['ExamSession'] | undefined {
-    return enrolments.find(
-      ({ exam, status }) =>
-        exam.id === examId && (status === 'enrolled' || status === 'started'),
-    )?.session;
+  function isEnrolled(exam: Schemas['Exam']): boolean {
+    return findEnrolledSession(exam.id, catalogue, nowMs) !== undefined;
   }
 
   const examsByFilter = {
     all: exams,
     eligible: exams.filter(exam => isExamForClass(exam, classLevel)),
-    enrolled: exams.filter(exam => findEnrolledSession(exam.id)),
+    enrolled: exams.filter(isEnrolled),
   };
   const options = FILTERS.map(value => ({
     value,
@@ -94,20 +100,14 @@ export function ExamCatalogue({
         />
       ) : (
         <ExamGrid>
-          {examsByFilter[filter].map(exam => {
-            const enrolledSession = findEnrolledSession(exam.id);
-            return (
-              <ExamCard
-                key={exam.id}
-                exam={exam}
-                nextSession={
-                  enrolledSession ??
-                  sessions.find(({ examId }) => examId === exam.id)
-                }
-                isEnrolled={enrolledSession !== undefined}
-              />
-            );
-          })}
+          {examsByFilter[filter].map(exam => (
+            <ExamCard
+              key={exam.id}
+              exam={exam}
+              nextSession={findNextSession(exam.id, catalogue, nowMs)}
+              isEnrolled={isEnrolled(exam)}
+            />
+          ))}
         </ExamGrid>
       )}
     </>

@@ -3,10 +3,11 @@ import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { QueryState } from '../../hooks/queries/combineQueries';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { hasErrorCode, type Schemas } from '../../services/api';
 import { EmptyState } from '../EmptyState';
-import { QueryFallback, type QueryState } from '../QueryView';
+import { QueryFallback } from '../QueryView';
 import { Screen } from '../Screen';
 
 const REFUSAL_CODES = [

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissedQuestionsPractice } from '../../components/mistakes/MissedQuestionsPractice';
-import { combineQueries, QueryFallback } from '../../components/QueryView';
+import { QueryFallback } from '../../components/QueryView';
 import { QuestionSkeleton } from '../../components/questions/QuestionSkeleton';
 import { Screen } from '../../components/Screen';
+import { combineQueries } from '../../hooks/queries/combineQueries';
 import { useMistakeSets } from '../../hooks/queries/useMistakes';
 import { useResultStatsById } from '../../hooks/queries/useResults';
 import type { RootScreenProps } from '../../navigation/types';

@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Columns } from '../../components/Columns';
 import { PracticeList } from '../../components/practice/PracticeList';
-import { combineQueries, QueryView } from '../../components/QueryView';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import {
+  ChipsSkeleton,
+  ListSkeleton,
+  Skeleton,
+} from '../../components/Skeleton';
+import { combineQueries } from '../../hooks/queries/combineQueries';
 import { useEnrolments } from '../../hooks/queries/useEnrolments';
 import { useExams } from '../../hooks/queries/useExams';
 import { usePracticePapers } from '../../hooks/queries/usePractice';
@@ -23,9 +29,12 @@ export function PracticeScreen({
   const refetchAll = useRefetchAll();
   const skeleton = (
     <>
-      <Skeleton height={36} width="75%" />
+      <ChipsSkeleton />
       <Skeleton height={170} />
-      <ListSkeleton />
+      <Columns>
+        <ListSkeleton rowCount={2} />
+        <ListSkeleton rowCount={2} />
+      </Columns>
     </>
   );
   return (

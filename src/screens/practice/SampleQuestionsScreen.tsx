@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { combineQueries, QueryFallback } from '../../components/QueryView';
+import { QueryFallback } from '../../components/QueryView';
 import {
   PracticeView,
   type PracticeQuestion,
 } from '../../components/questions/PracticeView';
 import { QuestionSkeleton } from '../../components/questions/QuestionSkeleton';
 import { Screen } from '../../components/Screen';
+import { combineQueries } from '../../hooks/queries/combineQueries';
 import { usePaper, usePaperSolutions } from '../../hooks/queries/usePaper';
 import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Columns } from '../../components/Columns';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCardSegment } from '../../components/ListCardSegment';
-import { combineQueries, QueryView } from '../../components/QueryView';
+import { QueryView } from '../../components/QueryView';
 import { ExamResultCard } from '../../components/results/ExamResultCard';
 import { MockResultRow } from '../../components/results/MockResultRow';
 import { ProgressSection } from '../../components/results/ProgressSection';
@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { combineQueries } from '../../hooks/queries/combineQueries';
 import {
   useExamResults,
   useMockResults,
