@@ -5,8 +5,7 @@ import { renderApp } from '../renderApp';
 
 beforeEach(() => jest.useFakeTimers());
 
-function openHome(enrolments) {
-  const server = createFakeServer();
+function openHome(enrolments, server = createFakeServer()) {
   const signedInAs = server.fixtures.createAccount();
   for (const {
     title = 'Mathematics Olympiad',
@@ -61,6 +60,26 @@ it.each([
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
   },
 );
+
+it("suggests only the other exams of the student's class", async () => {
+  const server = createFakeServer();
+  server.fixtures.createExam({ title: 'Science Olympiad' });
+  server.fixtures.createExam({ title: 'Regional Maths Olympiad', minClass: 8 });
+
+  await openHome([{ startsAt: '2027-02-14T04:30:00Z' }], server);
+
+  expect(
+    await screen.findByRole('button', { name: /Olympiad/ }),
+  ).toHaveTextContent(/^Science Olympiad/);
+});
+
+it('leads to the catalogue when every enrolment is finished', async () => {
+  await openHome([{ startsAt: '2027-01-16T04:30:00Z', status: 'submitted' }]);
+
+  await pressButton('Choose an exam');
+
+  expect(screen.getByRole('tab', { name: 'Exams' })).toBeSelected();
+});
 
 it('loads after Retry when the server has failed', async () => {
   const server = createFakeServer();

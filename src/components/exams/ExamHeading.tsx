@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { spacing } from '../../theme';
+import { spacing, useBreakpoint } from '../../theme';
 import { AppText } from '../AppText';
 import { ExamIcon } from '../ExamIcon';
+import { ExamHero } from './ExamHero';
 
 interface ExamHeadingProps {
   exam: Schemas['Exam'];
@@ -14,6 +15,7 @@ interface ExamHeadingProps {
 
 export function ExamHeading({ exam, session }: ExamHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const { isMedium } = useBreakpoint();
   const classRange = t('exams.classRange', {
     minClass: exam.minClass,
     maxClass: exam.maxClass,
@@ -25,6 +27,18 @@ export function ExamHeading({ exam, session }: ExamHeadingProps): ReactElement {
           : 'exams.detail.unproctored',
       )
     : translateExamText(exam.subject);
+  const subtitle = `${classRange} · ${detail}`;
+  const description = translateExamText(exam.description);
+  if (isMedium) {
+    return (
+      <ExamHero
+        exam={exam}
+        headingLevel={1}
+        subtitle={subtitle}
+        message={description}
+      />
+    );
+  }
   return (
     <>
       <View style={styles.row}>
@@ -33,15 +47,12 @@ export function ExamHeading({ exam, session }: ExamHeadingProps): ReactElement {
           <AppText variant="subtitle" headingLevel={1}>
             {translateExamText(exam.title)}
           </AppText>
-          <AppText
-            variant="caption"
-            color="secondaryText"
-          >{`${classRange} · ${detail}`}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {subtitle}
+          </AppText>
         </View>
       </View>
-      <AppText color="secondaryText">
-        {translateExamText(exam.description)}
-      </AppText>
+      <AppText color="secondaryText">{description} </AppText>
     </>
   );
 }

@@ -12,9 +12,13 @@ import { ListCard } from '../ListCard';
 import { SectionHeader } from '../SectionHeader';
 import { EnrolmentRow } from './EnrolmentRow';
 import { NextExamCard } from './NextExamCard';
+import { NoNextExamCard } from './NoNextExamCard';
 import { QuickActions } from './QuickActions';
+import { SuggestedExams } from './SuggestedExams';
 
 const MAX_FINISHED_ROW_COUNT = 3;
+/** A shorter list of enrolments is followed by suggestions, up to this many rows in all. */
+const MIN_ROW_COUNT = 3;
 const TICK_INTERVAL_MS = 15_000;
 
 export function EnrolledExams({
@@ -37,6 +41,7 @@ export function EnrolledExams({
     ...laterEnrolments,
     ...finishedEnrolments.slice(0, MAX_FINISHED_ROW_COUNT),
   ];
+  const suggestionCount = MIN_ROW_COUNT - listedEnrolments.length;
   const seeAllAction = {
     label: t('common.seeAll'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Results' }),
@@ -44,7 +49,11 @@ export function EnrolledExams({
 
   return (
     <>
-      {nextEnrolment && <NextExamCard enrolment={nextEnrolment} />}
+      {nextEnrolment ? (
+        <NextExamCard enrolment={nextEnrolment} />
+      ) : (
+        <NoNextExamCard />
+      )}
       <QuickActions />
       {listedEnrolments.length > 0 && (
         <>
@@ -66,6 +75,9 @@ export function EnrolledExams({
             ))}
           </ListCard>
         </>
+      )}
+      {suggestionCount > 0 && (
+        <SuggestedExams enrolments={enrolments} maxRowCount={suggestionCount} />
       )}
     </>
   );

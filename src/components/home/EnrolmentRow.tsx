@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { millisecondsInMinute, secondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateExamText } from '../../i18n/examText';
@@ -8,8 +9,7 @@ import {
   isUnfinished,
   type EnrolmentStage,
 } from '../../services/exams/enrolmentStage';
-import type { Tone } from '../../theme';
-import { useBreakpoint } from '../../theme';
+import { useBreakpoint, type Tone } from '../../theme';
 import {
   countCalendarDays,
   formatDateTime,
@@ -50,11 +50,11 @@ export function EnrolmentRow({
       return t(`home.stages.${stage}`);
     }
     const remainingMinutes = Math.ceil(
-      (Date.parse(session.startsAt) - nowMs) / 60_000,
+      (Date.parse(session.startsAt) - nowMs) / millisecondsInMinute,
     );
     return remainingDayCount > 0
       ? t('home.remainingDays', { count: remainingDayCount })
-      : formatDuration(remainingMinutes * 60);
+      : formatDuration(remainingMinutes * secondsInMinute);
   }
 
   function openEnrolment(): void {

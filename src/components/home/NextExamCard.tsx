@@ -29,7 +29,7 @@ export function NextExamCard({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors, isDark } = useTheme();
+  const { isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
   const nowMs = useFocusedServerTime(1000);
   const stage = getEnrolmentStage(enrolment, nowMs);
@@ -54,14 +54,7 @@ export function NextExamCard({
         };
 
   return (
-    <HeroCard>
-      <View style={styles.watermark}>
-        <Icon
-          icon={getExamAppearance(exam.code, isDark).icon}
-          size={124}
-          color={colors.onHero}
-        />
-      </View>
+    <HeroCard watermark={getExamAppearance(exam.code, isDark).icon}>
       <View style={styles.text}>
         <AppText variant="caption" color="onHeroSecondary">
           {t(`home.nextExam.${stage}.label`)}
@@ -97,13 +90,6 @@ export function NextExamCard({
 }
 
 const styles = StyleSheet.create({
-  watermark: {
-    position: 'absolute',
-    top: -spacing.md,
-    right: -spacing.md,
-    opacity: 0.1,
-    transform: [{ rotate: '12deg' }],
-  },
   text: { gap: 2 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   countdown: { flexGrow: 3, flexShrink: 1 },

@@ -7,13 +7,15 @@ import { useActiveStudent } from '../../hooks/useAccount';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { isExamForClass } from '../../services/exams/eligibility';
+import { useBreakpoint } from '../../theme';
 import { ChipGroup } from '../ChipGroup';
 import { Columns } from '../Columns';
 import { EmptyState } from '../EmptyState';
+import { ExamHero } from '../exams/ExamHero';
 import { ProgressCard } from '../results/ProgressCard';
 import { LearnSection } from './LearnSection';
 import { MockSection } from './MockSection';
-import { PracticeIntro } from './PracticeIntro';
+import { TopicsSection } from './TopicsSection';
 
 interface PracticeListProps {
   exams: Schemas['Exam'][];
@@ -34,6 +36,7 @@ export function PracticeList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { classLevel } = useActiveStudent();
+  const { isMedium } = useBreakpoint();
   const enrolledExamIds = new Set(
     enrolments.map(enrolment => enrolment.exam.id),
   );
@@ -79,7 +82,16 @@ export function PracticeList({
         onChange={onSelectExam}
         isScrollable
       />
-      <ProgressCard examId={exam.id} fallback={<PracticeIntro exam={exam} />} />
+      <ProgressCard
+        examId={exam.id}
+        fallback={
+          <ExamHero
+            exam={exam}
+            headingLevel={2}
+            message={t('practice.intro')}
+          />
+        }
+      />
       <Columns>
         <LearnSection
           exam={exam}
@@ -90,6 +102,7 @@ export function PracticeList({
           mocks={examPapers.filter(({ kind }) => kind === 'mock')}
         />
       </Columns>
+      {isMedium && <TopicsSection examId={exam.id} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ export const home = {
   practice: 'Practice',
   remainingDays_one: 'Tomorrow',
   remainingDays_other: '{{count}} days',
+  suggestedExams: 'More exams for you',
   takenOn: 'Taken on {{date}}',
   empty: {
     title: 'You are not enrolled in any exam yet',
@@ -27,6 +28,10 @@ export const home = {
       label: 'Your exam is running',
       detail: 'The timer does not stop. Go back to it now.',
     },
+  },
+  noNextExam: {
+    title: 'Ready for the next one?',
+    action: 'Choose an exam',
   },
   stages: {
     running: 'Running',

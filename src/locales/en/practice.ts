@@ -16,5 +16,6 @@ export const practice = {
   sampleSummary_one: '{{count}} question · Works offline',
   sampleSummary_other: '{{count}} questions · Works offline',
   start: 'Start',
+  topics: 'Topics to revise',
   tryAgain: 'Try again',
 };

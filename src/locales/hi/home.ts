@@ -7,6 +7,7 @@ export const home: typeof en = {
   practice: 'अभ्यास',
   remainingDays_one: 'कल',
   remainingDays_other: '{{count}} दिन बाद',
+  suggestedExams: 'आपके लिए और परीक्षाएँ',
   takenOn: '{{date}} को दी',
   empty: {
     title: 'आपने अभी किसी परीक्षा में नामांकन नहीं किया है',
@@ -29,6 +30,10 @@ export const home: typeof en = {
       label: 'आपकी परीक्षा चल रही है',
       detail: 'समय रुकता नहीं है। अभी परीक्षा में लौटें।',
     },
+  },
+  noNextExam: {
+    title: 'अगली चुनौती के लिए तैयार?',
+    action: 'परीक्षा चुनें',
   },
   stages: {
     running: 'चल रही है',

@@ -17,5 +17,6 @@ export const practice: typeof en = {
   sampleSummary_one: '{{count}} प्रश्न · बिना इंटरनेट के भी',
   sampleSummary_other: '{{count}} प्रश्न · बिना इंटरनेट के भी',
   start: 'शुरू करें',
+  topics: 'इन्हें दोहराएँ',
   tryAgain: 'फिर से दें',
 };

@@ -2,7 +2,6 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
-import { Columns } from '../../components/Columns';
 import { EmptyState } from '../../components/EmptyState';
 import { EnrolFooter } from '../../components/exams/EnrolFooter';
 import { EnrolledFooter } from '../../components/exams/EnrolledFooter';
@@ -12,6 +11,7 @@ import { SessionDetails } from '../../components/exams/SessionDetails';
 import { SyllabusSection } from '../../components/exams/SyllabusSection';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { SectionColumns } from '../../components/SectionColumns';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { useExamDetail } from '../../hooks/queries/useExamDetail';
 import { useActiveStudent } from '../../hooks/useAccount';
@@ -21,6 +21,21 @@ import { isExamForClass } from '../../services/exams/eligibility';
 import { formatShortDate, formatTime } from '../../utils/formatDate';
 
 const TICK_INTERVAL_MS = 15_000;
+
+function ExamDetailSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={150} />
+      <SectionColumns>
+        <>
+          <Skeleton height={76} />
+          <ListSkeleton rowCount={2} />
+        </>
+        <Skeleton height={240} />
+      </SectionColumns>
+    </>
+  );
+}
 
 export function ExamDetailScreen({
   navigation,
@@ -33,22 +48,13 @@ export function ExamDetailScreen({
     useExamDetail(route.params.examId, nowMs);
 
   if (!exam) {
-    const skeleton = (
-      <Columns>
-        <>
-          <Skeleton height={64} />
-          <Skeleton height={76} />
-        </>
-        <ListSkeleton />
-      </Columns>
-    );
     const action = {
       label: t('home.empty.browse'),
       onPress: () => navigation.popTo('Tabs', { screen: 'Exams' }),
     };
     return (
       <Screen>
-        <QueryView query={query} skeleton={skeleton}>
+        <QueryView query={query} skeleton={<ExamDetailSkeleton />}>
           {() => (
             <EmptyState
               icon={Search}
@@ -62,6 +68,7 @@ export function ExamDetailScreen({
     );
   }
 
+  const isEligible = isExamForClass(exam, classLevel);
   const nearestClassLevel = Math.min(
     Math.max(classLevel, exam.minClass),
     exam.maxClass,
@@ -83,24 +90,24 @@ export function ExamDetailScreen({
 
   return (
     <Screen footer={footer} onRefresh={query.refetch}>
-      <Columns>
-        <>
-          <ExamHeading exam={exam} session={session} />
-          {sessions.length > 1 && (
-            <ChipGroup
-              label={t('exams.detail.chooseDate')}
-              options={sessionOptions}
-              value={session?.id}
-              onChange={selectSession}
-            />
-          )}
-          {session && <SessionDetails session={session} />}
-          {isExamForClass(exam, classLevel) && (
-            <PracticeLinks examId={exam.id} />
-          )}
-        </>
+      <ExamHeading exam={exam} session={session} />
+      <SectionColumns>
+        {(isEligible || session) && (
+          <>
+            {sessions.length > 1 && (
+              <ChipGroup
+                label={t('exams.detail.chooseDate')}
+                options={sessionOptions}
+                value={session?.id}
+                onChange={selectSession}
+              />
+            )}
+            {session && <SessionDetails session={session} />}
+            {isEligible && <PracticeLinks examId={exam.id} />}
+          </>
+        )}
         <SyllabusSection examId={exam.id} classLevel={nearestClassLevel} />
-      </Columns>
+      </SectionColumns>
     </Screen>
   );
 }

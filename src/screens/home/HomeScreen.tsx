@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Columns } from '../../components/Columns';
 import { EnrolledExams } from '../../components/home/EnrolledExams';
 import { StudentBar } from '../../components/home/StudentBar';
 import { NoEnrolments } from '../../components/home/NoEnrolments';
@@ -7,6 +6,7 @@ import { LatestToppers } from '../../components/leaderboard/LatestToppers';
 import { LatestNotices } from '../../components/notices/LatestNotices';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { SectionColumns } from '../../components/SectionColumns';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { UploadNotice } from '../../components/UploadNotice';
 import { useEnrolments } from '../../hooks/queries/useEnrolments';
@@ -16,13 +16,17 @@ export function HomeScreen(): ReactElement {
   const enrolmentsQuery = useEnrolments();
   const refetchAll = useRefetchAll();
   const skeleton = (
-    <Columns>
+    <SectionColumns>
       <>
         <Skeleton height={176} />
         <Skeleton height={94} />
+        <ListSkeleton rowCount={2} />
       </>
-      <ListSkeleton />
-    </Columns>
+      <>
+        <ListSkeleton rowCount={2} />
+        <Skeleton height={176} />
+      </>
+    </SectionColumns>
   );
   return (
     <Screen header={<StudentBar />} onRefresh={refetchAll}>
@@ -32,13 +36,13 @@ export function HomeScreen(): ReactElement {
           enrolments.length === 0 ? (
             <NoEnrolments />
           ) : (
-            <Columns>
+            <SectionColumns>
               <EnrolledExams enrolments={enrolments} />
               <>
                 <LatestNotices />
                 <LatestToppers />
               </>
-            </Columns>
+            </SectionColumns>
           )
         }
       </QueryView>

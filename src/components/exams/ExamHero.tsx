@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
@@ -8,13 +7,19 @@ import { AppText } from '../AppText';
 import { ExamIcon } from '../ExamIcon';
 import { HeroCard } from '../HeroCard';
 
-/** Stands in for the progress chart of an exam that has no result yet. */
-export function PracticeIntro({
-  exam,
-}: {
+interface ExamHeroProps {
   exam: Schemas['Exam'];
-}): ReactElement {
-  const { t } = useTranslation();
+  headingLevel: 1 | 2;
+  subtitle?: string;
+  message: string;
+}
+
+export function ExamHero({
+  exam,
+  headingLevel,
+  subtitle,
+  message,
+}: ExamHeroProps): ReactElement {
   const { isCompact, isMedium } = useBreakpoint();
   return (
     <HeroCard style={[styles.card, isMedium && styles.largeCard]}>
@@ -22,12 +27,17 @@ export function PracticeIntro({
         <AppText
           variant={isMedium ? 'title' : 'heading'}
           color="onHero"
-          headingLevel={2}
+          headingLevel={headingLevel}
         >
           {translateExamText(exam.title)}
         </AppText>
+        {subtitle ? (
+          <AppText variant="label" color="heroFigure" style={styles.subtitle}>
+            {subtitle}
+          </AppText>
+        ) : null}
         <AppText variant={isMedium ? 'lead' : 'body'} color="onHeroSecondary">
-          {t('practice.intro')}
+          {message}
         </AppText>
       </View>
       {!isCompact && (
@@ -39,6 +49,7 @@ export function PracticeIntro({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  largeCard: { padding: spacing.xxl },
+  largeCard: { gap: spacing.xxl, padding: spacing.xxl },
   text: { flex: 1, gap: spacing.xs },
+  subtitle: { marginBottom: spacing.xs },
 });
