@@ -6,11 +6,16 @@ import {
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing, useBreakpoint } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 import { TabBarHeightContext } from './screenLayout';
+
+/** The bar does not scroll, so its title grows less than the content's text. */
+const MAX_TITLE_SCALE = 1.5;
+/** At 100% text size. With less room, `headerRight` moves under the title. */
+const MIN_TITLE_WIDTH = 88;
 
 export interface TitleBarProps {
   title?: string;
@@ -27,6 +32,8 @@ export function TitleBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useBreakpoint();
+  const minWidth =
+    MIN_TITLE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const isTab = useContext(TabBarHeightContext) !== undefined;
   const { key } = useRoute();
   const isStacked = useNavigationState(
@@ -46,12 +53,13 @@ export function TitleBar({
           style={styles.backButton}
         />
       )}
-      <View style={styles.title}>
+      <View style={[styles.title, { minWidth }]}>
         {title ? (
           <AppText
             variant={isBackShown && !isWide ? 'heading' : 'title'}
             headingLevel={1}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
             {title}
           </AppText>
@@ -66,7 +74,10 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
   },
   backButton: { marginLeft: -spacing.md },
   title: { flex: 1, marginRight: spacing.sm },

@@ -18,6 +18,7 @@ import { TABS } from './tabs';
 import type { RootNavigation } from './types';
 
 export const RAIL_WIDTH = 224;
+const MAX_LABEL_SCALE = 1.5;
 
 export function SideRail(): ReactElement {
   const { t } = useTranslation();
@@ -60,6 +61,7 @@ export function SideRail(): ReactElement {
               <AppText
                 variant={isActive ? 'button' : 'lead'}
                 color={color}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 style={styles.text}
               >
                 {t(`navigation.titles.${name}`)}

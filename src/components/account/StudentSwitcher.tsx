@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAccount, useActiveStudent } from '../../hooks/useAccount';
 import {
   createThemedStyles,
@@ -19,10 +19,13 @@ import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 import { StudentList } from './StudentList';
 
+const CHIP_WIDTH = 226;
+
 /** A chip that names the active student and opens the list of siblings. */
 export function StudentSwitcher(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { name, classLevel } = useActiveStudent();
   const selectStudent = useAccount(state => state.selectStudent);
@@ -48,7 +51,7 @@ export function StudentSwitcher(): ReactElement {
           classLevel,
         })}
         onPress={() => setIsOpen(true)}
-        style={styles.chip}
+        style={[styles.chip, { width: CHIP_WIDTH * fontScale }]}
       >
         <Avatar name={name} />
         <View style={styles.text}>
@@ -78,7 +81,6 @@ export function StudentSwitcher(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
-    width: 226,
     minHeight: sizes.touchTarget,
     flexShrink: 1,
     flexDirection: 'row',

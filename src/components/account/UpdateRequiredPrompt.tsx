@@ -33,16 +33,19 @@ export function UpdateRequiredPrompt(): ReactElement | null {
       tone="info"
       title={t('settings.update.title')}
       message={t('settings.update.message')}
-    >
-      <Button
-        label={t('settings.update.action')}
-        onPress={() => startAppUpdate(config)}
-      />
-      <Button
-        variant="text"
-        label={t('settings.update.postpone')}
-        onPress={() => setIsPostponed(true)}
-      />
-    </Dialog>
+      footer={
+        <>
+          <Button
+            label={t('settings.update.action')}
+            onPress={() => startAppUpdate(config)}
+          />
+          <Button
+            variant="text"
+            label={t('settings.update.postpone')}
+            onPress={() => setIsPostponed(true)}
+          />
+        </>
+      }
+    />
   );
 }

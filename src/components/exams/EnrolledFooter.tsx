@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWithdrawEnrolment } from '../../hooks/queries/useEnrolments';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { getErrorMessage } from '../../i18n/errorMessage';
@@ -16,6 +16,7 @@ import { spacing } from '../../theme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Callout } from '../Callout';
+import { Columns } from '../Columns';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 interface EnrolledFooterProps {
@@ -48,6 +49,7 @@ export function EnrolledFooter({
     }
   }
 
+  const canWithdraw = stage !== 'running';
   return (
     <>
       {withdrawMutation.isError && (
@@ -61,8 +63,12 @@ export function EnrolledFooter({
         tone="success"
         message={t('exams.enrolled.status')}
       />
-      <View style={styles.buttons}>
-        {stage !== 'running' && (
+      <Columns
+        minColumnWidth={120}
+        maxColumnCount={canWithdraw ? 2 : 1}
+        gap={spacing.sm}
+      >
+        {canWithdraw && (
           <Button
             variant="secondary"
             label={t('exams.enrolled.withdraw')}
@@ -78,7 +84,7 @@ export function EnrolledFooter({
           }
           style={styles.button}
         />
-      </View>
+      </Columns>
       <ConfirmDialog
         {...dialogProps}
         title={t('exams.enrolled.withdrawTitle')}
@@ -92,6 +98,5 @@ export function EnrolledFooter({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

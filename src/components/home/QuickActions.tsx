@@ -4,17 +4,20 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Columns } from '../Columns';
 import { IconTile } from '../IconTile';
+
+/** At 100% text size. A tile that wraps fills its row. */
+const MIN_TILE_WIDTH = 80;
 
 export function QuickActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors, isDark } = useTheme();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const { navy, indigo, orange, teal } = colors.solid;
   const actions = [
     {
@@ -37,9 +40,13 @@ export function QuickActions(): ReactElement {
     },
   ];
   return (
-    <Columns minColumnWidth={88} maxColumnCount={3} gap={spacing.sm}>
+    <View style={styles.tiles}>
       {actions.map(({ label, icon, color, onPress }) => (
-        <Card key={label} onPress={onPress} style={styles.tile}>
+        <Card
+          key={label}
+          onPress={onPress}
+          style={[styles.tile, { flexBasis }]}
+        >
           <IconTile
             icon={icon}
             foreground={colors.onSolid}
@@ -52,11 +59,12 @@ export function QuickActions(): ReactElement {
           </AppText>
         </Card>
       ))}
-    </Columns>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

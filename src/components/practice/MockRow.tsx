@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { sizes, spacing, useBreakpoint } from '../../theme';
@@ -11,6 +11,9 @@ import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
+
+/** At 100% text size. In a narrower window the button moves under the title. */
+const MIN_ROW_WINDOW_WIDTH = 240;
 
 type ScoredAttempt = Schemas['AttemptSummary'] & { score: number };
 
@@ -65,6 +68,8 @@ function PastScores({ mock, attempts }: MockRowProps): ReactElement | null {
 export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < MIN_ROW_WINDOW_WIDTH * fontScale;
   const unfinishedAttempt = attempts.find(
     ({ finalizedAt }) => finalizedAt === null,
   );
@@ -79,22 +84,25 @@ export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
         label: t(isRetry ? 'practice.tryAgain' : 'practice.start'),
         onPress: () => navigation.navigate('MockStart', { paperId: mock.id }),
       };
+  const title = translateExamText(mock.title);
+  const button = (
+    <Button
+      {...action}
+      accessibilityLabel={`${action.label}: ${title}`}
+      size="small"
+      variant={isRetry ? 'secondary' : 'primary'}
+    />
+  );
   return (
     <View>
       <ListRow
-        title={translateExamText(mock.title)}
+        title={title}
         subtitle={t('practice.mockSummary', {
           count: mock.questionCount,
           minutes: mock.durationMinutes,
         })}
-        trailing={
-          <Button
-            {...action}
-            accessibilityLabel={`${action.label}: ${translateExamText(mock.title)}`}
-            size="small"
-            variant={isRetry ? 'secondary' : 'primary'}
-          />
-        }
+        trailing={!isStacked && button}
+        detail={isStacked && button}
       />
       <PastScores mock={mock} attempts={attempts} />
     </View>

@@ -16,6 +16,12 @@ export function ProfileCard(): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isMedium } = useBreakpoint();
   const { name, classLevel, school, city, state } = useActiveStudent();
+  const details = (
+    <View>
+      <AppText color="onHeroSecondary">{`${t('common.classLevel', { classLevel })} · ${school}`}</AppText>
+      <AppText color="onHeroSecondary">{`${city}, ${formatState(state)}`}</AppText>
+    </View>
+  );
   return (
     <HeroCard style={isMedium && styles.row}>
       <View style={[styles.row, isMedium && styles.fill]}>
@@ -24,10 +30,10 @@ export function ProfileCard(): ReactElement {
           <AppText variant={isCompact ? 'heading' : 'subtitle'} color="onHero">
             {name}
           </AppText>
-          <AppText color="onHeroSecondary">{`${t('common.classLevel', { classLevel })} · ${school}`}</AppText>
-          <AppText color="onHeroSecondary">{`${city}, ${formatState(state)}`}</AppText>
+          {!isCompact && details}
         </View>
       </View>
+      {isCompact && details}
       <Button
         size="small"
         icon={PencilLine}
