@@ -1,9 +1,11 @@
-import type {
-  AppPresence,
-  CaptureListener,
-  CaptureSignal,
-  DevicePermissions,
-  Proctor,
+import {
+  CAPTURE_DEVICES,
+  type AppPresence,
+  type CaptureDevice,
+  type CaptureListener,
+  type CaptureSignal,
+  type DevicePermissions,
+  type Proctor,
 } from '../src/platform/Proctor';
 
 /** A JPEG signature followed by the text "fake snapshot". */
@@ -24,6 +26,16 @@ export interface FakeProctor extends Proctor {
 export function createFakeProctor(): FakeProctor {
   const presenceListeners = new Set<(presence: AppPresence) => void>();
   let activeCapture: { listener: CaptureListener } | null = null;
+
+  function openDevice(device: CaptureDevice): void {
+    Promise.resolve().then(() =>
+      proctor.emitSignal({
+        type: 'deviceState',
+        device,
+        isWorking: proctor.permissions[device] === 'granted',
+      }),
+    );
+  }
 
   const proctor: FakeProctor = {
     permissions: { camera: 'granted', microphone: 'granted' },
@@ -47,17 +59,10 @@ export function createFakeProctor(): FakeProctor {
     startCapture(listener) {
       const capture = { listener };
       activeCapture = capture;
-      Promise.resolve().then(() => {
-        for (const device of ['camera', 'microphone'] as const) {
-          proctor.emitSignal({
-            type: 'deviceState',
-            device,
-            isWorking: proctor.permissions[device] === 'granted',
-          });
-        }
-      });
+      CAPTURE_DEVICES.forEach(openDevice);
       return {
         takeSnapshot: async () => FAKE_SNAPSHOT_BASE64,
+        reopenDevice: openDevice,
         stop() {
           if (activeCapture === capture) {
             activeCapture = null;

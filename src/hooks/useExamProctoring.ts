@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { CaptureDevice } from '../platform/Proctor';
 import { BACKGROUND_LIMIT } from '../services/proctoring/absenceRules';
 import {
   startExamProctoring,
@@ -16,7 +17,7 @@ export interface ExamProctoringInput {
 interface ExamProctoringState {
   proctoring: ExamProctoring | null;
   backgroundCount: number;
-  isCameraLost: boolean;
+  lostDevice: CaptureDevice | null;
 }
 
 /** Proctors the attempt while the caller is mounted. Re-renders never restart the camera. */
@@ -29,7 +30,7 @@ export function useExamProctoring(
   const reopenedAt = useAttempt(state => state.attempt?.reopenedAt ?? null);
   const [proctoring, setProctoring] = useState<ExamProctoring | null>(null);
   const [backgroundCount, setBackgroundCount] = useState(0);
-  const [isCameraLost, setIsCameraLost] = useState(false);
+  const [lostDevice, setLostDevice] = useState<CaptureDevice | null>(null);
 
   const getServerBackgroundCount = useEffectEvent(() => input.backgroundCount);
   const applyBackgroundCount = useEffectEvent((count: number) => {
@@ -52,7 +53,7 @@ export function useExamProctoring(
       getServerTimeMs: clock.getTime,
       getMonotonicTimeMs: services.deviceClock.getMonotonicTime,
       onBackgroundCount: count => applyBackgroundCount(count),
-      onCameraChange: setIsCameraLost,
+      onLostDeviceChange: setLostDevice,
     });
     setProctoring(started);
     return started.stop;
@@ -62,5 +63,5 @@ export function useExamProctoring(
     proctoring?.mergeBackgroundCount(input.backgroundCount);
   }, [proctoring, input.backgroundCount]);
 
-  return { proctoring, backgroundCount, isCameraLost };
+  return { proctoring, backgroundCount, lostDevice };
 }

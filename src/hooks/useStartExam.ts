@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createId } from '../services/createId';
-import { discardProctoringRecord } from '../services/proctoring/examProctoring';
+import { discardProctoringRecord } from '../services/proctoring/proctoringRecord';
 import { invalidateAttemptQueries } from '../services/query/queryClient';
 import { useRuntime } from './useRuntime';
 

@@ -3,7 +3,9 @@ import type { ComponentType } from 'react';
 /** `denied` can be requested again; `blocked` changes only in the system or browser settings. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'unavailable';
 
-export type CaptureDevice = 'camera' | 'microphone';
+export const CAPTURE_DEVICES = ['camera', 'microphone'] as const;
+
+export type CaptureDevice = (typeof CAPTURE_DEVICES)[number];
 
 export type DevicePermissions = Record<CaptureDevice, PermissionStatus>;
 
@@ -21,6 +23,8 @@ export type CaptureListener = (signal: CaptureSignal) => void;
 export interface Capture {
   /** Resolves to a base64 JPEG of about 20 KB. Rejects when the camera is not working. */
   takeSnapshot(): Promise<string>;
+  /** Closes and opens `device`. The other device keeps running. */
+  reopenDevice(device: CaptureDevice): void;
   /** Releases the camera and the microphone, also while they are still opening. */
   stop(): void;
 }

@@ -1,4 +1,5 @@
 import type { CaptureDevice, CaptureListener, Proctor } from './Proctor';
+import { createSerialQueue } from './serialQueue';
 
 export interface CaptureSource {
   /** Rejects when the device cannot be opened. */
@@ -16,7 +17,7 @@ function serializeSource(
   device: CaptureDevice,
   source: CaptureSource,
 ): (listener: CaptureListener) => () => void {
-  let lastOperation = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
   let stopPrevious: (() => void) | null = null;
 
   return listener => {
@@ -26,25 +27,22 @@ function serializeSource(
         listener(signal);
       }
     };
-    const enqueueOperation = (
-      operation: () => Promise<void> | undefined,
-    ): void => {
-      lastOperation = lastOperation
-        .then(operation)
-        .catch(() =>
-          emitSignal({ type: 'deviceState', device, isWorking: false }),
-        );
-    };
+    const reportFailure = (): void =>
+      emitSignal({ type: 'deviceState', device, isWorking: false });
     const stopSource = (): void => {
       if (!isStopped) {
         isStopped = true;
-        enqueueOperation(() => source.close());
+        enqueueOperation(() => source.close()).catch(reportFailure);
       }
     };
 
     stopPrevious?.();
     stopPrevious = stopSource;
-    enqueueOperation(() => (isStopped ? undefined : source.open(emitSignal)));
+    enqueueOperation(async () => {
+      if (!isStopped) {
+        await source.open(emitSignal);
+      }
+    }).catch(reportFailure);
     return stopSource;
   };
 }
@@ -54,17 +52,24 @@ export function combineCaptureSources(
   camera: CameraSource,
   microphone: CaptureSource,
 ): Proctor['startCapture'] {
-  const startCamera = serializeSource('camera', camera);
-  const startMicrophone = serializeSource('microphone', microphone);
+  const startByDevice = {
+    camera: serializeSource('camera', camera),
+    microphone: serializeSource('microphone', microphone),
+  };
 
   return listener => {
-    const stopCamera = startCamera(listener);
-    const stopMicrophone = startMicrophone(listener);
+    const stopByDevice = {
+      camera: startByDevice.camera(listener),
+      microphone: startByDevice.microphone(listener),
+    };
     return {
       takeSnapshot: () => camera.takeSnapshot(),
+      reopenDevice(device) {
+        stopByDevice[device] = startByDevice[device](listener);
+      },
       stop() {
-        stopCamera();
-        stopMicrophone();
+        stopByDevice.camera();
+        stopByDevice.microphone();
       },
     };
   };

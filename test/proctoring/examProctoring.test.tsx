@@ -11,7 +11,7 @@ import {
 jest.useFakeTimers();
 
 /** Each signal makes the rules run, so a test need not wait for their timer. */
-async function holdSignal(app, signal, durationMs) {
+async function sustainSignal(app, signal, durationMs) {
   await act(async () => {
     app.proctor.emitSignal(signal);
     await app.advanceTime(durationMs);
@@ -19,13 +19,13 @@ async function holdSignal(app, signal, durationMs) {
   });
 }
 
-async function loseCamera(app) {
-  await holdSignal(
+async function disconnectDevice(app, device) {
+  await sustainSignal(
     app,
-    { type: 'deviceState', device: 'camera', isWorking: false },
+    { type: 'deviceState', device, isWorking: false },
     3_000,
   );
-  await screen.findByText('Your camera has stopped');
+  await screen.findByText(`Your ${device} has stopped`);
 }
 
 async function submitExam() {
@@ -37,7 +37,7 @@ async function submitExam() {
 it('lets a student whose face is never detected finish, and flags it once with a photo', async () => {
   const app = await startProctoredExam();
 
-  await holdSignal(app, { type: 'faceCount', faceCount: 0 }, 600_000);
+  await sustainSignal(app, { type: 'faceCount', faceCount: 0 }, 600_000);
   await submitExam();
 
   await expectUploadedEvents(app, { type: 'noFace', hasSnapshot: true });
@@ -46,7 +46,7 @@ it('lets a student whose face is never detected finish, and flags it once with a
 it('uploads the level of loud audio and no file', async () => {
   const app = await startProctoredExam();
 
-  await holdSignal(app, { type: 'audioLevel', levelDbfs: -12 }, 3_000);
+  await sustainSignal(app, { type: 'audioLevel', levelDbfs: -12 }, 3_000);
 
   await expectUploadedEvents(app, {
     type: 'loudAudio',
@@ -83,7 +83,7 @@ it('does not re-render the camera for a timer tick or an answer', async () => {
 });
 
 describe('an hour offline', () => {
-  async function spendHourOffline() {
+  async function simulateOfflineHour() {
     const app = await startProctoredExam({ session: { durationMinutes: 90 } });
     await expectUploadedEvents(app, {
       type: 'referencePhoto',
@@ -91,7 +91,7 @@ describe('an hour offline', () => {
     });
     await app.setOnline(false);
     for (let minute = 0; minute < 60; minute += 1) {
-      await holdSignal(app, { type: 'faceCount', faceCount: 1 }, 60_000);
+      await sustainSignal(app, { type: 'faceCount', faceCount: 1 }, 60_000);
     }
     return app;
   }
@@ -101,14 +101,14 @@ describe('an hour offline', () => {
       .length;
 
   it('queues snapshots as files, with no image bytes in key-value storage', async () => {
-    const { device } = await spendHourOffline();
+    const { device } = await simulateOfflineHour();
 
     expect(countSnapshots(device.storedFiles)).toBeGreaterThanOrEqual(60);
     expect(countSnapshots(device.storedItems)).toBe(0);
   });
 
   it('deletes the files after uploading them on reconnect', async () => {
-    const app = await spendHourOffline();
+    const app = await simulateOfflineHour();
 
     await app.setOnline(true);
 
@@ -158,7 +158,7 @@ describe('the background count', () => {
 describe('a lost camera', () => {
   it('is logged, and leaves the exam running', async () => {
     const app = await startProctoredExam();
-    await loseCamera(app);
+    await disconnectDevice(app, 'camera');
 
     await pressButton('Keep answering');
 
@@ -168,7 +168,7 @@ describe('a lost camera', () => {
 
   it('is restored through a permission dialog that does not count as leaving', async () => {
     const app = await startProctoredExam();
-    await loseCamera(app);
+    await disconnectDevice(app, 'camera');
     jest
       .spyOn(app.proctor, 'requestPermissions')
       .mockImplementation(async () => {
@@ -183,10 +183,26 @@ describe('a lost camera', () => {
         screen.queryByText('Your camera has stopped'),
       ).not.toBeOnTheScreen(),
     );
-    await holdSignal(app, { type: 'faceCount', faceCount: 2 }, 0);
+    await sustainSignal(app, { type: 'faceCount', faceCount: 2 }, 0);
 
     // Events upload in order, so an earlier departure would have arrived before this flag.
     await expectUploadedEvents(app, { type: 'multipleFaces' });
     expect(app.server.state.attempts).toMatchObject([{ backgroundCount: 0 }]);
   });
 });
+
+it.each(['camera', 'microphone'])(
+  'reopens a lost %s within 30 seconds',
+  async device => {
+    const app = await startProctoredExam();
+    await disconnectDevice(app, device);
+
+    await runTimers(30_000);
+
+    await waitFor(() =>
+      expect(
+        screen.queryByText(`Your ${device} has stopped`),
+      ).not.toBeOnTheScreen(),
+    );
+  },
+);

@@ -43,7 +43,10 @@ async function startCapture(proctor = createNativeProctor()) {
 const getDetectorOptions = () =>
   faceDetectorFactory.createFaceDetectorOutput.mock.lastCall[0];
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
 
 describe('permissions', () => {
   it.each([
@@ -203,14 +206,50 @@ describe('snapshots', () => {
 });
 
 describe('microphone', () => {
-  it('reports each PCM buffer as a level', async () => {
-    const { signals } = await startCapture();
-
+  function emitAudioBuffer() {
     audioRecorder.onAudioReady.mock.lastCall[1]({
       buffer: mocks.createAudioBuffer([0.1, -0.1]),
     });
+  }
+
+  it('reports each PCM buffer as a level', async () => {
+    const { signals } = await startCapture();
+
+    emitAudioBuffer();
 
     expect(signals.at(-1)).toEqual({ type: 'audioLevel', levelDbfs: -20 });
+  });
+
+  it('reports a recorder that sends no buffer for 2 seconds', async () => {
+    const { signals } = await startCapture();
+
+    jest.advanceTimersByTime(2000);
+
+    expect(signals.slice(2)).toEqual([
+      { type: 'deviceState', device: 'microphone', isWorking: false },
+    ]);
+  });
+
+  it('reports a paused recorder as working at its next buffer', async () => {
+    const { signals } = await startCapture();
+    jest.advanceTimersByTime(2000);
+
+    emitAudioBuffer();
+
+    expect(signals.at(-2)).toEqual({
+      type: 'deviceState',
+      device: 'microphone',
+      isWorking: true,
+    });
+  });
+
+  it('reopens without stopping the camera', async () => {
+    const { capture } = await startCapture();
+
+    capture.reopenDevice('microphone');
+
+    await waitFor(() => expect(audioRecorder.start).toHaveBeenCalledTimes(2));
+    expect(cameraSession.stop).not.toHaveBeenCalled();
   });
 
   it('records without file output', async () => {

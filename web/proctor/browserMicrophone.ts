@@ -38,15 +38,14 @@ export function createBrowserMicrophone(): CaptureSource {
         });
       }, LEVEL_INTERVAL_MS);
 
+      const reportState = (isWorking: boolean): void =>
+        listener({ type: 'deviceState', device: 'microphone', isWorking });
       for (const track of stream.getTracks()) {
-        track.onended = () =>
-          listener({
-            type: 'deviceState',
-            device: 'microphone',
-            isWorking: false,
-          });
+        track.onmute = () => reportState(false);
+        track.onunmute = () => reportState(true);
+        track.onended = () => reportState(false);
       }
-      listener({ type: 'deviceState', device: 'microphone', isWorking: true });
+      reportState(true);
     },
 
     async close() {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { CAPTURE_DEVICES } from '../../platform/Proctor';
 import {
-  CAPTURE_DEVICES,
   isDeviceProblem,
   type DeviceCheck,
 } from '../../services/proctoring/deviceCheck';

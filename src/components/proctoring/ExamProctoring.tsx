@@ -3,21 +3,25 @@ import {
   useExamProctoring,
   type ExamProctoringInput,
 } from '../../hooks/useExamProctoring';
-import { useScreenProtection } from '../../hooks/useScreenProtection';
+import { CAPTURE_DEVICES } from '../../platform/Proctor';
 import { BackgroundWarningDialog } from './BackgroundWarningDialog';
-import { CameraLostDialog } from './CameraLostDialog';
+import { DeviceLostDialog } from './DeviceLostDialog';
 
 /** Runs proctoring for as long as it is mounted, and shows its warnings. */
 export function ExamProctoring(props: ExamProctoringInput): ReactElement {
-  const { proctoring, backgroundCount, isCameraLost } =
-    useExamProctoring(props);
-  useScreenProtection(true);
+  const { proctoring, backgroundCount, lostDevice } = useExamProctoring(props);
   return (
     <>
       <BackgroundWarningDialog backgroundCount={backgroundCount} />
-      {proctoring && (
-        <CameraLostDialog proctoring={proctoring} isCameraLost={isCameraLost} />
-      )}
+      {proctoring &&
+        CAPTURE_DEVICES.map(device => (
+          <DeviceLostDialog
+            key={device}
+            proctoring={proctoring}
+            device={device}
+            isLost={device === lostDevice}
+          />
+        ))}
     </>
   );
 }

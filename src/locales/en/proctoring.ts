@@ -111,11 +111,19 @@ export const proctoring = {
       'If you leave {{count}} more times, your exam is submitted for you.',
     action: 'Back to my exam',
   },
-  cameraLost: {
-    title: 'Your camera has stopped',
-    message:
-      'Your exam is still running and your answers are safe. Please turn the camera back on.',
-    restore: 'Turn camera on',
+  deviceLost: {
+    camera: {
+      title: 'Your camera has stopped',
+      message:
+        'Your exam is still running and your answers are safe. Please turn the camera back on.',
+      restore: 'Turn camera on',
+    },
+    microphone: {
+      title: 'Your microphone has stopped',
+      message:
+        'Your exam is still running and your answers are safe. Please turn the microphone back on.',
+      restore: 'Turn microphone on',
+    },
     dismiss: 'Keep answering',
   },
 };

@@ -3,12 +3,20 @@ import { createCaptureRules } from './captureRules';
 function setUpRules({ isCameraOpened = true } = {}) {
   let timeMs = 0;
   const events = [];
+  const lostDevices = [];
   const rules = createCaptureRules({
     getTimeMs: () => timeMs,
     onEvent: event => events.push({ ...event, second: timeMs / 1000 }),
+    onDeviceLost: device => lostDevices.push(device),
   });
   const setCamera = isWorking =>
     rules.handleSignal({ type: 'deviceState', device: 'camera', isWorking });
+  const setMicrophone = isWorking =>
+    rules.handleSignal({
+      type: 'deviceState',
+      device: 'microphone',
+      isWorking,
+    });
 
   function advanceSeconds(seconds) {
     for (let index = 0; index < seconds; index += 1) {
@@ -17,12 +25,15 @@ function setUpRules({ isCameraOpened = true } = {}) {
     }
   }
 
+  setMicrophone(true);
   if (isCameraOpened) {
     setCamera(true);
   }
   return {
     ...rules,
+    lostDevices,
     setCamera,
+    setMicrophone,
     advanceSeconds,
     showFaces(faceCount, seconds) {
       rules.handleSignal({ type: 'faceCount', faceCount });
@@ -203,5 +214,29 @@ describe('cameraLost', () => {
     rules.advanceSeconds(10);
 
     expect(rules.listFlags()).toEqual([{ type: 'cameraLost', second: 3 }]);
+  });
+});
+
+describe('a stopped microphone', () => {
+  it.each([
+    [2, []],
+    [3, ['microphone']],
+  ])('after %i seconds has the lost devices %j', (seconds, expectedDevices) => {
+    const rules = setUpRules();
+
+    rules.setMicrophone(false);
+    rules.advanceSeconds(seconds);
+
+    expect(rules.lostDevices).toEqual(expectedDevices);
+  });
+
+  it('is not lost while the app is in the background', () => {
+    const rules = setUpRules();
+
+    rules.setBackgrounded(true);
+    rules.setMicrophone(false);
+    rules.advanceSeconds(30);
+
+    expect(rules.lostDevices).toEqual([]);
   });
 });

@@ -1,15 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type {
-  Capture,
-  CaptureDevice,
-  CaptureSignal,
-  DevicePermissions,
-  PermissionStatus,
-  Proctor,
+import {
+  CAPTURE_DEVICES,
+  type Capture,
+  type CaptureDevice,
+  type CaptureSignal,
+  type DevicePermissions,
+  type PermissionStatus,
+  type Proctor,
 } from '../../platform/Proctor';
 import { SILENCE_DBFS } from '../../platform/audioLevel';
-
-export const CAPTURE_DEVICES = ['camera', 'microphone'] as const;
 
 const OPEN_TIMEOUT_MS = 15_000;
 

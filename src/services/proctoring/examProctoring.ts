@@ -1,32 +1,27 @@
-import type {
-  AppPresence,
-  CaptureSignal,
-  Proctor,
+import {
+  CAPTURE_DEVICES,
+  type AppPresence,
+  type CaptureDevice,
+  type CaptureSignal,
+  type Proctor,
 } from '../../platform/Proctor';
 import type { Schemas } from '../api';
 import { createId } from '../createId';
 import type { RecordStorage } from '../storage/recordStorage';
-import { createAbsenceRules, type AbsenceCheckpoint } from './absenceRules';
+import { createAbsenceRules } from './absenceRules';
 import { createCaptureRules, type CaptureEvent } from './captureRules';
+import {
+  loadProctoringRecord,
+  saveProctoringRecord,
+  type ProctoredAttempt,
+} from './proctoringRecord';
 
 const EVALUATION_INTERVAL_MS = 1_000;
-const CAMERA_RETRY_INTERVAL_MS = 30_000;
+const DEVICE_RETRY_INTERVAL_MS = 30_000;
 /** Face flags carry a photo for the reviewer. The limit keeps an hour's exam within 3 MB. */
 const MAX_FLAG_PHOTO_COUNT = 10;
 
 type ProctorEvent = Schemas['ProctorEvent'];
-
-interface ProctoredAttempt {
-  id: string;
-  /** The server's count, which includes other devices but not this device's unsent events. */
-  backgroundCount: number;
-  reopenedAt: string | null;
-}
-
-interface ProctoringRecord extends Omit<ProctoredAttempt, 'id'> {
-  /** Null after an orderly stop, when the time until the next start is not an absence. */
-  checkpoint: AbsenceCheckpoint | null;
-}
 
 interface ExamProctoringOptions {
   proctor: Proctor;
@@ -39,45 +34,17 @@ interface ExamProctoringOptions {
     jpegBase64?: string,
   ): void;
   onBackgroundCount(backgroundCount: number): void;
-  onCameraChange(isCameraLost: boolean): void;
+  /** Null when both devices work. With both lost, `lostDevice` is the camera. */
+  onLostDeviceChange(lostDevice: CaptureDevice | null): void;
 }
 
 export interface ExamProctoring {
-  /** Asks for the permissions again, and reopens the devices. */
-  restoreCamera(): Promise<void>;
+  /** Asks for the permissions again, and reopens the lost devices. */
+  restoreDevices(): Promise<void>;
   excuseSettingsVisit(): void;
   /** Raises the background count to `serverCount` if that is higher. */
   mergeBackgroundCount(serverCount: number): Promise<void>;
   stop(): void;
-}
-
-function getRecordKey(attemptId: string): string {
-  return `proctoring/${attemptId}`;
-}
-
-/** Merges this device's record with the server's count. A reopening discards the record. */
-export async function loadProctoringRecord(
-  records: RecordStorage,
-  { id, backgroundCount, reopenedAt }: ProctoredAttempt,
-): Promise<ProctoringRecord> {
-  // With unreadable storage, proctoring continues from the server's count.
-  const record = await records
-    .readRecord<ProctoringRecord>(getRecordKey(id))
-    .catch(() => undefined);
-  return record && record.reopenedAt === reopenedAt
-    ? {
-        ...record,
-        backgroundCount: Math.max(record.backgroundCount, backgroundCount),
-      }
-    : { backgroundCount, reopenedAt, checkpoint: null };
-}
-
-/** For a takeover: the time that the student spent on the other device is not an absence. */
-export function discardProctoringRecord(
-  records: RecordStorage,
-  attemptId: string,
-): void {
-  records.removeRecords([getRecordKey(attemptId)]);
 }
 
 /** Connects a Proctor's signals to the flag rules, and the resulting events to the upload queue. */
@@ -85,10 +52,10 @@ export function startExamProctoring(
   options: ExamProctoringOptions,
 ): ExamProctoring {
   const { proctor, records, attempt, getServerTimeMs, enqueueEvent } = options;
+  const lostDevices = new Set<CaptureDevice>();
   let backgroundCount = 0;
   let isRestored = false;
   let flagPhotoCount = 0;
-  let isCameraLost = false;
   let isStopped = false;
 
   // Absences span sleep and restarts, which only server time covers.
@@ -99,8 +66,12 @@ export function startExamProctoring(
   const captureRules = createCaptureRules({
     getTimeMs: options.getMonotonicTimeMs,
     onEvent: logCaptureEvent,
+    onDeviceLost(device) {
+      lostDevices.add(device);
+      reportLostDevice();
+    },
   });
-  let capture = proctor.startCapture(handleSignal);
+  const capture = proctor.startCapture(handleSignal);
 
   function createEvent(
     details: Pick<ProctorEvent, 'type' | 'level'>,
@@ -115,12 +86,11 @@ export function startExamProctoring(
 
   function saveRecord(): void {
     if (isRestored) {
-      const record: ProctoringRecord = {
+      saveProctoringRecord(records, attempt.id, {
         backgroundCount,
         reopenedAt: attempt.reopenedAt,
         checkpoint: isStopped ? null : absenceRules.getCheckpoint(),
-      };
-      records.writeRecord(getRecordKey(attempt.id), record);
+      });
     }
   }
 
@@ -155,8 +125,6 @@ export function startExamProctoring(
       event.type === 'noFace' || event.type === 'multipleFaces';
     if (isFaceFlag) {
       flagPhotoCount += 1;
-    } else if (event.type === 'cameraLost') {
-      setCameraLost(true);
     }
     const needsPhoto =
       event.type === 'snapshot' ||
@@ -170,35 +138,33 @@ export function startExamProctoring(
     );
   }
 
-  function setCameraLost(value: boolean): void {
-    isCameraLost = value;
-    options.onCameraChange(value);
+  function reportLostDevice(): void {
+    options.onLostDeviceChange(
+      CAPTURE_DEVICES.find(device => lostDevices.has(device)) ?? null,
+    );
   }
 
   function handleSignal(signal: CaptureSignal): void {
-    if (
-      signal.type === 'deviceState' &&
-      signal.device === 'camera' &&
-      signal.isWorking
-    ) {
-      setCameraLost(false);
+    if (signal.type === 'deviceState' && signal.isWorking) {
+      lostDevices.delete(signal.device);
+      reportLostDevice();
     }
     captureRules.handleSignal(signal);
   }
 
-  function restartCapture(): void {
-    if (isCameraLost && !isStopped) {
-      capture = proctor.startCapture(handleSignal);
+  function reopenDevices(devices: CaptureDevice[]): void {
+    if (!isStopped) {
+      devices.forEach(device => capture.reopenDevice(device));
     }
   }
 
   /** Never shows a permission dialog, so it can run while the student is answering. */
-  async function retryLostCamera(): Promise<void> {
-    if (
-      isCameraLost &&
-      (await proctor.checkPermissions()).camera === 'granted'
-    ) {
-      restartCapture();
+  async function retryLostDevices(): Promise<void> {
+    if (lostDevices.size > 0) {
+      const permissions = await proctor.checkPermissions();
+      reopenDevices(
+        [...lostDevices].filter(device => permissions[device] === 'granted'),
+      );
     }
   }
 
@@ -207,7 +173,7 @@ export function startExamProctoring(
     absenceRules.handlePresence(presence);
     saveRecord();
     if (presence === 'foreground') {
-      retryLostCamera();
+      retryLostDevices();
     }
   }
 
@@ -223,14 +189,14 @@ export function startExamProctoring(
     restoration.then(() => handlePresence(presence)),
   );
   const evaluationInterval = setInterval(evaluateRules, EVALUATION_INTERVAL_MS);
-  const retryInterval = setInterval(retryLostCamera, CAMERA_RETRY_INTERVAL_MS);
+  const retryInterval = setInterval(retryLostDevices, DEVICE_RETRY_INTERVAL_MS);
 
   return {
-    async restoreCamera() {
+    async restoreDevices() {
       await absenceRules.excusePermissionDialog(() =>
         proctor.requestPermissions(),
       );
-      restartCapture();
+      reopenDevices([...lostDevices]);
     },
     excuseSettingsVisit() {
       absenceRules.excuseSettingsVisit();

@@ -20,7 +20,7 @@ import {
   type Notifier,
   type Reminder,
 } from '../../Notifier';
-import { createSerialQueue } from '../serialQueue';
+import { createSerialQueue } from '../../serialQueue';
 
 const PERMISSION_STATUSES = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',

@@ -1,4 +1,4 @@
-import { loadProctoringRecord } from './examProctoring';
+import { loadProctoringRecord } from './proctoringRecord';
 
 const storedRecord = { backgroundCount: 3, reopenedAt: null, checkpoint: null };
 const records = { readRecord: async () => storedRecord };

@@ -1,27 +1,34 @@
 import { useMutation } from '@tanstack/react-query';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CaptureDevice } from '../../platform/Proctor';
 import type { ExamProctoring } from '../../services/proctoring/examProctoring';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { OpenSettingsButton } from './OpenSettingsButton';
 
 const REMINDER_DELAY_MS = 5 * 60_000;
+const DEVICE_ICONS = { camera: CameraOff, microphone: MicOff };
 
-interface CameraLostDialogProps {
+interface DeviceLostDialogProps {
   proctoring: ExamProctoring;
-  isCameraLost: boolean;
+  device: CaptureDevice;
+  isLost: boolean;
 }
 
-/** The student can dismiss it and keep answering. It returns until the camera does. */
-export function CameraLostDialog({
+/** The student can dismiss it and keep answering. It reopens after a delay while `device` is lost. */
+export function DeviceLostDialog({
   proctoring,
-  isCameraLost,
-}: CameraLostDialogProps): ReactElement {
+  device,
+  isLost,
+}: DeviceLostDialogProps): ReactElement {
   const { t } = useTranslation();
   const [isDismissed, setIsDismissed] = useState(false);
-  const restoreMutation = useMutation({ mutationFn: proctoring.restoreCamera });
+  const restoreMutation = useMutation({
+    mutationFn: proctoring.restoreDevices,
+  });
   const dismissPrompt = (): void => setIsDismissed(true);
 
   useEffect(() => {
@@ -30,21 +37,21 @@ export function CameraLostDialog({
     }
     const timeout = setTimeout(
       () => setIsDismissed(false),
-      isCameraLost ? REMINDER_DELAY_MS : 0,
+      isLost ? REMINDER_DELAY_MS : 0,
     );
     return () => clearTimeout(timeout);
-  }, [isDismissed, isCameraLost]);
+  }, [isDismissed, isLost]);
 
   return (
     <Dialog
-      isVisible={isCameraLost && !isDismissed}
-      icon={CameraOff}
-      title={t('proctoring.cameraLost.title')}
-      message={t('proctoring.cameraLost.message')}
+      isVisible={isLost && !isDismissed}
+      icon={DEVICE_ICONS[device]}
+      title={t(`proctoring.deviceLost.${device}.title`)}
+      message={t(`proctoring.deviceLost.${device}.message`)}
       onClose={dismissPrompt}
     >
       <Button
-        label={t('proctoring.cameraLost.restore')}
+        label={t(`proctoring.deviceLost.${device}.restore`)}
         isBusy={restoreMutation.isPending}
         onPress={() => restoreMutation.mutate()}
       />
@@ -53,7 +60,7 @@ export function CameraLostDialog({
         onOpen={proctoring.excuseSettingsVisit}
       />
       <Button
-        label={t('proctoring.cameraLost.dismiss')}
+        label={t('proctoring.deviceLost.dismiss')}
         variant="text"
         onPress={dismissPrompt}
       />
