@@ -24,16 +24,20 @@ const listAuditEntries = () =>
     .from(auditEntries)
     .orderBy(auditEntries.id);
 
-it("shows the timeline in order, with each event's device model", async () => {
-  await candidate.sendSnapshot();
+function takeOverOnLaptop() {
   clock.setTime('2027-01-17T04:40:00Z');
-  await candidate.client.post('/attempts', {
+  return candidate.client.post('/attempts', {
     id: randomUUID(),
     enrolmentId: candidate.enrolmentId,
     deviceId: 'laptop',
     deviceModel: 'Chrome on Windows',
     takeOver: true,
   });
+}
+
+it("shows the timeline in order, with each event's device model", async () => {
+  await candidate.sendSnapshot();
+  await takeOverOnLaptop();
   await candidate.sendEvents(
     [{ type: 'noFace', at: '2027-01-17T04:41:00Z' }],
     'laptop',
@@ -51,6 +55,13 @@ it("shows the timeline in order, with each event's device model", async () => {
     { type: 'deviceChanged', deviceModel: 'Chrome on Windows' },
     { type: 'noFace', deviceModel: 'Chrome on Windows' },
   ]);
+});
+
+it('lists the devices in the order of use', async () => {
+  await takeOverOnLaptop();
+
+  const { body } = await reviewer.get(reviewPath);
+
   expect(body.devices).toEqual([
     { deviceModel: 'Redmi 9A', replacedAt: '2027-01-17T04:40:00.000Z' },
     { deviceModel: 'Chrome on Windows', replacedAt: null },

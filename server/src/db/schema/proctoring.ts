@@ -2,12 +2,15 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   real,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { FlagCounts } from '../../modules/proctoring/reviewFlags.ts';
 import { attempts } from './attempts.ts';
 import { defineInstantColumn } from './columns.ts';
 import { examSessions } from './exams.ts';
@@ -74,7 +77,33 @@ export const proctorCounters = pgTable('proctor_counters', {
   sharesAccount: boolean().notNull().default(false),
 });
 
-/** Personal data: `reason`, which a completed deletion empties. Earlier verdicts are in the audit log. */
+function defineSeenFlagColumns() {
+  return {
+    seenFlagCounts: jsonb().$type<Partial<FlagCounts>>().notNull().default({}),
+    /** The attempt's `lateUploadAt`, as the reviewer saw it. */
+    seenLateUploadAt: defineInstantColumn(),
+  };
+}
+
+/** Personal data: yes. A completed deletion removes the rows. The flags that an attempt had when each reviewer last opened it. */
+export const reviewViews = pgTable(
+  'review_views',
+  {
+    attemptId: uuid()
+      .notNull()
+      .references(() => attempts.id, { onDelete: 'cascade' }),
+    reviewerId: uuid()
+      .notNull()
+      .references(() => staffMembers.id),
+    ...defineSeenFlagColumns(),
+  },
+  table => [primaryKey({ columns: [table.attemptId, table.reviewerId] })],
+);
+
+/**
+ * Personal data: `reason` and `seenFlagCounts`, which a completed deletion empties.
+ * A clearance covers only the flags that its reviewer saw. Earlier verdicts are in the audit log.
+ */
 export const reviewVerdicts = pgTable('review_verdicts', {
   attemptId: uuid()
     .primaryKey()
@@ -85,6 +114,7 @@ export const reviewVerdicts = pgTable('review_verdicts', {
     .notNull()
     .references(() => staffMembers.id),
   reviewedAt: defineInstantColumn().notNull(),
+  ...defineSeenFlagColumns(),
 });
 
 /** Personal data: no. The sessions whose snapshots have all been deleted. */

@@ -1,9 +1,5 @@
 import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
-import {
-  runTransaction,
-  type Database,
-  type PooledDatabase,
-} from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
 import {
   attempts,
   earlierAnswers,
@@ -18,17 +14,15 @@ import {
   type AttemptRow,
   type EnrolmentRow,
 } from '../../db/schema/index.ts';
-import { ConflictError, NotFoundError } from '../../http/errors.ts';
-import {
-  calculateEarlierScore,
-  restoreEarlierAnswers,
-} from '../attempts/lateUpload.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { calculateEarlierScore } from '../attempts/lateUpload.ts';
 import { recordAudit } from '../audit/recordAudit.ts';
 import { selectReview } from './review.queries.ts';
-import type { AttemptReview, VerdictBody } from './review.schemas.ts';
+import type { AttemptReview } from './review.schemas.ts';
 import { listFlags } from './reviewFlags.ts';
+import { saveSeenFlags } from './seenFlags.ts';
 
-interface Reviewer {
+export interface Reviewer {
   staff: { id: string };
   now: Date;
 }
@@ -167,7 +161,8 @@ async function findVerdict(
   return row ?? null;
 }
 
-async function buildAttemptReview(
+/** The flags are read before the events and answers, so the review shows the evidence for every flag that it lists. */
+export async function loadAttemptReview(
   database: Database,
   attemptId: string,
 ): Promise<AttemptReview> {
@@ -199,80 +194,18 @@ async function buildAttemptReview(
   };
 }
 
-/** The only source of event ids, so no snapshot is viewed without this audit entry. */
+/** Only an attempt's review lists its event ids, so no snapshot is viewed without an audit entry. */
 export async function viewAttemptReview(
   database: Database,
   reviewer: Reviewer,
   attemptId: string,
 ): Promise<AttemptReview> {
-  const review = await buildAttemptReview(database, attemptId);
+  const review = await loadAttemptReview(database, attemptId);
   await recordAudit(database, reviewer, {
     action: 'attempt.viewed',
     targetId: attemptId,
     studentId: review.studentId,
   });
+  await saveSeenFlags(database, reviewer.staff.id, review);
   return review;
-}
-
-/** Replaces any earlier verdict. Published results change only when they are republished. */
-export function saveVerdict(
-  database: PooledDatabase,
-  reviewer: Reviewer,
-  attemptId: string,
-  { verdict, reason }: VerdictBody,
-): Promise<AttemptReview> {
-  return runTransaction(database, async transaction => {
-    const { studentId } = await loadExamAttempt(transaction, attemptId);
-    const values = {
-      verdict,
-      reason,
-      reviewerId: reviewer.staff.id,
-      reviewedAt: reviewer.now,
-    };
-    await transaction
-      .insert(reviewVerdicts)
-      .values({ attemptId, ...values })
-      .onConflictDoUpdate({ target: reviewVerdicts.attemptId, set: values });
-    await recordAudit(transaction, reviewer, {
-      action: `attempt.${verdict}`,
-      targetId: attemptId,
-      studentId,
-      details: { reason },
-    });
-    return buildAttemptReview(transaction, attemptId);
-  });
-}
-
-/** Discards the answer changes that arrived after the grace period, and rescores the attempt. */
-export function discardLateUpload(
-  database: PooledDatabase,
-  reviewer: Reviewer,
-  attemptId: string,
-  reason: string,
-): Promise<AttemptReview> {
-  return runTransaction(database, async transaction => {
-    const { attempt, studentId } = await loadExamAttempt(
-      transaction,
-      attemptId,
-    );
-    const lateUpload = await describeLateUpload(transaction, attempt);
-    if (!lateUpload?.changedAnswerCount) {
-      throw new ConflictError(
-        'no_late_upload',
-        `attempt ${attemptId} has no late answer changes`,
-      );
-    }
-    await restoreEarlierAnswers(transaction, attemptId);
-    await recordAudit(transaction, reviewer, {
-      action: 'attempt.answersRestored',
-      targetId: attemptId,
-      studentId,
-      details: {
-        reason,
-        previousScore: attempt.score,
-        score: lateUpload.earlierScore,
-      },
-    });
-    return buildAttemptReview(transaction, attemptId);
-  });
 }

@@ -1,11 +1,7 @@
 import { createListSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import {
-  discardLateUpload,
-  saveVerdict,
-  viewAttemptReview,
-} from './attemptReview.service.ts';
+import { viewAttemptReview } from './attemptReview.service.ts';
 import {
   attemptReviewSchema,
   restoreBodySchema,
@@ -21,6 +17,7 @@ import {
   listReviewSessions,
 } from './reviewQueue.service.ts';
 import { readSnapshot } from './snapshots.service.ts';
+import { discardLateUpload, saveVerdict } from './verdicts.service.ts';
 
 const REVIEWER_ROLES = ['administrator', 'reviewer'] as const;
 
@@ -76,7 +73,8 @@ export const proctoringAdminRoutes = [
     operationId: 'saveVerdict',
     method: 'put',
     path: '/admin/proctoring/attempts/:id/verdict',
-    summary: 'Clear or disqualify an attempt',
+    summary:
+      'Clear or disqualify an attempt. A flag that arrived after the caller last got the attempt stays pending',
     access: REVIEWER_ROLES,
     params: idParamsSchema,
     body: verdictBodySchema,

@@ -8,6 +8,7 @@ import {
   proctorCounters,
   proctorEvents,
   reviewVerdicts,
+  reviewViews,
   snapshotPurges,
 } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -109,8 +110,11 @@ export async function eraseProctoringData(
     .where(inArray(proctorCounters.attemptId, attemptIds))
     .returning({ attemptId: proctorCounters.attemptId });
   await transaction
+    .delete(reviewViews)
+    .where(inArray(reviewViews.attemptId, attemptIds));
+  await transaction
     .update(reviewVerdicts)
-    .set({ reason: '' })
+    .set({ reason: '', seenFlagCounts: {} })
     .where(inArray(reviewVerdicts.attemptId, attemptIds));
   await deleteSnapshotFiles(
     fileStorage,

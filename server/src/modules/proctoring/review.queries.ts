@@ -44,6 +44,17 @@ const severityIndexSql = sql.raw(
   `case ${SEVERITIES.map((severity, index) => `when ${buildSeverityCondition(severity)} then ${index}`).join(' ')} end`,
 );
 
+/** Compares counts, not instants: a flag can be stored after a verdict although its request arrived first. */
+const areFlagCountsSeenSql = sql.raw(
+  FLAG_TYPES.map(
+    type =>
+      `"${type}" <= coalesce((seen_flag_counts -> '${type}')::integer, 0)`,
+  ).join(' and '),
+);
+
+/** For a row of `attempts` that is left-joined to `review_verdicts`. */
+export const hasUnseenLateUploadSql = sql`(late_upload_at is not null and late_upload_at is distinct from seen_late_upload_at)`;
+
 /**
  * Defines `reviews`: a row per attempt, with a column per flag type. Attempts of deleted students are
  * left out. A snapshot is expected for each full minute used, so an attempt in progress expects none yet.
@@ -55,8 +66,8 @@ function defineReviews(scopes: ReviewScope[]): SQL {
     .map(({ paperId }) => paperId);
   return sql`
     with flags as (
-      select attempts.id as "attemptId", attempts.paper_id, attempts.student_id, attempts.score, attempts.submitted_at, snapshots.*,
-        greatest(counters.last_flagged_at, attempts.late_upload_at) as last_flagged_at,
+      select attempts.id as "attemptId", attempts.paper_id, attempts.student_id, attempts.score, attempts.submitted_at,
+        attempts.late_upload_at, snapshots.*,
         coalesce(counters.multiple_faces_count, 0) as "multipleFaces",
         coalesce(counters.device_changed_count, 0) as "deviceChanged",
         coalesce(counters.app_backgrounded_count, 0) as "appBackgrounded",
@@ -79,7 +90,8 @@ function defineReviews(scopes: ReviewScope[]): SQL {
       select flags.*, severity_index,
         case
           when verdict = 'disqualified' then 'disqualified'
-          when reviewed_at >= greatest(reviewed_at, last_flagged_at, case when "silentClient" > 0 then submitted_at end) then 'cleared'
+          when verdict is not null and ${areFlagCountsSeenSql} and not ${hasUnseenLateUploadSql}
+            and ("silentClient" = 0 or submitted_at <= reviewed_at) then 'cleared'
           when severity_index is not null then 'pending'
           else 'unflagged'
         end as "reviewStatus"

@@ -16,7 +16,7 @@ const reviewStatusSchema = z
   .meta({
     id: 'ReviewStatus',
     description:
-      'A cleared attempt is pending again when a flag or a late upload arrives after the verdict.',
+      'A cleared attempt is pending when it has a flag or a late upload that its reviewer did not see.',
   });
 
 export const reviewSessionSchema = z
