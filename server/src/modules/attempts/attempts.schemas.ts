@@ -7,12 +7,13 @@ import {
   instantSchema,
   reasonSchema,
 } from '../../http/schemas.ts';
+import { optionIndexSchema } from '../papers/papers.schemas.ts';
 
 const MAX_RESPONSE_COUNT = 500;
 const MAX_TIME_SPENT_SECONDS = 7 * 24 * 60 * 60;
 
 const attemptStatusSchema = z.enum(attemptStatus.enumValues);
-const attemptKindSchema = z.enum(['mock', 'exam']);
+export const attemptKindSchema = z.enum(['mock', 'exam']);
 const submitReasonSchema = z
   .enum(submitReason.enumValues)
   .meta({ id: 'SubmitReason' });
@@ -21,7 +22,7 @@ export const deviceIdSchema = createTextSchema(100);
 const responseInputSchema = z
   .object({
     questionId: idSchema,
-    chosenIndex: z.int().min(0).max(4).nullable(),
+    chosenIndex: optionIndexSchema.nullable(),
     markedForReview: z.boolean().default(false),
     timeSpentSec: z.int().min(0).max(MAX_TIME_SPENT_SECONDS).default(0),
     updatedAt: instantSchema,

@@ -4,7 +4,7 @@ const selectFrozenPaper = definePreparedQuery<
   [paperId: string],
   { id: string }
 >(
-  'select-frozen-paper',
+  'select_frozen_paper',
   'select id from papers where id = $1 and published_at is not null and frozen_at is not null',
 );
 
@@ -12,7 +12,7 @@ const updateFrozenAt = definePreparedQuery<
   [paperId: string, now: Date],
   { id: string }
 >(
-  'update-paper-frozen-at',
+  'update_paper_frozen_at',
   'update papers set frozen_at = $2 where id = $1 and published_at is not null and frozen_at is null returning id',
 );
 

@@ -1,4 +1,10 @@
 import { z } from 'zod';
+import { MAX_OPTION_COUNT } from './paperLimits.ts';
+
+export const optionIndexSchema = z
+  .int()
+  .min(0)
+  .max(MAX_OPTION_COUNT - 1);
 
 export const paperKindSchema = z
   .enum(['sample', 'mock', 'exam'])

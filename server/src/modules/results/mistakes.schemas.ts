@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas.ts';
-import {
-  attemptedPaperShape,
-  optionIndexSchema,
-  questionIdsSchema,
-} from './results.schemas.ts';
+import { optionIndexSchema } from '../papers/papers.schemas.ts';
+import { attemptedPaperShape, questionIdsSchema } from './results.schemas.ts';
 
 const MAX_PRACTICE_ANSWER_COUNT = 500;
 

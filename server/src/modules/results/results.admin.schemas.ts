@@ -2,11 +2,10 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { idSchema, reasonSchema } from '../../http/schemas.ts';
 import { staffExamSessionSchema } from '../exams/sessions.schemas.ts';
-import { formulasSchema } from '../papers/papers.schemas.ts';
+import { formulasSchema, optionIndexSchema } from '../papers/papers.schemas.ts';
 import {
   awardSchema,
   markingRuleSchema,
-  optionIndexSchema,
   scoreBinSchema,
 } from './results.schemas.ts';
 

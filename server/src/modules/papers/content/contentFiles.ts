@@ -3,7 +3,11 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
-import { classLevelSchema } from '../../../http/schemas.ts';
+import {
+  examInputSchema,
+  syllabusSectionsSchema,
+  type ExamInput,
+} from '../../exams/exams.schemas.ts';
 import {
   paperSettingsSchema,
   sectionInputsSchema,
@@ -14,26 +18,14 @@ export const CONTENT_DIRECTORY = fileURLToPath(
   new URL('../../../../content', import.meta.url),
 );
 
-const examDefinitionSchema = z.object({
-  code: z.string(),
-  title: z.string(),
-  subject: z.string(),
-  minClass: classLevelSchema,
-  maxClass: classLevelSchema,
-  description: z.string(),
-});
-
 const manifestSchema = paperSettingsSchema
   .pick({ marksCorrect: true, marksWrong: true, durationMinutes: true })
   .extend({
-    syllabus: z.array(
-      z.object({ name: z.string(), topics: z.array(z.string()) }),
-    ),
+    syllabus: syllabusSectionsSchema,
     sections: sectionInputsSchema,
   });
 
-export type ExamDefinition = z.output<typeof examDefinitionSchema>;
-export type Manifest = z.output<typeof manifestSchema>;
+type Manifest = z.output<typeof manifestSchema>;
 
 /** The content of one exam and class. */
 export interface ClassContent {
@@ -49,16 +41,16 @@ async function readJsonFile(...segments: string[]): Promise<unknown> {
 
 export async function readExamDefinitions(
   contentDirectory: string,
-): Promise<ExamDefinition[]> {
+): Promise<ExamInput[]> {
   return z
-    .array(examDefinitionSchema)
+    .array(examInputSchema)
     .parse(await readJsonFile(contentDirectory, 'exams.json'));
 }
 
 /** Lists the classes of `exam` that have a manifest. */
 export function listClassContent(
   contentDirectory: string,
-  exam: ExamDefinition,
+  exam: ExamInput,
 ): ClassContent[] {
   return Array.from(
     { length: exam.maxClass - exam.minClass + 1 },

@@ -12,6 +12,7 @@ import {
   syllabi,
 } from '../../../db/schema/index.ts';
 import { recordAudit } from '../../audit/recordAudit.ts';
+import type { ExamInput } from '../../exams/exams.schemas.ts';
 import { assertPublishable } from '../editor/changePaper.ts';
 import { loadAdminPaper } from '../editor/editor.queries.ts';
 import { insertPaper } from '../editor/editor.service.ts';
@@ -29,7 +30,6 @@ import {
   readManifest,
   readSourceFile,
   type ClassContent,
-  type ExamDefinition,
 } from './contentFiles.ts';
 
 // Rasterizing the figures is most of an import's work, and runs on libuv's four threads.
@@ -42,7 +42,7 @@ const STARTER_PAPERS = [
 
 async function importExam(
   transaction: Database,
-  definition: ExamDefinition,
+  definition: ExamInput,
   now: Date,
 ): Promise<void> {
   const [exam] = await transaction

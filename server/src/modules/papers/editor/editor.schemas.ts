@@ -18,6 +18,7 @@ import {
 } from '../paperLimits.ts';
 import {
   formulasSchema,
+  optionIndexSchema,
   paperKindSchema,
   paperSummarySchema,
   skillSchema,
@@ -104,10 +105,7 @@ export const questionTextsSchema = z.object({
 
 const questionInputSchema = z.object({
   ...questionTextsSchema.shape,
-  correctIndex: z
-    .int()
-    .min(0)
-    .max(MAX_OPTION_COUNT - 1),
+  correctIndex: optionIndexSchema,
   image: imageInputSchema.nullable().default(null),
   optionImages: z
     .array(imageInputSchema.nullable())

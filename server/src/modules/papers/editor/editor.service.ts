@@ -11,6 +11,7 @@ import {
 } from '../../../db/schema/index.ts';
 import { ConflictError, ValidationError } from '../../../http/errors.ts';
 import { recordAudit, type Actor } from '../../audit/recordAudit.ts';
+import { assertExamHasClass } from '../../exams/exams.service.ts';
 import { truncateText } from '../import/fileRows.ts';
 import {
   assertNotFrozen,
@@ -44,14 +45,7 @@ async function validateSettings(
       { field: 'examId', message: `exam ${examId} was not found` },
     ]);
   }
-  if (classLevel < exam.minClass || classLevel > exam.maxClass) {
-    throw new ValidationError([
-      {
-        field: 'classLevel',
-        message: `${classLevel} is outside ${exam.minClass}..${exam.maxClass}`,
-      },
-    ]);
-  }
+  assertExamHasClass(exam, classLevel, 'classLevel');
   return {
     ...settings,
     durationMinutes: kind === 'mock' ? settings.durationMinutes : null,

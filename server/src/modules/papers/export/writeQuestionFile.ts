@@ -2,8 +2,11 @@ import { stringify } from 'csv-stringify/sync';
 import writeXlsxFile from 'write-excel-file/node';
 import type { FileQuestion } from '../import/fileRows.ts';
 import { encodeGiftText } from '../import/giftText.ts';
-import { columnFieldSchema } from '../import/import.schemas.ts';
-import type { ColumnField, FileFormat } from '../import/import.schemas.ts';
+import {
+  columnFieldSchema,
+  type ColumnField,
+  type FileFormat,
+} from '../import/import.schemas.ts';
 import { COLUMN_LABELS } from '../import/table/columnLabels.ts';
 import { OPTION_FIELDS } from '../import/table/columnMapping.ts';
 import { escapeCsvCell, needsCsvEscape } from '../import/table/csvEscaping.ts';

@@ -1,5 +1,4 @@
-import { parseMarkup } from '../markup.ts';
-import type { MarkupElement } from '../markup.ts';
+import { parseMarkup, type MarkupElement } from '../markup.ts';
 import { UnreadableFileError } from '../UnreadableFileError.ts';
 import { convertToScript } from './scriptCharacters.ts';
 

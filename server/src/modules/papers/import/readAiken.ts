@@ -1,6 +1,10 @@
 import { getOptionLetter } from '../questionRules.ts';
-import { acceptRow, rejectRow, truncateText } from './fileRows.ts';
-import type { FileRow } from './fileRows.ts';
+import {
+  acceptRow,
+  rejectRow,
+  truncateText,
+  type FileRow,
+} from './fileRows.ts';
 import { resolveKey } from './table/keyConvention.ts';
 
 const OPTION_LINE =

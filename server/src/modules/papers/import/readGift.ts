@@ -1,6 +1,10 @@
 import { UnreadableFileError } from '../UnreadableFileError.ts';
-import { acceptRow, rejectRow } from './fileRows.ts';
-import type { FileQuestion, FileRow } from './fileRows.ts';
+import {
+  acceptRow,
+  rejectRow,
+  type FileQuestion,
+  type FileRow,
+} from './fileRows.ts';
 import { decodeGiftText, getGiftFormat } from './giftText.ts';
 
 const MISSING_WORD = '_____';

@@ -2,8 +2,12 @@ import { isUtf8 } from 'node:buffer';
 import path from 'node:path';
 import { MAX_QUESTION_COUNT, MAX_UPLOAD_BYTES } from '../paperLimits.ts';
 import { UnreadableFileError } from '../UnreadableFileError.ts';
-import { normalizeWhitespace, TOO_MANY_QUESTIONS_MESSAGE } from './fileRows.ts';
-import type { FileQuestion, FileRow } from './fileRows.ts';
+import {
+  normalizeWhitespace,
+  TOO_MANY_QUESTIONS_MESSAGE,
+  type FileQuestion,
+  type FileRow,
+} from './fileRows.ts';
 import type {
   FileError,
   FileFormat,

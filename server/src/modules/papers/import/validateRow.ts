@@ -11,8 +11,12 @@ import {
   getOptionLetter,
   renderQuestionFormulas,
 } from '../questionRules.ts';
-import { listImageReferences, rejectRow } from './fileRows.ts';
-import type { FileQuestion, FileRow } from './fileRows.ts';
+import {
+  listImageReferences,
+  rejectRow,
+  type FileQuestion,
+  type FileRow,
+} from './fileRows.ts';
 
 // A control, unpaired surrogate or replacement character, or UTF-8 that was decoded as Windows-1252.
 const DAMAGED_TEXT =

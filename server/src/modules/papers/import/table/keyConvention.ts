@@ -93,7 +93,7 @@ export function decideKeyConvention(
   if (/index/i.test(answerHeader) || rows.some(row => row.key === '0')) {
     conventions.push('zeroBasedNumber');
   }
-  conventions.sort((a, b) => countFits(b) - countFits(a));
+  conventions.sort((first, second) => countFits(second) - countFits(first));
 
   const [best = 'letter'] = conventions;
   const minFitCount = countFits(best) * MIN_RELATIVE_FIT;

@@ -8,8 +8,13 @@ import {
   scoreHeaderRow,
 } from './columnMapping.ts';
 import { unescapeCsvCell } from './csvEscaping.ts';
-import { DATE_PROBLEM, hasContent, TOO_MANY_COLUMNS_MESSAGE } from './sheet.ts';
-import type { Sheet, SheetRow } from './sheet.ts';
+import {
+  DATE_PROBLEM,
+  hasContent,
+  TOO_MANY_COLUMNS_MESSAGE,
+  type Sheet,
+  type SheetRow,
+} from './sheet.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DETECTION_LINE_COUNT = 50;
@@ -78,9 +83,9 @@ function detectDelimiter(text: string): string {
   const countCells = (delimiter: string): number =>
     sampleRecords(text, delimiter).flat().length;
   const [delimiter = ','] = DELIMITERS.toSorted(
-    (a, b) =>
-      scoreHeader(text, b) - scoreHeader(text, a) ||
-      countCells(b) - countCells(a),
+    (first, second) =>
+      scoreHeader(text, second) - scoreHeader(text, first) ||
+      countCells(second) - countCells(first),
   );
   return delimiter;
 }

@@ -5,8 +5,8 @@ import {
   rejectRow,
   TOO_MANY_QUESTIONS_MESSAGE,
   truncateText,
+  type FileRow,
 } from '../fileRows.ts';
-import type { FileRow } from '../fileRows.ts';
 import type {
   FileError,
   KeyAmbiguity,
@@ -27,10 +27,8 @@ import {
   describeUnresolvedKey,
   resolveKey,
 } from './keyConvention.ts';
-import { hasContent } from './sheet.ts';
-import type { Sheet, SheetRow } from './sheet.ts';
-import { readTableRow } from './tableRow.ts';
-import type { TableRow } from './tableRow.ts';
+import { hasContent, type Sheet, type SheetRow } from './sheet.ts';
+import { readTableRow, type TableRow } from './tableRow.ts';
 
 export interface TableContents {
   table: TableLayout;

@@ -1,13 +1,24 @@
-import { findElements, getTextContent } from '../../markup.ts';
-import type { MarkupElement } from '../../markup.ts';
+import {
+  findElements,
+  getTextContent,
+  type MarkupElement,
+} from '../../markup.ts';
 import { UnreadableFileError } from '../../UnreadableFileError.ts';
 import { MAX_COLUMN_COUNT } from '../import.schemas.ts';
-import { hasContent, TOO_MANY_COLUMNS_MESSAGE } from './sheet.ts';
-import type { Cell, Sheet, SheetRow } from './sheet.ts';
-import { openXlsxArchive } from './xlsxArchive.ts';
-import type { XlsxArchive } from './xlsxArchive.ts';
-import { readCell, readNumberFormats, readStringItem } from './xlsxCells.ts';
-import type { CellTables } from './xlsxCells.ts';
+import {
+  hasContent,
+  TOO_MANY_COLUMNS_MESSAGE,
+  type Cell,
+  type Sheet,
+  type SheetRow,
+} from './sheet.ts';
+import { openXlsxArchive, type XlsxArchive } from './xlsxArchive.ts';
+import {
+  readCell,
+  readNumberFormats,
+  readStringItem,
+  type CellTables,
+} from './xlsxCells.ts';
 
 const WORKBOOK_PART = '/xl/workbook.xml';
 const MAX_SHEET_COUNT = 100;

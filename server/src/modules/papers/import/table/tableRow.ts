@@ -1,7 +1,10 @@
 import { MAX_OPTION_COUNT } from '../../paperLimits.ts';
 import { skillSchema } from '../../papers.schemas.ts';
-import { truncateText } from '../fileRows.ts';
-import type { FileQuestion, ImageReference } from '../fileRows.ts';
+import {
+  truncateText,
+  type FileQuestion,
+  type ImageReference,
+} from '../fileRows.ts';
 import type { ColumnField } from '../import.schemas.ts';
 import { COLUMN_LABELS } from './columnLabels.ts';
 import { OPTION_FIELDS } from './columnMapping.ts';

@@ -1,8 +1,7 @@
 import path from 'node:path/posix';
 import { text } from 'node:stream/consumers';
 import yauzl from 'yauzl';
-import { findElements, parseMarkup } from '../../markup.ts';
-import type { MarkupElement } from '../../markup.ts';
+import { findElements, parseMarkup, type MarkupElement } from '../../markup.ts';
 import { UnreadableFileError } from '../../UnreadableFileError.ts';
 
 const MAX_ENTRY_COUNT = 1000;

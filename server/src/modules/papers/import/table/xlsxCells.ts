@@ -1,10 +1,12 @@
 import { format, getFormatFromId, isDateFormat, isValidFormat } from 'numfmt';
-import { findElements, getTextContent } from '../../markup.ts';
-import type { MarkupElement } from '../../markup.ts';
+import {
+  findElements,
+  getTextContent,
+  type MarkupElement,
+} from '../../markup.ts';
 import { normalizeWhitespace } from '../fileRows.ts';
 import { convertToScript } from '../scriptCharacters.ts';
-import { DATE_PROBLEM } from './sheet.ts';
-import type { Cell } from './sheet.ts';
+import { DATE_PROBLEM, type Cell } from './sheet.ts';
 
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 const DAMAGED_CELL = { text: '', problem: 'is damaged. Type the value again.' };
