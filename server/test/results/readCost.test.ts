@@ -6,7 +6,7 @@ import {
   runTransaction,
   type Database,
 } from '../../src/db/database.ts';
-import { getResultStats } from '../../src/modules/results/analysis/stats.service.ts';
+import { analyzeAttempt } from '../../src/modules/results/analysis/stats.service.ts';
 import type { ExamCandidate } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 import { sitExam } from './cohort.ts';
@@ -50,7 +50,7 @@ async function getReadRowCount(transaction: Database) {
 function countRowsReadByStats({ student, attemptId }: ExamCandidate) {
   return runTransaction(database, async transaction => {
     const initialCount = await getReadRowCount(transaction);
-    await getResultStats(transaction, student.id, attemptId);
+    await analyzeAttempt(transaction, student.id, attemptId);
     return (await getReadRowCount(transaction)) - initialCount;
   });
 }

@@ -13,7 +13,7 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { incrementCounters } from '../auth/rateLimits.ts';
-import { getResultStats } from '../results/analysis/stats.service.ts';
+import { analyzeAttempt } from '../results/analysis/stats.service.ts';
 import { getInitials } from '../results/studentNames.ts';
 import type { ActiveStudent } from '../students/activeStudent.ts';
 import type { CertificateVerification } from './certificates.schemas.ts';
@@ -63,7 +63,11 @@ export async function createCertificatePdf(
   now: Date,
 ): Promise<Buffer> {
   const { config, database } = dependencies;
-  const stats = await getResultStats(database, student.id, attemptId);
+  const { overview: stats } = await analyzeAttempt(
+    database,
+    student.id,
+    attemptId,
+  );
   const { award, revision } = stats;
   if (!award) {
     throw new NotFoundError('certificate of attempt', attemptId);

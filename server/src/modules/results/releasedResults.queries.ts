@@ -58,11 +58,6 @@ export const RELEASED_RESULTS_SQL = `
   left join lateral (select * from published_results where attempt_id = attempts.id limit 1) as published on true
   where attempts.student_id = $1 and (mock.attempt_id is not null or not published.is_disqualified)`;
 
-export const selectReleasedResult = definePreparedQuery<
-  [studentId: string, attemptId: string],
-  ReleasedResult
->('select_released_result', `${RELEASED_RESULTS_SQL} and attempts.id = $2`);
-
 function buildLatestResultsSql(partitionColumn: 'paperId' | 'examId'): string {
   return `
     select * from (

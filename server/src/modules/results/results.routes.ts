@@ -1,7 +1,8 @@
 import { createListSchema, createSinglePage } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { getResultStats } from './analysis/stats.service.ts';
+import { analyzeAttempt } from './analysis/stats.service.ts';
+import { sendResultStats } from './analysis/statsDelivery.ts';
 import {
   leaderboardQuerySchema,
   leaderboardSchema,
@@ -28,8 +29,15 @@ export const resultRoutes = [
     access: 'student',
     params: idParamsSchema,
     response: resultStatsSchema,
-    handle: ({ dependencies, student, params }) =>
-      getResultStats(dependencies.database, student.id, params.id),
+    produces: 'application/json',
+    async handle({ dependencies, student, params, request, response }) {
+      const analysis = await analyzeAttempt(
+        dependencies.database,
+        student.id,
+        params.id,
+      );
+      sendResultStats(analysis, { request, response });
+    },
   }),
   defineRoute({
     operationId: 'listResults',

@@ -1,19 +1,19 @@
 import { z } from 'zod';
+import { certificateAward, markingRule } from '../../db/schema/index.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
+import { attemptKindSchema } from '../attempts/attempts.schemas.ts';
 import {
   formulasSchema,
   questionSchema,
   skillSchema,
 } from '../papers/papers.schemas.ts';
 
-export const optionIndexSchema = z.int().min(0).max(4);
-
 export const markingRuleSchema = z
-  .enum(['acceptOptions', 'marksToAll', 'dropped'])
+  .enum(markingRule.enumValues)
   .meta({ id: 'MarkingRule' });
 
 export const awardSchema = z
-  .enum(['participation', 'merit'])
+  .enum(certificateAward.enumValues)
   .meta({ id: 'Award' });
 
 export const scoreBinSchema = z
@@ -23,8 +23,6 @@ export const scoreBinSchema = z
     count: z.int(),
   })
   .meta({ id: 'ScoreBin' });
-
-const attemptKindSchema = z.enum(['mock', 'exam']);
 
 export const examShape = {
   examId: z.uuid(),
@@ -64,27 +62,32 @@ const answerCountsShape = {
   accuracy: z.number(),
 };
 
+export const keyedQuestionSchema = z.object({
+  ...questionSchema.shape,
+  correctIndex: z.int().describe('The first of correctIndexes.'),
+  correctIndexes: z.array(z.int()),
+  explanation: z
+    .string()
+    .describe("Empty when a correction rejected the author's key."),
+  rule: markingRuleSchema,
+  correctionReason: z.string().nullable(),
+});
+
+export const reviewedAnswerSchema = z.object({
+  chosenIndex: z.int().nullable(),
+  markedForReview: z.boolean(),
+  timeSpentSec: z.int(),
+  outcome: z.enum(['correct', 'wrong', 'skipped', 'dropped']),
+  marks: z.number(),
+  correctPercent: z
+    .number()
+    .nullable()
+    .describe('The share of the cohort that answered correctly.'),
+  averageTimeSec: z.number().nullable(),
+});
+
 const reviewQuestionSchema = z
-  .object({
-    ...questionSchema.shape,
-    correctIndex: z.int().describe('The first of correctIndexes.'),
-    correctIndexes: z.array(z.int()),
-    explanation: z
-      .string()
-      .describe("Empty when a correction rejected the author's key."),
-    rule: markingRuleSchema,
-    correctionReason: z.string().nullable(),
-    chosenIndex: z.int().nullable(),
-    markedForReview: z.boolean(),
-    timeSpentSec: z.int(),
-    outcome: z.enum(['correct', 'wrong', 'skipped', 'dropped']),
-    marks: z.number(),
-    correctPercent: z
-      .number()
-      .nullable()
-      .describe('The share of the cohort that answered correctly.'),
-    averageTimeSec: z.number().nullable(),
-  })
+  .object({ ...keyedQuestionSchema.shape, ...reviewedAnswerSchema.shape })
   .meta({ id: 'ReviewQuestion' });
 
 export const questionIdsSchema = z.array(z.uuid());
@@ -122,7 +125,8 @@ const findingsSchema = z
   })
   .meta({ id: 'Findings' });
 
-const resultStatsShape = {
+/** A result without its questions. */
+export const resultOverviewSchema = z.object({
   attemptId: z.uuid(),
   paperId: z.uuid(),
   sessionId: z.uuid().nullable(),
@@ -162,16 +166,17 @@ const resultStatsShape = {
     .describe(
       'Late answers raised the score: no leaderboard row or merit until a reviewer clears them.',
     ),
-  questions: z
-    .array(reviewQuestionSchema)
-    .describe('In the order that the student saw.'),
-  formulas: formulasSchema,
-};
+});
 
-// Compiled, because parsing this response is a large part of its route's cost. `register` names it without the clone that `meta` makes.
 export const resultStatsSchema = z
-  .compile(z.object(resultStatsShape))
-  .register(z.globalRegistry, {
+  .object({
+    ...resultOverviewSchema.shape,
+    questions: z
+      .array(reviewQuestionSchema)
+      .describe('In the order that the student saw.'),
+    formulas: formulasSchema,
+  })
+  .meta({
     id: 'ResultStats',
     description:
       "A mock is compared with other students' first attempts, and has no state or class rank. Under 10 of those, every comparison is null.",
@@ -226,9 +231,10 @@ export const examProgressSchema = z
 
 export type Award = z.infer<typeof awardSchema>;
 export type ScoreBin = z.infer<typeof scoreBinSchema>;
-export type ReviewQuestion = z.infer<typeof reviewQuestionSchema>;
+export type ReviewedAnswer = z.infer<typeof reviewedAnswerSchema>;
 export type WeakSection = z.infer<typeof weakSectionSchema>;
 export type Findings = z.infer<typeof findingsSchema>;
+export type ResultOverview = z.infer<typeof resultOverviewSchema>;
 export type ResultStats = z.infer<typeof resultStatsSchema>;
 export type AnswerCounts = Pick<ResultStats, keyof typeof answerCountsShape>;
 export type Standing = Pick<ResultStats, keyof typeof standingShape>;

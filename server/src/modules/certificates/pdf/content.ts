@@ -1,4 +1,4 @@
-import type { Award, ResultStats } from '../../results/results.schemas.ts';
+import type { Award, ResultOverview } from '../../results/results.schemas.ts';
 
 export interface CertificateContent {
   studentName: string;
@@ -7,7 +7,7 @@ export interface CertificateContent {
   award: Award;
   issuedAt: Date;
   verificationUrl: string;
-  stats: ResultStats;
+  stats: ResultOverview;
 }
 
 export interface Figure {
@@ -43,7 +43,7 @@ function formatPercentile(percentile: number | null): string {
 }
 
 export function describeFigures(
-  stats: ResultStats,
+  stats: ResultOverview,
 ): Record<
   | 'score'
   | 'percentile'

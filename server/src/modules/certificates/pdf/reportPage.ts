@@ -1,4 +1,4 @@
-import type { ResultStats } from '../../results/results.schemas.ts';
+import type { ResultOverview } from '../../results/results.schemas.ts';
 import { drawMedal, drawQrCode } from './artwork.ts';
 import { COLORS } from './colors.ts';
 import {
@@ -101,7 +101,7 @@ function drawHeading(
 
 function drawDistribution(
   document: PDFKit.PDFDocument,
-  { distribution, score, topperScore, averageScore }: ResultStats,
+  { distribution, score, topperScore, averageScore }: ResultOverview,
   y: number,
 ): void {
   drawHeading(
@@ -146,7 +146,7 @@ function drawDistribution(
 /** Returns the `y` below the last row. Rows shrink so that any number of sections fits the page. */
 function drawSections(
   document: PDFKit.PDFDocument,
-  { sectionScores }: ResultStats,
+  { sectionScores }: ResultOverview,
   y: number,
 ): number {
   drawHeading(
@@ -206,7 +206,7 @@ function drawSections(
 
 function drawFindings(
   document: PDFKit.PDFDocument,
-  { findings: { strength, weakSections, missedQuestionIds } }: ResultStats,
+  { findings: { strength, weakSections, missedQuestionIds } }: ResultOverview,
   y: number,
 ): void {
   const weakNames = weakSections.map(({ name, topics }) =>

@@ -1,28 +1,40 @@
-import { definePreparedQuery, type Database } from '../../../db/database.ts';
+import {
+  definePreparedQuery,
+  getFirstRow,
+  type Database,
+} from '../../../db/database.ts';
 import { calculateAccuracy } from '../aggregation.ts';
 import type { Marking } from '../markings.ts';
 import type { ReleasedResult } from '../releasedResults.queries.ts';
-import type { AnswerCounts, ReviewQuestion } from '../results.schemas.ts';
+import type { AnswerCounts, ReviewedAnswer } from '../results.schemas.ts';
 import type { AnswerKey, KeyedQuestion } from './answerKey.ts';
 
 type Answer = Pick<
-  ReviewQuestion,
+  ReviewedAnswer,
   'chosenIndex' | 'markedForReview' | 'timeSpentSec'
 >;
-type Grade = Pick<ReviewQuestion, 'outcome' | 'marks'>;
+type Grade = Pick<ReviewedAnswer, 'outcome' | 'marks'>;
 
 export interface MarkedAnswer extends KeyedQuestion, Answer, Grade {}
 
+export type StoredAnswer = Answer & { questionId: string };
+
+/** A JSON array with a `StoredAnswer` per response of the attempt whose id is in `parameter`. */
+export function buildAnswersSql(parameter: string): string {
+  return `(
+    select coalesce(json_agg(answer), '[]') from (
+      select question_id as "questionId", chosen_index as "chosenIndex",
+        marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec"
+      from responses
+      where attempt_id = ${parameter}
+    ) as answer
+  )`;
+}
+
 const selectAnswers = definePreparedQuery<
   [attemptId: string],
-  Answer & { questionId: string }
->(
-  'select_answers',
-  `select question_id as "questionId", chosen_index as "chosenIndex",
-    marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec"
-  from responses
-  where attempt_id = $1`,
-);
+  { answers: StoredAnswer[] }
+>('select_answers', `select ${buildAnswersSql('$1')} as answers`);
 
 function gradeAnswer(
   { rule, optionMarks, blankMarks }: Marking,
@@ -39,13 +51,11 @@ function gradeAnswer(
 }
 
 /** An entry per question, in paper order. `lateAnswers` overrides responses that a reviewer restored after publication. */
-export async function loadMarkedAnswers(
-  database: Database,
+export function markAnswers(
   answerKey: AnswerKey,
-  attemptId: string,
-  lateAnswers: ReleasedResult['lateAnswers'] = null,
-): Promise<MarkedAnswer[]> {
-  const answers = await selectAnswers(database, attemptId);
+  answers: StoredAnswer[],
+  lateAnswers: ReleasedResult['lateAnswers'],
+): MarkedAnswer[] {
   const answersByQuestionId = new Map(
     answers.map(answer => [answer.questionId, answer]),
   );
@@ -66,6 +76,16 @@ export async function loadMarkedAnswers(
       marks,
     };
   });
+}
+
+export async function loadMarkedAnswers(
+  database: Database,
+  answerKey: AnswerKey,
+  attemptId: string,
+  lateAnswers: ReleasedResult['lateAnswers'] = null,
+): Promise<MarkedAnswer[]> {
+  const { answers } = getFirstRow(await selectAnswers(database, attemptId));
+  return markAnswers(answerKey, answers, lateAnswers);
 }
 
 /** A dropped question, or one with marks for all, has no right answer to learn. */

@@ -5,13 +5,12 @@ import {
   type HttpError,
 } from '../../../http/errors.ts';
 import { groupItems, sumBy, sumMarks } from '../aggregation.ts';
-import { selectReleasedResult } from '../releasedResults.queries.ts';
-import type {
-  AnswerCounts,
-  ResultStats,
-  ReviewQuestion,
-} from '../results.schemas.ts';
-import { loadAnswerKey } from './answerKey.ts';
+import {
+  RELEASED_RESULTS_SQL,
+  type ReleasedResult,
+} from '../releasedResults.queries.ts';
+import type { AnswerCounts, ResultOverview } from '../results.schemas.ts';
+import { loadAnswerKey, type AnswerKey } from './answerKey.ts';
 import {
   compareAnswers,
   compareScore,
@@ -19,11 +18,27 @@ import {
 } from './comparison.ts';
 import { buildFindings } from './findings.ts';
 import {
+  buildAnswersSql,
   countAnswers,
-  hasRightAnswer,
-  loadMarkedAnswers,
+  markAnswers,
+  type StoredAnswer,
 } from './markedAnswers.ts';
 import { findMockPeers } from './mockCohort.ts';
+
+export interface AttemptAnalysis {
+  overview: ResultOverview;
+  answerKey: AnswerKey;
+  /** In the order that the student saw. */
+  shownAnswers: ComparedAnswer[];
+}
+
+const selectResultWithAnswers = definePreparedQuery<
+  [studentId: string, attemptId: string],
+  ReleasedResult & { answers: StoredAnswer[] }
+>(
+  'select_result_with_answers',
+  `select *, ${buildAnswersSql('$2')} as answers from (${RELEASED_RESULTS_SQL} and attempts.id = $2) as released`,
+);
 
 const selectUnreleasedAttempt = definePreparedQuery<
   [studentId: string, attemptId: string],
@@ -66,29 +81,9 @@ async function createUnreleasedError(
       );
 }
 
-function toReviewQuestion(answer: ComparedAnswer): ReviewQuestion {
-  const { question, marking, averages } = answer;
-  return {
-    correctIndex: Math.min(...marking.acceptedIndexes),
-    correctIndexes: marking.acceptedIndexes,
-    rule: marking.rule,
-    correctionReason: marking.correctionReason,
-    explanation: answer.explanation,
-    chosenIndex: answer.chosenIndex,
-    markedForReview: answer.markedForReview,
-    timeSpentSec: answer.timeSpentSec,
-    outcome: answer.outcome,
-    marks: answer.marks,
-    correctPercent:
-      averages && hasRightAnswer(answer) ? averages.correctPercent : null,
-    averageTimeSec: averages?.timeSec ?? null,
-    ...question,
-  };
-}
-
 function scoreSections(
   allAnswers: ComparedAnswer[],
-): ResultStats['sectionScores'] {
+): ResultOverview['sectionScores'] {
   return groupItems(allAnswers, ({ question }) => question.section).map(
     ([name, answers]) => ({
       name,
@@ -116,20 +111,23 @@ function countAnswersBy<Name>(
 }
 
 /** Reads the attempt's own rows and stored totals, so its cost does not depend on the size of the cohort. */
-export async function getResultStats(
+export async function analyzeAttempt(
   database: Database,
   studentId: string,
   attemptId: string,
-): Promise<ResultStats> {
-  const [result] = await selectReleasedResult(database, studentId, attemptId);
+): Promise<AttemptAnalysis> {
+  const [result] = await selectResultWithAnswers(
+    database,
+    studentId,
+    attemptId,
+  );
   if (!result) {
     throw await createUnreleasedError(database, studentId, attemptId);
   }
   const answerKey = await loadAnswerKey(database, result);
-  const markedAnswers = await loadMarkedAnswers(
-    database,
+  const markedAnswers = markAnswers(
     answerKey,
-    attemptId,
+    result.answers,
     result.lateAnswers,
   );
   const cohort =
@@ -143,7 +141,7 @@ export async function getResultStats(
   const shownAnswers =
     result.questionIndexes?.flatMap(index => answers[index] ?? []) ?? answers;
   const findings = buildFindings(shownAnswers, answerKey.sections);
-  return {
+  const overview = {
     ...result,
     ...countAnswers(answers),
     ...compareScore(result, cohort),
@@ -155,7 +153,6 @@ export async function getResultStats(
       .map(({ advice }) => advice)
       .filter(Boolean)
       .join('\n\n'),
-    questions: shownAnswers.map(toReviewQuestion),
-    formulas: answerKey.formulas,
   };
+  return { overview, answerKey, shownAnswers };
 }
