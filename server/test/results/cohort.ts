@@ -13,7 +13,7 @@ import type { TestServer } from '../support/testServer.ts';
 /** One character per question: the letter of the chosen option, or `-` for none. The fixtures' key is A. */
 type Answers = string;
 
-type CandidateValues =
+export type CandidateValues =
   Answers | (Partial<StudentRow> & { answers: Answers; timesSec?: number[] });
 
 export interface Attempted {
@@ -200,4 +200,16 @@ export async function createPublishedCohort<Name extends string>(
   const cohort = await sitExam<Name>(...values);
   await cohort.publishResults();
   return cohort;
+}
+
+/** Asha, Bala, Chitra and Dev score 3, 2, 1 and 0, out of 3. */
+export function publishRankedCohort(
+  server: TestServer,
+): Promise<Cohort<'Asha' | 'Bala' | 'Chitra' | 'Dev'>> {
+  return createPublishedCohort(server, 3, {
+    Asha: 'AAA',
+    Bala: 'BAA',
+    Chitra: 'BBA',
+    Dev: 'C-B',
+  });
 }

@@ -62,12 +62,17 @@ it('names a topic as the strength when no section is strong', async () => {
 });
 
 it('reports the two weakest sections, the weakest first', async () => {
-  const { findings, feedback } = await analyzeAnswers('ABBBB BB- AB');
+  const { findings } = await analyzeAnswers('ABBBB BB- AB');
 
   expect(findings.weakSections.map(({ name }) => name)).toEqual([
     'Reading',
     'Grammar',
   ]);
+});
+
+it("joins the weak sections' advice as the feedback", async () => {
+  const { feedback } = await analyzeAnswers('ABBBB BB- AB');
+
   expect(feedback).toBe('Underline clues.\n\nRead aloud.');
 });
 

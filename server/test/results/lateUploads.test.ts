@@ -131,6 +131,27 @@ it('scores the restored answers in the republication', async () => {
     isUnderReview: false,
     questions: [{ chosenIndex: 0 }, { chosenIndex: 1 }, { chosenIndex: null }],
   });
+});
+
+it('scores answers that were restored after the latest preview', async () => {
+  const cohort = await sitWithLateUpload('AB-', '-AA');
+  await cohort.publishResults();
+  await cohort.administrator.post(`${cohort.resultsPath}/preview`).expect(200);
+  await server.runJobs();
+  await cohort.restoreEarlierAnswers();
+
+  await cohort.republishResults();
+
+  expect((await getStats(cohort.candidate)).score).toBe(1);
+});
+
+it('has no pending change once the restored answers are republished', async () => {
+  const cohort = await sitWithLateUpload('AB-', '-AA');
+  await cohort.publishResults();
+  await cohort.restoreEarlierAnswers();
+
+  await cohort.republishResults();
+
   expect((await cohort.getSessionResults()).pendingChanges).toEqual({
     correctionCount: 0,
     verdictCount: 0,

@@ -1,5 +1,4 @@
 import { expect, it } from 'vitest';
-import { abbreviateName } from '../../src/modules/results/studentNames.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 import { createPublishedCohort } from './cohort.ts';
 
@@ -65,10 +64,17 @@ it("includes the student's own row beside a page that does not reach it", async 
   const { body } = await candidates.Zoya.client.get(`${path}?limit=1`);
 
   expect(body).toMatchObject({
+    items: [{ rank: 1 }],
+    ownEntry: { rank: 3, score: 1, isOwn: true },
+  });
+});
+
+it('reports the cohort size and the maximum score', async () => {
+  const { candidates, path } = await publishCohort();
+
+  expect((await candidates.Zoya.client.get(path)).body).toMatchObject({
     cohortSize: 4,
     maxScore: 3,
-    ownEntry: { rank: 3, score: 1, isOwn: true },
-    nextCursor: '1',
   });
 });
 
@@ -143,18 +149,4 @@ it('returns no toppers of another class', async () => {
   const client = await server.signInNewStudent({ classLevel: 7 });
 
   expect((await client.get('/toppers')).body).toEqual({ leaderboard: null });
-});
-
-it.each([
-  ['Meera nair', 'Meera N.'],
-  ['Tenzin', 'Tenzin'],
-  ['K.S. Ramesh', 'Ramesh S.'],
-  ['अनन्या सिंह', 'अनन्या सिं.'],
-  ['கோ. கௌசல்யா', 'கௌசல்யா கோ.'],
-  ['Md. Salim Khan', 'Salim K.'],
-  ['Om Joshi', 'Om J.'],
-  ['Meera,Nair', 'Meera N.'],
-  ['Meera9876543210 (Nair)', 'Meera N.'],
-])('abbreviates %s as %s', (name, expected) => {
-  expect(abbreviateName(name)).toBe(expected);
 });

@@ -15,7 +15,7 @@ import { setUpServer } from '../support/setUpServer.ts';
 const { dependencies, fixtures } = await setUpServer();
 const { database } = dependencies;
 
-interface Entrant {
+interface Candidate {
   state: string;
   school: string;
   /** One per question. Option 0 is correct. */
@@ -41,7 +41,7 @@ const marksArbitrary = fc.array(
   },
 );
 
-const entrantsArbitrary = fc.array(
+const candidatesArbitrary = fc.array(
   fc.record({
     state: fc.constantFrom('Goa', 'Kerala', 'Punjab'),
     school: fc.constantFrom('Hill View', 'Lake Side'),
@@ -53,8 +53,11 @@ const entrantsArbitrary = fc.array(
   { minLength: 1, maxLength: 40, size: 'max' },
 );
 
-/** Inserts the attempts directly, publishes them, and returns the results in the order of `entrants`. */
-async function publishEntrants(marks: SectionMarks[], entrants: Entrant[]) {
+/** Inserts the attempts directly, publishes them, and returns the results in the order of `candidates`. */
+async function publishCandidates(
+  marks: SectionMarks[],
+  candidates: Candidate[],
+) {
   const sections = marks.map(({ correct, penalty }) => ({
     questions: 1,
     marksCorrect: correct / 100,
@@ -64,7 +67,10 @@ async function publishEntrants(marks: SectionMarks[], entrants: Entrant[]) {
     paper: { sections },
   });
   const instant = session.startsAt;
-  const rows = entrants.map(entrant => ({ ...entrant, id: randomUUID() }));
+  const rows = candidates.map(candidate => ({
+    ...candidate,
+    id: randomUUID(),
+  }));
   await database.insert(enrolments).values(
     rows.map(row => ({
       ...row,
@@ -106,11 +112,14 @@ async function publishEntrants(marks: SectionMarks[], entrants: Entrant[]) {
   );
 }
 
-function calculateExpectedResults(marks: SectionMarks[], entrants: Entrant[]) {
-  const scored = entrants.map(entrant => ({
-    ...entrant,
+function calculateExpectedResults(
+  marks: SectionMarks[],
+  candidates: Candidate[],
+) {
+  const scored = candidates.map(candidate => ({
+    ...candidate,
     score: marks.reduce((total, { correct, penalty }, index) => {
-      const chosenIndex = entrant.chosenIndexes[index];
+      const chosenIndex = candidate.chosenIndexes[index];
       return chosenIndex === null
         ? total
         : total + (chosenIndex === 0 ? correct : -penalty);
@@ -144,10 +153,10 @@ it(
     await fc.assert(
       fc.asyncProperty(
         marksArbitrary,
-        entrantsArbitrary,
-        async (marks, entrants) => {
-          expect(await publishEntrants(marks, entrants)).toMatchObject(
-            calculateExpectedResults(marks, entrants),
+        candidatesArbitrary,
+        async (marks, candidates) => {
+          expect(await publishCandidates(marks, candidates)).toMatchObject(
+            calculateExpectedResults(marks, candidates),
           );
         },
       ),
@@ -165,7 +174,7 @@ it('awards merit at exactly the 90th percentile', async () => {
     ...Array(7).fill([1, 1, 1]),
   ];
 
-  const results = await publishEntrants(
+  const results = await publishCandidates(
     marks,
     answerSets.map(chosenIndexes => ({
       state: 'Goa',

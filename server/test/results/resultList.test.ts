@@ -19,9 +19,11 @@ async function listItems({ client }: { client: ApiClient }, path = '/results') {
 }
 
 describe('the results list', () => {
-  it('omits an exam that is open or in progress', async () => {
-    expect(await listItems(await createExamCandidate(server))).toEqual([]);
-    expect(await listItems(await startExamAttempt(server))).toEqual([]);
+  it.each([
+    ['not started', createExamCandidate],
+    ['in progress', startExamAttempt],
+  ])('omits an open exam that is %s', async (_state, createCandidate) => {
+    expect(await listItems(await createCandidate(server))).toEqual([]);
   });
 
   it('shows a submitted exam as awaiting, even after a disqualification', async () => {

@@ -3,7 +3,11 @@ import { describe, expect, it } from 'vitest';
 import type { PaperValues } from '../../dev/fixtures.ts';
 import type { ItemAnalysis } from '../../src/modules/results/results.admin.schemas.ts';
 import { setUpServer } from '../support/setUpServer.ts';
-import { createPublishedCohort, type Cohort } from './cohort.ts';
+import {
+  createPublishedCohort,
+  type CandidateValues,
+  type Cohort,
+} from './cohort.ts';
 
 const server = await setUpServer();
 
@@ -102,18 +106,18 @@ describe('item analysis', () => {
 });
 
 describe('the candidate list', () => {
-  it('searches by name, taking wildcards literally', async () => {
+  it.each([
+    ['iyer', [{ studentName: 'Bala Iyer', rankNational: 2 }]],
+    ['%25', []],
+  ])('searches the names for %s', async (search, expectedItems) => {
     const cohort = await createPublishedCohort(server, 1, {
       'Asha Rao': 'A',
       'Bala Iyer': 'B',
     });
 
-    expect(
-      (await getReport(cohort, 'candidates?search=iyer')).body.items,
-    ).toMatchObject([{ studentName: 'Bala Iyer', rankNational: 2 }]);
-    expect(
-      (await getReport(cohort, 'candidates?search=%25')).body.items,
-    ).toEqual([]);
+    const { body } = await getReport(cohort, `candidates?search=${search}`);
+
+    expect(body.items).toMatchObject(expectedItems);
   });
 
   it('shows what a republication changed, with disqualified attempts last', async () => {

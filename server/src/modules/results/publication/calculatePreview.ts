@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Database } from '../../../db/database.ts';
 import {
   questionResults,
@@ -42,6 +42,22 @@ async function insertQuestionResults(
   await transaction.insert(questionResults).values(rows);
 }
 
+export function buildPreviewCondition(sessionId: string): SQL | undefined {
+  return and(
+    eq(resultVersions.sessionId, sessionId),
+    isNull(resultVersions.publishedAt),
+  );
+}
+
+export async function deletePreview(
+  transaction: Database,
+  sessionId: string,
+): Promise<void> {
+  await transaction
+    .delete(resultVersions)
+    .where(buildPreviewCondition(sessionId));
+}
+
 /** Scores and ranks the session into an unpublished version, which replaces the earlier preview. */
 export async function calculatePreview(
   transaction: Database,
@@ -49,13 +65,10 @@ export async function calculatePreview(
   paperId: string,
   now: Date,
 ): Promise<ResultVersionRow> {
-  const isSessionVersion = eq(resultVersions.sessionId, sessionId);
-  await transaction
-    .delete(resultVersions)
-    .where(and(isSessionVersion, isNull(resultVersions.publishedAt)));
+  await deletePreview(transaction, sessionId);
   const publishedCount = await transaction.$count(
     resultVersions,
-    isSessionVersion,
+    eq(resultVersions.sessionId, sessionId),
   );
 
   await scorePaperAttempts(transaction, paperId);

@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, queryRows, type Database } from '../../../db/database.ts';
 import type { ResultVersionRow } from '../../../db/schema/index.ts';
 import { earlierScoreSql } from '../../attempts/lateUpload.ts';
+import { hasUnseenLateUploadSql } from '../../proctoring/review.queries.ts';
 import { buildLatestMarkingsSql, type Marking } from '../markings.ts';
 
 const MERIT_PERCENTILE = 90;
@@ -21,7 +22,7 @@ type ChangeCounts = Pick<
 >;
 
 /** The ranked candidates who gave one response to one question. */
-export interface ResponseTotals {
+interface ResponseTotals {
   questionId: string;
   chosenIndex: number | null;
   count: number;
@@ -73,7 +74,7 @@ export async function scorePaperAttempts(
     sql`
       select attempts.id as attempt_id, enrolments.state, enrolments.school_key,
         verdict is not distinct from 'disqualified' as is_disqualified,
-        case when late_upload_at > coalesce(reviewed_at, '-infinity') then ${earlierScoreSql} end as unreviewed_earlier_score,
+        case when ${hasUnseenLateUploadSql} then ${earlierScoreSql} end as unreviewed_earlier_score,
         case when late_upload_at is not null then (
           select jsonb_object_agg(question_id, responses.chosen_index)
           from earlier_answers
@@ -218,12 +219,18 @@ export async function insertAttemptResults(
 
 export async function copyScoresToAttempts(
   transaction: Database,
+  versionId: string,
 ): Promise<void> {
+  await createTemporaryTable(
+    transaction,
+    'published_scores',
+    sql`select attempt_id, score from attempt_results where version_id = ${versionId}`,
+  );
   await queryRows(
     transaction,
     sql`
-      update attempts set score = scores.score
-      from scores
-      where attempts.id = scores.attempt_id and attempts.score is distinct from scores.score`,
+      update attempts set score = published_scores.score
+      from published_scores
+      where attempts.id = published_scores.attempt_id and attempts.score is distinct from published_scores.score`,
   );
 }

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Database } from '../../../db/database.ts';
+import { hasUnseenLateUploadSql } from '../../proctoring/review.queries.ts';
 import { buildLatestMarkingsSql } from '../markings.ts';
 import type {
   PendingChanges,
@@ -25,7 +26,7 @@ function selectChanges(
         from review_verdicts
         join attempts on attempts.id = review_verdicts.attempt_id
         join attempt_results on attempt_results.attempt_id = attempts.id
-        where is_disqualified <> (verdict = 'disqualified') or (is_under_review and reviewed_at >= late_upload_at)
+        where is_disqualified <> (verdict = 'disqualified') or (is_under_review and not ${hasUnseenLateUploadSql})
         group by version_id
       )
       select papers.session_id as "sessionId", exams.title as "examTitle", papers.class_level as "classLevel",

@@ -3,16 +3,22 @@ import type { Database } from '../../../db/database.ts';
 import {
   enrolments,
   examSessions,
+  resultRequests,
   resultVersions,
+  type ResultVersionRow,
 } from '../../../db/schema/index.ts';
 import { finalizePaperAttempts } from '../../attempts/autoSubmit.ts';
 import { recordAudit, type Actor } from '../../audit/recordAudit.ts';
 import { lockExamSession } from '../../exams/sessions.queries.ts';
 import type { StaffExamSession } from '../../exams/sessions.schemas.ts';
 import { announceResults } from '../../notices/automaticNotices.ts';
-import { calculatePreview } from './calculatePreview.ts';
+import { buildPreviewCondition, calculatePreview } from './calculatePreview.ts';
 import { copyScoresToAttempts } from './calculation.queries.ts';
-import { countPendingChanges, hasChanges } from './pendingChanges.ts';
+import {
+  countPendingChanges,
+  hasChanges,
+  hasChangesSinceVersion,
+} from './pendingChanges.ts';
 
 export interface SessionPaper {
   sessionId: string;
@@ -34,20 +40,15 @@ export function isPublicationDue(
   );
 }
 
-/** Calculates a version and makes it the one that students see. The caller has locked the session. */
-async function publishVersion(
+/** Makes a preview the version that students see. The caller has locked the session. */
+async function publishPreview(
   transaction: Database,
   actor: Actor,
-  { sessionId, paperId, title, classLevel }: SessionPaper,
+  { sessionId, title, classLevel }: SessionPaper,
+  { id, version, candidateCount, changedCount }: ResultVersionRow,
   reason: string | null,
 ): Promise<void> {
-  const { id, version, candidateCount, changedCount } = await calculatePreview(
-    transaction,
-    sessionId,
-    paperId,
-    actor.now,
-  );
-  await copyScoresToAttempts(transaction);
+  await copyScoresToAttempts(transaction, id);
   await transaction
     .update(resultVersions)
     .set({ isCurrent: false })
@@ -94,7 +95,14 @@ export async function publishResults(
     return;
   }
   await finalizePaperAttempts(transaction, paperId, now);
-  await publishVersion(transaction, { staff: null, now }, sessionPaper, null);
+  const preview = await calculatePreview(transaction, sessionId, paperId, now);
+  await publishPreview(
+    transaction,
+    { staff: null, now },
+    sessionPaper,
+    preview,
+    null,
+  );
   await transaction
     .update(enrolments)
     .set({ status: 'resultPublished' })
@@ -110,6 +118,32 @@ export async function publishResults(
     .where(eq(examSessions.id, sessionId));
 }
 
+/**
+ * The preview of a locked, published session, unless a key, a verdict or an answer has changed since its calculation began.
+ * Every key correction requests a preview under the session's lock, even one that changes only the reason.
+ */
+async function findCurrentPreview(
+  transaction: Database,
+  sessionId: string,
+): Promise<ResultVersionRow | undefined> {
+  const [preview] = await transaction
+    .select()
+    .from(resultVersions)
+    .where(buildPreviewCondition(sessionId));
+  const previewRequestCount = await transaction.$count(
+    resultRequests,
+    and(
+      eq(resultRequests.sessionId, sessionId),
+      eq(resultRequests.kind, 'preview'),
+    ),
+  );
+  const isCurrent =
+    preview &&
+    previewRequestCount === 0 &&
+    !(await hasChangesSinceVersion(transaction, preview.id));
+  return isCurrent ? preview : undefined;
+}
+
 /** It does nothing when the changes were published or undone after the request. */
 export async function republishResults(
   transaction: Database,
@@ -117,10 +151,13 @@ export async function republishResults(
   sessionPaper: SessionPaper,
   reason: string | null,
 ): Promise<void> {
-  await lockExamSession(transaction, sessionPaper.sessionId, actor.now);
-  if (
-    hasChanges(await countPendingChanges(transaction, sessionPaper.sessionId))
-  ) {
-    await publishVersion(transaction, actor, sessionPaper, reason);
+  const { sessionId, paperId } = sessionPaper;
+  await lockExamSession(transaction, sessionId, actor.now);
+  if (!hasChanges(await countPendingChanges(transaction, sessionId))) {
+    return;
   }
+  const preview =
+    (await findCurrentPreview(transaction, sessionId)) ??
+    (await calculatePreview(transaction, sessionId, paperId, actor.now));
+  await publishPreview(transaction, actor, sessionPaper, preview, reason);
 }
