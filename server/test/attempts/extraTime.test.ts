@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { attempts, auditEntries } from '../../src/db/schema/index.ts';
+import {
+  attempts,
+  auditEntries,
+  earlierAnswers,
+} from '../../src/db/schema/index.ts';
 import {
   createExamCandidate,
   enrolCandidate,
@@ -64,7 +68,7 @@ describe('an extension', () => {
     );
   });
 
-  it('revives an attempt that only the server has auto-submitted', async () => {
+  it('reopens an attempt that only the server has auto-submitted', async () => {
     const { session, submitAttempt } = await startExamAttempt(server);
     clock.setTime('2027-01-17T05:31:00Z');
     await server.runJobs();
@@ -75,6 +79,18 @@ describe('an extension', () => {
       status: 'inProgress',
       deadline: '2027-01-17T05:40:00.000Z',
     });
+  });
+
+  it('accepts an upload that was late for the old deadline', async () => {
+    const { session, saveResponses, createResponse, getAttemptRow } =
+      await startExamAttempt(server);
+    clock.setTime('2027-01-17T05:33:00Z');
+    await saveResponses([createResponse(0, 0, '2027-01-17T05:00:00Z')]);
+
+    await grantTenMinutes(`/admin/sessions/${session.id}/extensions`);
+
+    expect((await getAttemptRow()).lateUploadAt).toBeNull();
+    expect(await database.$count(earlierAnswers)).toBe(0);
   });
 
   it('leaves a submitted attempt closed', async () => {

@@ -55,7 +55,10 @@ async function addExtraMinutes(
   return enrolment.studentId;
 }
 
-/** Also reopens an attempt that only the server has auto-submitted, when its new deadline is still ahead. */
+/**
+ * Also reopens an attempt that only the server has auto-submitted, when its new deadline is still ahead.
+ * An upload that missed the old deadline precedes the new one, so it is no longer late.
+ */
 async function extendOpenAttempts(
   transaction: Database,
   sessionId: string,
@@ -67,11 +70,13 @@ async function extendOpenAttempts(
     sql`with extended as (
       update attempts
       set deadline = deadline + make_interval(mins => ${minutes}), status = 'inProgress',
-        submit_reason = null, submitted_at = null, time_used_sec = null, score = null
+        submit_reason = null, submitted_at = null, time_used_sec = null, score = null, late_upload_at = null
       where paper_id = (select id from papers where session_id = ${sessionId})
         and finalized_at is null and deadline > ${subMinutes(now, minutes)}
         ${sql`and enrolment_id = ${enrolmentId}`.if(enrolmentId)}
-      returning enrolment_id
+      returning id, enrolment_id
+    ), deleted_answers as (
+      delete from earlier_answers where attempt_id in (select id from extended)
     ), restarted_enrolments as (
       update enrolments set status = 'started' where status = 'submitted' and id in (select enrolment_id from extended)
     )
