@@ -10,6 +10,7 @@ import {
 import type { Dependencies } from '../../src/dependencies.ts';
 import { startAttempt } from '../../src/modules/attempts/start.service.ts';
 import { submitAttempt } from '../../src/modules/attempts/submit.service.ts';
+import { createAccountSession } from '../../src/modules/auth/accountSessions.ts';
 import type { StoredPaper } from '../../src/modules/papers/papers.queries.ts';
 
 /** The test student's share of correct answers in each past attempt, oldest first. */
@@ -43,15 +44,24 @@ async function simulateMockAttempt(
     startedAt,
     responses.reduce((total, { timeSpentSec }) => total + timeSpentSec, 0),
   );
+  const session = await createAccountSession(
+    database,
+    { accountId: student.accountId, isPersistent: false },
+    startedAt,
+  );
+  const requestedStudent = {
+    accountSessionId: session.id,
+    studentId: student.id,
+  };
   const { id } = await startAttempt(
     database,
-    student,
+    requestedStudent,
     { id: randomUUID(), deviceId, paperId: mock.id, startedAt },
     startedAt,
   );
   await submitAttempt(
     database,
-    student.id,
+    requestedStudent,
     id,
     { deviceId, responses, submittedAt, reason: 'manual' },
     submittedAt,

@@ -71,19 +71,27 @@ describe.each([
   );
 });
 
-it("refuses a save that names another account's student in X-Student-Id", async () => {
-  const owner = await startExamAttempt(server);
-  const other = await startExamAttempt(server);
+it.each([
+  ['start', owner => owner.startAttempt()],
+  ['save', owner => owner.saveResponses([owner.createResponse(0, 1)])],
+  ['submit', owner => owner.submitAttempt()],
+])(
+  "refuses a %s that names another account's student in X-Student-Id",
+  async (_name, createRequest) => {
+    const owner = await startExamAttempt(server);
+    const otherClient = await server.signInNewStudent();
 
-  const response = await owner
-    .saveResponses([owner.createResponse(0, 1)])
-    .set('Authorization', other.client.headers.Authorization);
+    const response = await createRequest(owner).set(
+      'Authorization',
+      otherClient.headers.Authorization,
+    );
 
-  expect(response).toMatchObject({
-    status: 403,
-    body: { code: 'student_not_owned' },
-  });
-});
+    expect(response).toMatchObject({
+      status: 403,
+      body: { code: 'student_not_owned' },
+    });
+  },
+);
 
 it("saves for the account's first student without X-Student-Id", async () => {
   const { student, saveResponses, createResponse, getStoredAnswers } =

@@ -26,6 +26,20 @@ it('sets the deadline one duration after the start', async () => {
   });
 });
 
+it('answers with the attempt as a later read returns it', async () => {
+  const { client, attemptId, startAttempt } = await createExamCandidate(
+    server,
+    {
+      proctored: true,
+      paper: { shuffleQuestions: true, sections: [{ questions: 15 }] },
+    },
+  );
+
+  const { body } = await startAttempt();
+
+  expect(body).toEqual((await client.get(`/attempts/${attemptId}`)).body);
+});
+
 it('refuses a start before the window opens', async () => {
   const { startAttempt } = await createExamCandidate(server);
   clock.setTime('2027-01-17T04:29:59.999Z');

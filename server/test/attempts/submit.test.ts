@@ -105,3 +105,14 @@ it.each([
     });
   },
 );
+
+it('answers with the attempt as a later read returns it', async () => {
+  const { client, attemptId, saveResponses, submitAttempt, createResponse } =
+    await startExamAttempt(server, { paper: { shuffleQuestions: true } });
+  await saveResponses([createResponse(0, 0)]);
+  clock.setTime('2027-01-17T04:40:00Z');
+
+  const { body } = await submitAttempt({ submittedAt: '2027-01-17T04:39:00Z' });
+
+  expect(body).toEqual((await client.get(`/attempts/${attemptId}`)).body);
+});

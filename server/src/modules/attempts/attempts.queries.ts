@@ -1,5 +1,10 @@
 import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { NotFoundError } from '../../http/errors.ts';
+import {
+  ACTIVE_STUDENT_ID_SQL,
+  loadActiveStudent,
+  type RequestedStudent,
+} from '../students/activeStudent.ts';
 import type {
   Attempt,
   AttemptSummary,
@@ -11,8 +16,8 @@ export type StoredAttempt = AttemptSummary & {
   questionIndexes: number[] | null;
 };
 
-/** The attempts of student $1. The stored score of an exam is withheld until its results are published. */
-const STUDENT_ATTEMPTS_SQL = `
+/** The stored score of an exam is withheld until its results are published. */
+const ATTEMPTS_SQL = `
   select attempts.id, student_id as "studentId", paper_id as "paperId", enrolment_id as "enrolmentId",
     papers.kind, papers.exam_id as "examId", exams.title as "examTitle",
     case when papers.kind = 'exam' then exams.title else papers.title end as title,
@@ -26,32 +31,38 @@ const STUDENT_ATTEMPTS_SQL = `
   from attempts
   join papers on papers.id = attempts.paper_id
   join exams on exams.id = papers.exam_id
-  left join exam_sessions on exam_sessions.id = papers.session_id
-  where attempts.student_id = $1`;
+  left join exam_sessions on exam_sessions.id = papers.session_id`;
 
-type AttemptKey = [studentId: string, attemptId: string];
-
-// PostgreSQL formats the instants of the responses, which costs less than a Date for each.
-const selectAttempt = definePreparedQuery<
-  AttemptKey,
-  StoredAttempt & { responses: SavedResponse[] }
->(
-  'select_attempt',
-  `select attempt.*, (
+/** A JSON array with each `SavedResponse` of the attempt whose id is in `parameter`. Formatting the instants here costs less than a Date for each. */
+export function buildSavedResponsesSql(parameter: string): string {
+  return `(
     select coalesce(json_agg(response), '[]') from (
       select attempt_id as "attemptId", question_id as "questionId", chosen_index as "chosenIndex",
         marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec",
         to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
       from responses
-      where attempt_id = $2
+      where attempt_id = ${parameter}
     ) as response
-  ) as responses
-  from (${STUDENT_ATTEMPTS_SQL} and attempts.id = $2) as attempt`,
+  )`;
+}
+
+const selectAttempt = definePreparedQuery<
+  [studentId: string, attemptId: string],
+  StoredAttempt & { responses: SavedResponse[] }
+>(
+  'select_attempt',
+  `select *, ${buildSavedResponsesSql('$2')} as responses
+  from (${ATTEMPTS_SQL} where student_id = $1 and attempts.id = $2) as attempt`,
 );
 
-const selectAttemptForUpdate = definePreparedQuery<AttemptKey, StoredAttempt>(
+const selectAttemptForUpdate = definePreparedQuery<
+  [accountSessionId: string, studentId: string | null, attemptId: string],
+  StoredAttempt
+>(
   'select_attempt_for_update',
-  `${STUDENT_ATTEMPTS_SQL} and attempts.id = $2 for no key update of attempts`,
+  `${ATTEMPTS_SQL}
+  where student_id = (${ACTIVE_STUDENT_ID_SQL}) and attempts.id = $3
+  for no key update of attempts`,
 );
 
 export const selectAttemptPage = definePreparedQuery<
@@ -65,28 +76,30 @@ export const selectAttemptPage = definePreparedQuery<
   StoredAttempt
 >(
   'select_attempt_page',
-  `${STUDENT_ATTEMPTS_SQL} and ($2::paper_kind is null or papers.kind = $2) and ($3::uuid is null or papers.exam_id = $3)
+  `${ATTEMPTS_SQL}
+  where student_id = $1 and ($2::paper_kind is null or papers.kind = $2) and ($3::uuid is null or papers.exam_id = $3)
   order by started_at desc, attempts.id
   limit $4 offset $5`,
 );
 
-function requireAttempt<Row>([attempt]: Row[], attemptId: string): Row {
+/** Authorizes the student, and waits for a concurrent save or submit. Later statements of the transaction see what that one stored. */
+export async function lockAttempt(
+  transaction: Database,
+  requestedStudent: RequestedStudent,
+  attemptId: string,
+): Promise<StoredAttempt> {
+  const [attempt] = await selectAttemptForUpdate(
+    transaction,
+    requestedStudent.accountSessionId,
+    requestedStudent.studentId,
+    attemptId,
+  );
   if (!attempt) {
+    // Throws when the student, and not the attempt, is the cause.
+    await loadActiveStudent(transaction, requestedStudent);
     throw new NotFoundError('attempt', attemptId);
   }
   return attempt;
-}
-
-/** Waits for a concurrent save or submit. Later statements of the transaction see what that one stored. */
-export async function lockAttempt(
-  transaction: Database,
-  studentId: string,
-  attemptId: string,
-): Promise<StoredAttempt> {
-  return requireAttempt(
-    await selectAttemptForUpdate(transaction, studentId, attemptId),
-    attemptId,
-  );
 }
 
 export async function loadAttempt(
@@ -95,10 +108,10 @@ export async function loadAttempt(
   attemptId: string,
   now: Date,
 ): Promise<Attempt> {
-  const attempt = requireAttempt(
-    await selectAttempt(database, studentId, attemptId),
-    attemptId,
-  );
+  const [attempt] = await selectAttempt(database, studentId, attemptId);
+  if (!attempt) {
+    throw new NotFoundError('attempt', attemptId);
+  }
   return {
     ...attempt,
     serverTime: now,

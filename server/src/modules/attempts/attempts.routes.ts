@@ -40,12 +40,12 @@ export const attemptRoutes = [
     method: 'post',
     path: '/attempts',
     summary: 'Start a mock or an exam, or resume the attempt in progress',
-    access: 'student',
+    access: 'requestedStudent',
     priority: 'high',
     body: startInputSchema,
     response: attemptSchema,
-    handle: ({ dependencies, student, body, now }) =>
-      startAttempt(dependencies.database, student, body, now),
+    handle: ({ dependencies, requestedStudent, body, now }) =>
+      startAttempt(dependencies.database, requestedStudent, body, now),
   }),
   defineRoute({
     operationId: 'submitAttempt',
@@ -53,13 +53,19 @@ export const attemptRoutes = [
     path: '/attempts/:id/submit',
     summary:
       'Save the unsent responses and finalize the attempt. A stale submit leaves finalizedAt null',
-    access: 'student',
+    access: 'requestedStudent',
     priority: 'high',
     params: idParamsSchema,
     body: submitInputSchema,
     response: attemptSchema,
-    handle: ({ dependencies, student, params, body, now }) =>
-      submitAttempt(dependencies.database, student.id, params.id, body, now),
+    handle: ({ dependencies, requestedStudent, params, body, now }) =>
+      submitAttempt(
+        dependencies.database,
+        requestedStudent,
+        params.id,
+        body,
+        now,
+      ),
   }),
   defineRoute({
     operationId: 'listAttempts',

@@ -6,8 +6,14 @@ import type { ActiveStudent } from '../students/activeStudent.ts';
 import type { StartInput } from './attempts.schemas.ts';
 import { shuffleQuestionIndexes } from './questionOrder.ts';
 
+/** The fields of a student that ranks use. */
+export type RankedProfile = Pick<
+  ActiveStudent,
+  'id' | 'classLevel' | 'school' | 'city' | 'state'
+>;
+
 interface NewAttempt {
-  student: ActiveStudent;
+  student: RankedProfile;
   paperId: string;
   /** Null for a mock. */
   enrolmentId: string | null;
@@ -50,13 +56,13 @@ const insertAttemptRow = definePreparedQuery<
 
 /**
  * Creates the attempt, and for an exam copies the student's profile onto the enrolment. The paper must be frozen.
- * Returns false when a concurrent request has started or withdrawn the enrolment.
+ * Returns null when a concurrent request has started or withdrawn the enrolment.
  */
 export async function insertAttempt(
   database: Database,
   { id, deviceId, deviceModel }: StartInput,
   attempt: NewAttempt,
-): Promise<boolean> {
+): Promise<{ questionIndexes: number[] | null } | null> {
   const { student, paperId, enrolmentId, startedAt, deadline } = attempt;
   const questionIndexes = attempt.shuffleQuestions
     ? await shuffleQuestionIndexes(database, paperId)
@@ -86,5 +92,5 @@ export async function insertAttempt(
         )
       : error;
   });
-  return rows.length > 0;
+  return rows.length > 0 ? { questionIndexes } : null;
 }

@@ -6,10 +6,7 @@ import {
 } from '../../db/database.ts';
 import { ConflictError, ValidationError } from '../../http/errors.ts';
 import { calculateGraceEnd } from '../exams/schedule.ts';
-import {
-  loadActiveStudent,
-  type RequestedStudent,
-} from '../students/activeStudent.ts';
+import type { RequestedStudent } from '../students/activeStudent.ts';
 import { lockAttempt, type StoredAttempt } from './attempts.queries.ts';
 import type {
   ResponseInput,
@@ -182,16 +179,16 @@ export async function saveResponses(
     return { ...saved, serverTime: now, deviceId, finalized: false };
   }
 
-  const student = await loadActiveStudent(database, requestedStudent);
-  await runTransaction(database, async transaction =>
-    storeResponses(
+  const { studentId } = await runTransaction(database, async transaction => {
+    const lockedAttempt = await lockAttempt(
       transaction,
-      await lockAttempt(transaction, student.id, attemptId),
-      input,
-      now,
-    ),
-  );
-  const attempt = await getAttempt(database, student.id, attemptId, now);
+      requestedStudent,
+      attemptId,
+    );
+    await storeResponses(transaction, lockedAttempt, input, now);
+    return lockedAttempt;
+  });
+  const attempt = await getAttempt(database, studentId, attemptId, now);
   return {
     ...attempt,
     deviceId: isHeldByDevice(attempt, deviceId) ? deviceId : attempt.deviceId,

@@ -1,23 +1,29 @@
 import type { PooledDatabase } from '../../db/database.ts';
 import { ValidationError } from '../../http/errors.ts';
-import type { ActiveStudent } from '../students/activeStudent.ts';
+import {
+  loadActiveStudent,
+  type RequestedStudent,
+} from '../students/activeStudent.ts';
 import type { Attempt, StartInput } from './attempts.schemas.ts';
 import { getAttempt } from './attempts.service.ts';
 import { startExam } from './startExam.ts';
 import { startMock } from './startMock.ts';
 
-function startExamOrMock(
+/** Idempotent: while an attempt is in progress it is returned, with its own id. */
+export async function startAttempt(
   database: PooledDatabase,
-  student: ActiveStudent,
+  requestedStudent: RequestedStudent,
   input: StartInput,
   now: Date,
-): Promise<string> {
+): Promise<Attempt> {
   const { enrolmentId, paperId } = input;
   if (enrolmentId && !paperId) {
-    return startExam(database, student, enrolmentId, input, now);
+    return startExam(database, requestedStudent, enrolmentId, input, now);
   }
   if (paperId && !enrolmentId) {
-    return startMock(database, student, paperId, input, now);
+    const student = await loadActiveStudent(database, requestedStudent);
+    const attemptId = await startMock(database, student, paperId, input, now);
+    return getAttempt(database, student.id, attemptId, now);
   }
   throw new ValidationError([
     {
@@ -25,19 +31,4 @@ function startExamOrMock(
       message: 'expected exactly one of paperId and enrolmentId',
     },
   ]);
-}
-
-/** Idempotent: while an attempt is in progress it is returned, with its own id. */
-export async function startAttempt(
-  database: PooledDatabase,
-  student: ActiveStudent,
-  input: StartInput,
-  now: Date,
-): Promise<Attempt> {
-  return getAttempt(
-    database,
-    student.id,
-    await startExamOrMock(database, student, input, now),
-    now,
-  );
 }

@@ -1,63 +1,37 @@
 import {
-  definePreparedQuery,
   runTransaction,
   type Database,
   type PooledDatabase,
 } from '../../db/database.ts';
-import {
-  ConflictError,
-  ForbiddenError,
-  NotFoundError,
-} from '../../http/errors.ts';
+import { ConflictError, ForbiddenError } from '../../http/errors.ts';
 import {
   calculateDeadline,
   calculateWindowEnd,
   type Schedule,
 } from '../exams/schedule.ts';
 import { freezePaper } from '../papers/paperFreeze.ts';
-import type { ActiveStudent } from '../students/activeStudent.ts';
+import type { RequestedStudent } from '../students/activeStudent.ts';
 import { lockAttempt } from './attempts.queries.ts';
-import type { StartInput } from './attempts.schemas.ts';
+import type { Attempt, StartInput } from './attempts.schemas.ts';
+import { getAttempt } from './attempts.service.ts';
 import { isOverdue } from './autoSubmit.ts';
 import { isHeldByDevice, takeOverAttempt } from './devices.ts';
+import { loadExamEntry, type ExamEntry } from './examEntry.queries.ts';
 import { insertAttempt } from './insertAttempt.ts';
+import { loadQuestionOrder } from './questionOrder.ts';
 
-interface ExamEntry extends Schedule {
-  enrolmentId: string;
-  attemptId: string | null;
-  paperId: string | null;
-  isPaperFrozen: boolean;
-  shuffleQuestions: boolean;
-}
-
-const selectExamEntry = definePreparedQuery<
-  [studentId: string, enrolmentId: string],
-  ExamEntry
->(
-  'select_exam_entry',
-  `select enrolments.id as "enrolmentId", attempts.id as "attemptId", papers.id as "paperId",
-    papers.published_at is not null and papers.frozen_at is not null as "isPaperFrozen",
-    papers.shuffle_questions as "shuffleQuestions",
-    starts_at as "startsAt", window_minutes as "windowMinutes", exam_sessions.duration_minutes as "durationMinutes",
-    exam_sessions.extra_minutes + enrolments.extra_minutes as "extraMinutes"
-  from enrolments
-  join exam_sessions on exam_sessions.id = enrolments.session_id
-  left join papers on papers.session_id = exam_sessions.id
-  left join attempts on attempts.enrolment_id = enrolments.id
-  where enrolments.student_id = $1 and enrolments.id = $2`,
-);
-
-async function loadExamEntry(
-  database: Database,
-  studentId: string,
-  enrolmentId: string,
-): Promise<ExamEntry> {
-  const [entry] = await selectExamEntry(database, studentId, enrolmentId);
-  if (!entry) {
-    throw new NotFoundError('enrolmentId', enrolmentId);
-  }
-  return entry;
-}
+const NEW_EXAM_ATTEMPT = {
+  kind: 'exam',
+  status: 'inProgress',
+  submittedAt: null,
+  finalizedAt: null,
+  reopenedAt: null,
+  submitReason: null,
+  score: null,
+  timeUsedSec: null,
+  backgroundCount: 0,
+  responses: [],
+} satisfies Partial<Attempt>;
 
 function assertWindowOpen(schedule: Schedule, now: Date): void {
   if (now < schedule.startsAt) {
@@ -77,12 +51,12 @@ function assertWindowOpen(schedule: Schedule, now: Date): void {
 
 async function resumeExam(
   transaction: Database,
-  studentId: string,
+  requestedStudent: RequestedStudent,
   attemptId: string,
   input: StartInput,
   now: Date,
 ): Promise<void> {
-  const attempt = await lockAttempt(transaction, studentId, attemptId);
+  const attempt = await lockAttempt(transaction, requestedStudent, attemptId);
   if (attempt.status !== 'inProgress' || isOverdue(attempt, now)) {
     throw new ConflictError(
       'already_attempted',
@@ -101,21 +75,65 @@ async function resumeExam(
   await takeOverAttempt(transaction, attempt, input, now);
 }
 
-/** Starts the enrolment's one attempt or resumes it, and returns its id. */
+/** Returns null when a concurrent request has started or withdrawn the enrolment. */
+async function createExamAttempt(
+  database: Database,
+  entry: ExamEntry,
+  paperId: string,
+  input: StartInput,
+  now: Date,
+): Promise<Attempt | null> {
+  const { student, enrolmentId, shuffleQuestions } = entry;
+  const deadline = calculateDeadline(entry, now);
+  const insertedAttempt = await insertAttempt(database, input, {
+    student,
+    paperId,
+    enrolmentId,
+    shuffleQuestions,
+    startedAt: now,
+    deadline,
+  });
+  if (!insertedAttempt) {
+    return null;
+  }
+  return {
+    id: input.id,
+    studentId: student.id,
+    paperId,
+    enrolmentId,
+    examId: entry.examId,
+    examTitle: entry.examTitle,
+    title: entry.examTitle,
+    proctored: entry.proctored,
+    resultsAt: entry.resultsAt,
+    startedAt: now,
+    deadline,
+    deviceId: input.deviceId,
+    serverTime: now,
+    questionOrder: await loadQuestionOrder(
+      database,
+      paperId,
+      insertedAttempt.questionIndexes,
+    ),
+    ...NEW_EXAM_ATTEMPT,
+  };
+}
+
+/** Starts the enrolment's one attempt or resumes it. */
 export async function startExam(
   database: PooledDatabase,
-  student: ActiveStudent,
+  requestedStudent: RequestedStudent,
   enrolmentId: string,
   input: StartInput,
   now: Date,
-): Promise<string> {
-  const entry = await loadExamEntry(database, student.id, enrolmentId);
-  const { attemptId, paperId, shuffleQuestions } = entry;
+): Promise<Attempt> {
+  const entry = await loadExamEntry(database, requestedStudent, enrolmentId);
+  const { attemptId, paperId } = entry;
   if (attemptId) {
     await runTransaction(database, transaction =>
-      resumeExam(transaction, student.id, attemptId, input, now),
+      resumeExam(transaction, requestedStudent, attemptId, input, now),
     );
-    return attemptId;
+    return getAttempt(database, entry.student.id, attemptId, now);
   }
   assertWindowOpen(entry, now);
   if (!paperId || !entry.isPaperFrozen) {
@@ -128,19 +146,11 @@ export async function startExam(
       );
     }
     // The entry was read before the freeze, when staff could still change the paper.
-    return startExam(database, student, enrolmentId, input, now);
+    return startExam(database, requestedStudent, enrolmentId, input, now);
   }
 
-  const isCreated = await insertAttempt(database, input, {
-    student,
-    paperId,
-    enrolmentId,
-    shuffleQuestions,
-    startedAt: now,
-    deadline: calculateDeadline(entry, now),
-  });
-  // Otherwise a concurrent request has started or withdrawn the enrolment.
-  return isCreated
-    ? input.id
-    : startExam(database, student, enrolmentId, input, now);
+  const attempt = await createExamAttempt(database, entry, paperId, input, now);
+  return (
+    attempt ?? startExam(database, requestedStudent, enrolmentId, input, now)
+  );
 }

@@ -1,22 +1,29 @@
 import { clamp, differenceInMilliseconds, min } from 'date-fns';
 import {
   definePreparedQuery,
+  getFirstRow,
   runTransaction,
   type Database,
   type PooledDatabase,
 } from '../../db/database.ts';
 import { recordMockResult } from '../results/analysis/mockCohort.ts';
-import { lockAttempt, type StoredAttempt } from './attempts.queries.ts';
+import type { RequestedStudent } from '../students/activeStudent.ts';
+import {
+  buildSavedResponsesSql,
+  lockAttempt,
+  type StoredAttempt,
+} from './attempts.queries.ts';
 import type { Attempt, SubmitInput } from './attempts.schemas.ts';
 import { getAttempt } from './attempts.service.ts';
 import { isHeldByDevice } from './devices.ts';
+import { loadQuestionOrder } from './questionOrder.ts';
 import { isStampedInTime, storeResponses } from './responses.service.ts';
 import { buildScoreSql } from './scoring.ts';
 
 /** A `deadline` submit that arrives earlier than this comes from a wrong clock, or predates an extension. */
 const DEADLINE_TOLERANCE_MS = 5000;
 
-/** An earlier statement has locked the attempt, so the score includes every save that was acknowledged. */
+/** An earlier statement has locked the attempt, so the score includes every save that was acknowledged. Only a mock's is returned. */
 const closeAttempt = definePreparedQuery<
   [
     attemptId: string,
@@ -24,7 +31,8 @@ const closeAttempt = definePreparedQuery<
     reason: SubmitInput['reason'],
     submittedAt: Date,
     now: Date,
-  ]
+  ],
+  Pick<Attempt, 'timeUsedSec' | 'score' | 'responses'>
 >(
   'close_attempt',
   `with closed as (
@@ -33,9 +41,13 @@ const closeAttempt = definePreparedQuery<
       time_used_sec = extract(epoch from least($4, deadline) - started_at) - closed_sec,
       score = ${buildScoreSql('question_markings')}
     where id = $1
-    returning enrolment_id
+    returning enrolment_id, time_used_sec, score
+  ), submitted_enrolment as (
+    update enrolments set status = 'submitted' where id = (select enrolment_id from closed)
   )
-  update enrolments set status = 'submitted' where id = (select enrolment_id from closed)`,
+  select time_used_sec as "timeUsedSec", case when enrolment_id is null then score end as score,
+    ${buildSavedResponsesSql('$1')} as responses
+  from closed`,
 );
 
 function isStaleSubmit(
@@ -59,7 +71,7 @@ async function finalizeAttempt(
   attempt: StoredAttempt,
   input: SubmitInput,
   now: Date,
-): Promise<void> {
+): Promise<Attempt> {
   const reason = isStampedInTime(attempt, input.submittedAt, now)
     ? input.reason
     : 'deadline';
@@ -68,26 +80,61 @@ async function finalizeAttempt(
     reason === 'deadline'
       ? min([attempt.deadline, now])
       : clamp(input.submittedAt, { start: attempt.startedAt, end: now });
-  await closeAttempt(transaction, attempt.id, status, reason, submittedAt, now);
+  const closedAttempt = getFirstRow(
+    await closeAttempt(
+      transaction,
+      attempt.id,
+      status,
+      reason,
+      submittedAt,
+      now,
+    ),
+  );
   if (attempt.kind === 'mock') {
     await recordMockResult(transaction, attempt.studentId, attempt.id);
   }
+  return {
+    ...attempt,
+    ...closedAttempt,
+    status,
+    submitReason: reason,
+    submittedAt,
+    finalizedAt: now,
+    serverTime: now,
+    questionOrder: await loadQuestionOrder(
+      transaction,
+      attempt.paperId,
+      attempt.questionIndexes,
+    ),
+  };
 }
 
 /** Idempotent. A stale submit stores its responses and leaves the attempt open. */
 export async function submitAttempt(
   database: PooledDatabase,
-  studentId: string,
+  requestedStudent: RequestedStudent,
   attemptId: string,
   input: SubmitInput,
   now: Date,
 ): Promise<Attempt> {
-  await runTransaction(database, async transaction => {
-    const attempt = await lockAttempt(transaction, studentId, attemptId);
-    await storeResponses(transaction, attempt, input, now);
-    if (!attempt.finalizedAt && !isStaleSubmit(attempt, input, now)) {
-      await finalizeAttempt(transaction, attempt, input, now);
-    }
-  });
-  return getAttempt(database, studentId, attemptId, now);
+  const { studentId, finalizedAttempt } = await runTransaction(
+    database,
+    async transaction => {
+      const attempt = await lockAttempt(
+        transaction,
+        requestedStudent,
+        attemptId,
+      );
+      await storeResponses(transaction, attempt, input, now);
+      const shouldFinalize =
+        !attempt.finalizedAt && !isStaleSubmit(attempt, input, now);
+      return {
+        studentId: attempt.studentId,
+        finalizedAttempt: shouldFinalize
+          ? await finalizeAttempt(transaction, attempt, input, now)
+          : null,
+      };
+    },
+  );
+  return finalizedAttempt ?? getAttempt(database, studentId, attemptId, now);
 }
