@@ -139,6 +139,25 @@ it('returns absent students to enrolled when the window is widened', async () =>
 });
 
 it.each([
+  [10, { status: 400, body: { code: 'window_too_short' } }],
+  [11, { status: 200 }],
+])(
+  'answers a window of %i minutes, with an open attempt that started at minute 10, with %j',
+  async (windowMinutes, expected) => {
+    const { session, startAttempt } = await createExamCandidate(server);
+    clock.setTime('2027-01-17T04:40:00Z');
+    await startAttempt();
+    const administrator = await signInStaff();
+
+    expect(
+      await administrator.patch(`/admin/sessions/${session.id}`, {
+        windowMinutes,
+      }),
+    ).toMatchObject(expected);
+  },
+);
+
+it.each([
   { durationMinutes: 30 },
   { proctored: true },
   { startsAt: '2027-01-18T04:30:00Z' },

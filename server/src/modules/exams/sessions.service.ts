@@ -1,5 +1,5 @@
 import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, gte, isNull } from 'drizzle-orm';
 import {
   getFirstRow,
   runTransaction,
@@ -7,6 +7,7 @@ import {
   type PooledDatabase,
 } from '../../db/database.ts';
 import {
+  attempts,
   enrolments,
   examSessions,
   papers,
@@ -71,6 +72,30 @@ function assertWindowNotEnded(session: StaffExamSession, now: Date): void {
     throw new ValidationError(
       [{ field: 'startsAt', message }],
       'window_in_past',
+    );
+  }
+}
+
+/** `lastDeadline` assumes that every start precedes the window's end. Otherwise the key could be published during an attempt. */
+async function assertWindowCoversOpenAttempts(
+  transaction: Database,
+  { paper, windowEndsAt }: StaffExamSession,
+): Promise<void> {
+  const attemptCount = paper
+    ? await transaction.$count(
+        attempts,
+        and(
+          eq(attempts.paperId, paper.id),
+          gte(attempts.startedAt, windowEndsAt),
+          isNull(attempts.finalizedAt),
+        ),
+      )
+    : 0;
+  if (attemptCount > 0) {
+    const message = `${attemptCount} open attempts started at or after ${windowEndsAt.toISOString()}, the end of the start window`;
+    throw new ValidationError(
+      [{ field: 'windowMinutes', message }],
+      'window_too_short',
     );
   }
 }
@@ -201,6 +226,9 @@ export function updateSession(
       sessionId,
       actor.now,
     );
+    if (session.windowMinutes < previous.windowMinutes) {
+      await assertWindowCoversOpenAttempts(transaction, session);
+    }
     if (actor.now < session.windowEndsAt) {
       await transaction
         .update(enrolments)
