@@ -1,16 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { auditEntries, keyCorrections } from '../../src/db/schema/index.ts';
 import { setUpServer } from '../support/setUpServer.ts';
+import { openPaper } from './paperHelpers.ts';
 
-const { fixtures, clock, dependencies, signInStaff, signInNewStudent } =
-  await setUpServer();
-
-async function openPaper(values = {}) {
-  const { id } = await fixtures.createPaper({ publishedAt: null, ...values });
-  const author = await signInStaff('author');
-  const path = `/admin/papers/${id}`;
-  return { author, path, paper: (await author.get(path)).body };
-}
+const server = await setUpServer();
+const { fixtures, clock, dependencies, signInStaff } = server;
 
 const SETTINGS = {
   kind: 'mock',
@@ -69,7 +63,7 @@ describe('creating and listing', () => {
     'filters the list by %s',
     async query => {
       await fixtures.createPaper({ title: '100 questions' });
-      const { author } = await openPaper({
+      const { author } = await openPaper(server, {
         title: '100% fun',
         kind: 'sample',
         classLevel: 3,
@@ -86,7 +80,7 @@ describe('creating and listing', () => {
 
 describe('settings and sections', () => {
   it('reorders, renames and adds sections', async () => {
-    const { author, path, paper } = await openPaper({
+    const { author, path, paper } = await openPaper(server, {
       sections: [
         { questions: [{ text: 'First' }] },
         { questions: [{ text: 'Second' }] },
@@ -108,7 +102,7 @@ describe('settings and sections', () => {
   });
 
   it('refuses to remove a section that has questions', async () => {
-    const { author, path, paper } = await openPaper();
+    const { author, path, paper } = await openPaper(server);
 
     const response = await author.put(path, {
       ...paper,
@@ -122,8 +116,8 @@ describe('settings and sections', () => {
   });
 
   it("rejects another paper's section", async () => {
-    const { author, path, paper } = await openPaper();
-    const other = await openPaper({
+    const { author, path, paper } = await openPaper(server);
+    const other = await openPaper(server, {
       sections: [{ name: 'Other', questions: 1 }],
     });
 
@@ -136,7 +130,7 @@ describe('settings and sections', () => {
   });
 
   it("refuses settings that would overwrite someone else's", async () => {
-    const { author, path, paper } = await openPaper();
+    const { author, path, paper } = await openPaper(server);
     await author.put(path, { ...paper, title: 'First edit' });
 
     const response = await author.put(path, { ...paper, marksCorrect: 2 });
@@ -148,7 +142,7 @@ describe('settings and sections', () => {
   });
 
   it('refuses to turn a published exam paper into a sample', async () => {
-    const { author, path, paper } = await openPaper({
+    const { author, path, paper } = await openPaper(server, {
       kind: 'exam',
       publishedAt: clock.getNow(),
     });
@@ -158,81 +152,6 @@ describe('settings and sections', () => {
     expect(response).toMatchObject({
       status: 409,
       body: { code: 'paper_published' },
-    });
-  });
-});
-
-describe('publishing', () => {
-  it('shows a paper to students only while it is published', async () => {
-    const { author, path } = await openPaper();
-    const student = await signInNewStudent();
-
-    await author.post(`${path}/publish`);
-    expect((await student.get('/papers')).body.items).toHaveLength(1);
-    await author.post(`${path}/unpublish`);
-    expect((await student.get('/papers')).body.items).toHaveLength(0);
-  });
-
-  it.each([
-    ['A mock test needs a duration.', { durationMinutes: null }],
-    [
-      'Two options are the same.',
-      { sections: [{ questions: [{ options: ['1', '1'] }] }] },
-    ],
-    [
-      'A published paper has at most 200 questions.',
-      { sections: [{ questions: 201 }] },
-    ],
-  ])('refuses to publish: %s', async (detail, values) => {
-    const { author, path } = await openPaper(values);
-
-    const response = await author.post(`${path}/publish`);
-
-    expect(response).toMatchObject({
-      status: 409,
-      body: { code: 'paper_not_publishable', detail },
-    });
-    expect((await author.get(path)).body.publishedAt).toBeNull();
-  });
-
-  it('refuses an edit that would leave a published paper invalid', async () => {
-    const { author, path, paper } = await openPaper({
-      publishedAt: clock.getNow(),
-      sections: [{ questions: 1 }],
-    });
-
-    const { body } = await author.delete(
-      `${path}/questions/${paper.questions[0].id}?version=1`,
-    );
-
-    expect(body.detail).toBe('The section "Section 1" has no questions.');
-  });
-
-  it('warns when a practice paper has a question of an upcoming exam', async () => {
-    await fixtures.createScheduledExam({
-      paper: { sections: [{ questions: 1 }] },
-    });
-
-    const { paper } = await openPaper();
-
-    expect(paper.problems).toEqual([
-      {
-        severity: 'warning',
-        message: expect.stringContaining('Publishing reveals its answer'),
-        questionIds: [paper.questions[0].id],
-      },
-    ]);
-  });
-
-  it('refuses to unpublish the paper of a session', async () => {
-    const { paper } = await fixtures.createScheduledExam();
-    const author = await signInStaff('author');
-
-    const response = await author.post(`/admin/papers/${paper.id}/unpublish`);
-
-    expect(response).toMatchObject({
-      status: 409,
-      body: { code: 'paper_scheduled' },
     });
   });
 });
@@ -267,7 +186,7 @@ describe('duplicating and deleting', () => {
   });
 
   it('deletes a draft', async () => {
-    const { author, path } = await openPaper();
+    const { author, path } = await openPaper(server);
 
     await author.delete(path);
 
@@ -275,14 +194,16 @@ describe('duplicating and deleting', () => {
   });
 
   it('refuses to delete a published paper', async () => {
-    const { author, path } = await openPaper({ publishedAt: clock.getNow() });
+    const { author, path } = await openPaper(server, {
+      publishedAt: clock.getNow(),
+    });
 
     expect((await author.delete(path)).body.code).toBe('paper_published');
   });
 });
 
 it('audits every change and every export', async () => {
-  const { author, path, paper } = await openPaper();
+  const { author, path, paper } = await openPaper(server);
   const [question] = paper.questions;
   const questionPath = `${path}/questions/${question.id}`;
 

@@ -59,7 +59,7 @@ async function createCandidate(kind) {
           responses: [wrongResponse],
         })
         .expect(200),
-    readEverything: () =>
+    readAllRoutes: () =>
       readEveryRoute(client, [
         id,
         paper.id,
@@ -74,7 +74,7 @@ async function createCandidate(kind) {
 it("no route reveals an exam's question before the attempt starts", async () => {
   const candidate = await createCandidate('exam');
 
-  expect(await candidate.readEverything()).not.toContain('SECRET');
+  expect(await candidate.readAllRoutes()).not.toContain('SECRET');
 });
 
 it.each(['exam', 'mock'])(
@@ -83,7 +83,7 @@ it.each(['exam', 'mock'])(
     const candidate = await createCandidate(kind);
     await candidate.startAttempt();
 
-    const text = await candidate.readEverything();
+    const text = await candidate.readAllRoutes();
 
     expect(text).toContain('SECRET_QUESTION');
     expect(text).not.toMatch(KEY_PATTERN);
@@ -95,8 +95,8 @@ it("no route reveals a submitted exam's key until its results are published", as
   await candidate.startAttempt();
   await candidate.submitAttempt();
 
-  expect(await candidate.readEverything()).not.toMatch(KEY_PATTERN);
+  expect(await candidate.readAllRoutes()).not.toMatch(KEY_PATTERN);
   clock.setTime('2027-01-25T04:30:00Z');
   await runJobs();
-  expect(await candidate.readEverything()).toMatch(KEY_PATTERN);
+  expect(await candidate.readAllRoutes()).toMatch(KEY_PATTERN);
 });

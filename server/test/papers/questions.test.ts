@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { runTransaction } from '../../src/db/database.ts';
 import { questions } from '../../src/db/schema/index.ts';
@@ -5,26 +6,20 @@ import { lockPaper } from '../../src/modules/papers/editor/changePaper.ts';
 import { freezePaper } from '../../src/modules/papers/paperFreeze.ts';
 import { waitForBlockedConnections } from '../support/blockedConnections.ts';
 import { setUpServer } from '../support/setUpServer.ts';
-import { createSvg, startAttempt, uploadImage } from './paperHelpers.ts';
+import { createSvg, openPaper, uploadImage } from './paperHelpers.ts';
 
-const {
-  fixtures,
-  clock,
-  dependencies: { database },
-  signInStaff,
-  signInNewStudent,
-} = await setUpServer();
+const server = await setUpServer();
+const { clock, signInNewStudent } = server;
+const { database } = server.dependencies;
 
-async function openPaper() {
-  const { id } = await fixtures.createPaper({
+async function openFirstQuestion() {
+  const { author, path, paper } = await openPaper(server, {
+    publishedAt: clock.getNow(),
     sections: [
       { questions: [{ text: 'One' }, { text: 'Two' }, { text: 'Three' }] },
       { questions: [{ text: 'Four' }] },
     ],
   });
-  const author = await signInStaff('author');
-  const path = `/admin/papers/${id}`;
-  const paper = (await author.get(path)).body;
   const [question] = paper.questions;
   return {
     author,
@@ -36,7 +31,10 @@ async function openPaper() {
 }
 
 async function startMock(paperId) {
-  return startAttempt(await signInNewStudent(), {
+  const client = await signInNewStudent();
+  return client.post('/attempts', {
+    id: randomUUID(),
+    deviceId: 'phone',
     paperId,
   });
 }
@@ -47,7 +45,7 @@ function listTexts(paper) {
 
 describe('editing', () => {
   it('appends a question to its section and renders its TeX', async () => {
-    const { author, path, question } = await openPaper();
+    const { author, path, question } = await openFirstQuestion();
 
     const { body } = await author.post(`${path}/questions`, {
       ...question,
@@ -65,7 +63,7 @@ describe('editing', () => {
   });
 
   it('accepts an option that is only an image', async () => {
-    const { author, question, questionPath } = await openPaper();
+    const { author, question, questionPath } = await openFirstQuestion();
     const { body: image } = await uploadImage(author, createSvg());
 
     const { body } = await author.put(questionPath, {
@@ -89,7 +87,7 @@ describe('editing', () => {
     ['correctIndex', { options: ['a', 'b'], correctIndex: 2 }],
     ['image', { image: { id: 'a'.repeat(64), description: 'Unknown' } }],
   ])('rejects an invalid %s', async (field, values) => {
-    const { author, question, questionPath } = await openPaper();
+    const { author, question, questionPath } = await openFirstQuestion();
 
     const response = await author.put(questionPath, { ...question, ...values });
 
@@ -106,7 +104,7 @@ describe('editing', () => {
   ])(
     'moves a question to section %i, index %i',
     async (sectionIndex, index, expectedTexts) => {
-      const { author, paper, questionPath } = await openPaper();
+      const { author, paper, questionPath } = await openFirstQuestion();
 
       const { body } = await author.post(`${questionPath}/move`, {
         sectionId: paper.sections[sectionIndex].id,
@@ -118,8 +116,8 @@ describe('editing', () => {
   );
 
   it("returns 404 for another paper's question", async () => {
-    const { author, path } = await openPaper();
-    const { question } = await openPaper();
+    const { author, path } = await openFirstQuestion();
+    const { question } = await openFirstQuestion();
 
     const response = await author.put(
       `${path}/questions/${question.id}`,
@@ -132,7 +130,7 @@ describe('editing', () => {
 
 describe('concurrent edits', () => {
   it('saves one of two edits of the same question and refuses the other', async () => {
-    const { author, question, questionPath } = await openPaper();
+    const { author, question, questionPath } = await openFirstQuestion();
 
     const responses = await Promise.all(
       ['Mine', 'Yours'].map(text =>
@@ -146,7 +144,7 @@ describe('concurrent edits', () => {
   });
 
   it('saves edits of different questions', async () => {
-    const { author, path, paper } = await openPaper();
+    const { author, path, paper } = await openFirstQuestion();
 
     await Promise.all(
       paper.questions.map(question =>
@@ -166,7 +164,7 @@ describe('concurrent edits', () => {
   });
 
   it('refuses to delete a question that someone else has changed', async () => {
-    const { author, question, questionPath } = await openPaper();
+    const { author, question, questionPath } = await openFirstQuestion();
     await author.put(questionPath, { ...question, text: 'Improved' });
 
     const response = await author.delete(`${questionPath}?version=1`);
@@ -177,7 +175,8 @@ describe('concurrent edits', () => {
 
 describe('the first attempt', () => {
   it('freezes the questions, their order and the marks', async () => {
-    const { author, path, paper, question, questionPath } = await openPaper();
+    const { author, path, paper, question, questionPath } =
+      await openFirstQuestion();
     await startMock(paper.id);
 
     const responses = await Promise.all([
@@ -199,7 +198,7 @@ describe('the first attempt', () => {
   });
 
   it('leaves the title and the advice editable', async () => {
-    const { author, path, paper } = await openPaper();
+    const { author, path, paper } = await openFirstQuestion();
     await startMock(paper.id);
     const sections = paper.sections.map(section => ({
       ...section,
@@ -219,7 +218,7 @@ describe('the first attempt', () => {
   });
 
   it('refuses an edit that arrives while the start is uncommitted', async () => {
-    const { author, paper, question, questionPath } = await openPaper();
+    const { author, paper, question, questionPath } = await openFirstQuestion();
 
     const { pendingEdit } = await runTransaction(
       database,
@@ -235,7 +234,7 @@ describe('the first attempt', () => {
   });
 
   it('includes an edit that was uncommitted when the start arrived', async () => {
-    const { paper, question } = await openPaper();
+    const { paper, question } = await openFirstQuestion();
 
     const { pendingStart } = await runTransaction(
       database,

@@ -150,15 +150,22 @@ it('finds the questions behind a sheet of instructions', async () => {
   });
 });
 
+const TWO_QUESTION_SHEETS = [
+  { sheet: 'Class 6', data: [HEADER, ROW] },
+  { sheet: 'Class 7', data: [HEADER, ROW, ROW] },
+];
+
 it('asks for the sheet when several have questions', async () => {
-  const bytes = await createWorkbook([
-    { sheet: 'Class 6', data: [HEADER, ROW] },
-    { sheet: 'Class 7', data: [HEADER, ROW, ROW] },
-  ]);
+  const bytes = await createWorkbook(TWO_QUESTION_SHEETS);
 
   expect((await readWorkbook(bytes)).errors[0].message).toContain(
     'Several sheets have questions (Class 6, Class 7)',
   );
+});
+
+it('reads the chosen sheet', async () => {
+  const bytes = await createWorkbook(TWO_QUESTION_SHEETS);
+
   expect((await readWorkbook(bytes, { sheet: 'Class 7' })).keys).toEqual([
     1, 1,
   ]);

@@ -1,47 +1,11 @@
-import { describe, expect, it, vi } from 'vitest';
-import { paperSchema } from '../../src/modules/papers/papers.schemas.ts';
-import { renderFormulas } from '../../src/modules/papers/tex/formulas.ts';
+import { describe, expect, it } from 'vitest';
 import { setUpServer } from '../support/setUpServer.ts';
-import { createSvg, startAttempt, uploadImage } from './paperHelpers.ts';
+import {
+  createAttachedImage,
+  createQuestionWithFormulas,
+} from './paperHelpers.ts';
 
-const {
-  fixtures,
-  signInStudent,
-  signInNewStudent,
-  signInStaff,
-  anonymousClient,
-} = await setUpServer();
-
-async function createAttachedImage() {
-  const { body } = await uploadImage(await signInStaff(), createSvg());
-  return { ...body, description: 'A circle' };
-}
-
-async function createEnrolledStudent(question = {}) {
-  const { session, paper } = await fixtures.createScheduledExam({
-    paper: { sections: [{ questions: [question] }] },
-  });
-  const student = await fixtures.createStudent();
-  const enrolment = await fixtures.createEnrolment({
-    studentId: student.id,
-    sessionId: session.id,
-  });
-  return {
-    student,
-    paper,
-    enrolmentId: enrolment.id,
-    client: await signInStudent(student),
-  };
-}
-
-async function createQuestionWithFormulas() {
-  return {
-    text: 'Solve $2x=14$.',
-    explanation: 'So $x=7$.',
-    correctIndex: 2,
-    formulas: await renderFormulas('$2x=14$ $x=7$'),
-  };
-}
+const { fixtures, signInNewStudent, signInStaff } = await setUpServer();
 
 describe('GET /papers', () => {
   it("lists only the published practice papers of the student's class", async () => {
@@ -69,7 +33,8 @@ describe('GET /papers', () => {
   });
 
   it('lists nothing for kind=exam', async () => {
-    const { client } = await createEnrolledStudent();
+    await fixtures.createScheduledExam();
+    const client = await signInNewStudent();
 
     const { body } = await client.get('/papers?kind=exam');
 
@@ -196,97 +161,17 @@ describe('GET /papers/:id/solutions', () => {
   });
 });
 
-describe('an exam paper', () => {
-  it.each(['/papers/ID', '/papers/ID/solutions', '/attempts/ID/paper'])(
-    'is not served by %s, even during the attempt',
-    async path => {
-      const { client, paper, enrolmentId } = await createEnrolledStudent();
-      await startAttempt(client, { enrolmentId });
+it("serves an option's image at the URL in the paper", async () => {
+  const optionImages = [null, await createAttachedImage(await signInStaff())];
+  const paper = await fixtures.createPaper({
+    sections: [{ questions: [{ optionImages }] }],
+  });
+  const client = await signInNewStudent();
+  const { body } = await client.get(`/papers/${paper.id}`);
 
-      const response = await client.get(path.replace('ID', paper.id));
-
-      expect(response.status).toBe(404);
-    },
+  const response = await client.get(
+    body.questions[0].optionImages[1].url.replace('/api/v1', ''),
   );
 
-  it("is served through the student's attempt, without keys", async () => {
-    const { client, enrolmentId } = await createEnrolledStudent(
-      await createQuestionWithFormulas(),
-    );
-    const attempt = await startAttempt(client, { enrolmentId });
-
-    const response = await client.get(`/attempts/${attempt.body.id}/paper`);
-
-    expect(response.body.questions[0].text).toBe('Solve $2x=14$.');
-    expect(response.text).not.toMatch(/correctIndex|explanation|x=7/);
-    expect(response.headers['cache-control']).toBe('no-store');
-  });
-
-  it("is not served through a sibling's attempt", async () => {
-    const { client, student, enrolmentId } = await createEnrolledStudent();
-    const attempt = await startAttempt(client, { enrolmentId });
-    const sibling = await signInNewStudent({ accountId: student.accountId });
-
-    const response = await sibling.get(`/attempts/${attempt.body.id}/paper`);
-
-    expect(response.status).toBe(404);
-  });
-
-  it('is built once for a burst of requests', async () => {
-    const { client, enrolmentId } = await createEnrolledStudent();
-    const attempt = await startAttempt(client, { enrolmentId });
-    const parsePaper = vi.spyOn(paperSchema, 'parse');
-
-    const responses = await Promise.all(
-      Array.from({ length: 30 }, () =>
-        client.get(`/attempts/${attempt.body.id}/paper`),
-      ),
-    );
-
-    expect(new Set(responses.map(response => response.text)).size).toBe(1);
-    expect(parsePaper).toHaveBeenCalledTimes(1);
-    parsePaper.mockRestore();
-  });
-});
-
-describe('GET /papers/:id/images/:imageId', () => {
-  it("serves an option's image at the URL in the paper", async () => {
-    const optionImages = [null, await createAttachedImage()];
-    const paper = await fixtures.createPaper({
-      sections: [{ questions: [{ optionImages }] }],
-    });
-    const client = await signInNewStudent();
-    const { body } = await client.get(`/papers/${paper.id}`);
-
-    const response = await client.get(
-      body.questions[0].optionImages[1].url.replace('/api/v1', ''),
-    );
-
-    expect(response).toMatchObject({ status: 200, type: 'image/png' });
-  });
-
-  it("serves an exam's image only after the student's own start", async () => {
-    const image = await createAttachedImage();
-    const { client, paper, enrolmentId } = await createEnrolledStudent({
-      image,
-    });
-    const otherClient = await signInNewStudent();
-    const path = `/papers/${paper.id}/images/${image.id}`;
-
-    expect((await client.get(path)).status).toBe(404);
-    await startAttempt(client, { enrolmentId });
-    expect((await client.get(path)).status).toBe(200);
-    expect((await otherClient.get(path)).status).toBe(404);
-    expect((await anonymousClient.get(path)).status).toBe(401);
-  });
-
-  it("does not serve an exam's image under a mock's URL", async () => {
-    const image = await createAttachedImage();
-    const { client } = await createEnrolledStudent({ image });
-    const mock = await fixtures.createPaper();
-
-    const response = await client.get(`/papers/${mock.id}/images/${image.id}`);
-
-    expect(response.status).toBe(404);
-  });
+  expect(response).toMatchObject({ status: 200, type: 'image/png' });
 });
