@@ -10,6 +10,8 @@ export function createHttpClient(serverOrigin: string): AxiosInstance {
     baseURL: serverOrigin.replace(/\/+$/, '') + API_PATH_PREFIX,
     timeout: REQUEST_TIMEOUT_MS,
     allowAbsoluteUrls: false,
+    // The server sets no XSRF cookie. To read one, axios delays each request and times it with `setTimeout`.
+    withXSRFToken: false,
   });
 }
 
