@@ -48,6 +48,8 @@ const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
     'A paper has at most 20 sections. Check the Section column.',
 
   window_in_past: 'This start window has already ended. Choose a later time.',
+  window_too_short:
+    'A student who hasn’t finished started after this window would end. Make it longer.',
   enrolment_closes_too_late:
     'Enrolment must close by the end of the start window.',
   results_too_early:
@@ -65,6 +67,8 @@ const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
   results_not_published: 'These results haven’t been published yet.',
   no_pending_changes: 'Nothing has changed since the last publication.',
   no_late_upload: 'The earlier answers have already been restored.',
+  late_upload_changed:
+    'More late answers have just arrived, so nothing was restored. Check the new scores.',
   publication_in_past: 'This time has passed. Choose a later one, or “Now”.',
   notice_published:
     'This notice has been published meanwhile, so only its text can change. Reload the page.',

@@ -5,6 +5,15 @@ export function notifySuccess(message: string): void {
   notifications.show({ color: 'green', message, withBorder: true });
 }
 
+export function notifyWarning(message: string): void {
+  notifications.show({
+    color: 'yellow',
+    message,
+    withBorder: true,
+    autoClose: 10_000,
+  });
+}
+
 export function notifyProblem(error: unknown): void {
   notifications.show({
     color: 'red',

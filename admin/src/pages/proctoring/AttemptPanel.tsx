@@ -101,7 +101,9 @@ export function AttemptPanel({
                 >
                   {review.verdict.reason}
                   {review.reviewStatus === 'pending' && (
-                    <Text fw={700}>New flags have arrived since then.</Text>
+                    <Text fw={700}>
+                      That review didn’t include the newest flags.
+                    </Text>
                   )}
                 </Callout>
               )}

@@ -1,13 +1,17 @@
 import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
+import { hasErrorCode } from '../../api/ApiError';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { Callout } from '../../components/Callout';
 import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
 import { formatDateTime } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
-import { useSetAttemptReview } from './useAttemptReview';
+import {
+  useReloadAttemptReview,
+  useSetAttemptReview,
+} from './useAttemptReview';
 
 export function LateUploadCallout({
   review,
@@ -17,10 +21,18 @@ export function LateUploadCallout({
   const { attemptId, lateUpload, score } = review;
   const [isConfirming, dialog] = useDisclosure();
   const setAttemptReview = useSetAttemptReview();
+  const reloadAttemptReview = useReloadAttemptReview();
   const restoreAnswers = api.useMutation(
     'post',
     '/admin/proctoring/attempts/{id}/restore-answers',
-    { onSuccess: setAttemptReview },
+    {
+      onSuccess: setAttemptReview,
+      async onError(error) {
+        if (hasErrorCode(error, 'late_upload_changed')) {
+          await reloadAttemptReview(attemptId);
+        }
+      },
+    },
   );
   if (!lateUpload) {
     return null;

@@ -4,9 +4,16 @@ import { useTransition, type ReactElement } from 'react';
 import { api } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
-import { notifyProblem, notifySuccess } from '../../utils/notify';
+import {
+  notifyProblem,
+  notifySuccess,
+  notifyWarning,
+} from '../../utils/notify';
 import classes from './Review.module.css';
-import { useSetAttemptReview } from './useAttemptReview';
+import {
+  useReloadAttemptReview,
+  useSetAttemptReview,
+} from './useAttemptReview';
 import { useShortcuts } from './useShortcuts';
 
 const DEFAULT_CLEARING_REASON = 'Reviewed, and no malpractice was found.';
@@ -26,6 +33,7 @@ export function VerdictActions({
   const [isReinstating, reinstateDialog] = useDisclosure();
   const [isClearing, startClearing] = useTransition();
   const setAttemptReview = useSetAttemptReview();
+  const reloadAttemptReview = useReloadAttemptReview();
   const verdictMutation = api.useMutation(
     'put',
     '/admin/proctoring/attempts/{id}/verdict',
@@ -33,10 +41,17 @@ export function VerdictActions({
   );
 
   async function saveVerdict(verdict: Verdict, reason: string): Promise<void> {
-    await verdictMutation.mutateAsync({
+    const savedReview = await verdictMutation.mutateAsync({
       params: { path: { id: attemptId } },
       body: { verdict, reason },
     });
+    if (savedReview.reviewStatus === 'pending') {
+      await reloadAttemptReview(attemptId);
+      notifyWarning(
+        `New flags arrived while you were reviewing ${studentName}. Check them, then decide again.`,
+      );
+      return;
+    }
     notifySuccess(`${studentName} has been ${verdict}.`);
     await onNext();
   }

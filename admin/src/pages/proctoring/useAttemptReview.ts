@@ -44,3 +44,10 @@ export function useSetAttemptReview(): (review: AttemptReview) => void {
     queryClient.setQueryData(getQueryKey(review.attemptId), review);
   };
 }
+
+/** Returns the function that opens an attempt again. The server then counts its present flags as seen. */
+export function useReloadAttemptReview(): (attemptId: string) => Promise<void> {
+  const setAttemptReview = useSetAttemptReview();
+  return async attemptId =>
+    setAttemptReview(await fetchAttemptReview(attemptId));
+}
