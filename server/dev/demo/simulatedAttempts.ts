@@ -1,11 +1,33 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Database } from '../../src/db/database.ts';
+import { students } from '../../src/db/schema/index.ts';
 import { scoreAttempts } from '../../src/modules/attempts/scoring.ts';
+import { calculateSchoolKey } from '../../src/modules/enrolments/schoolKey.ts';
 
 /** A fixed value with a bell-shaped distribution around 0, derived from an id. */
 function buildTraitSql(id: SQL): SQL {
   const uniform = sql`(0.5 + abs(hashtext(${id}::text) % 1000)::float) / 1000`;
   return sql`0.55 * ln(${uniform} / (1 - ${uniform}))`;
+}
+
+/** A table of the students' distinct schools, each with its `school_key`. */
+async function buildSchoolKeysSql(
+  database: Database,
+  studentIds: string[],
+): Promise<SQL> {
+  const schools = await database
+    .selectDistinct({
+      school: students.school,
+      city: students.city,
+      state: students.state,
+    })
+    .from(students)
+    .where(sql`${students.id} = any(${sql.param(studentIds)}::uuid[])`);
+  const rows = schools.map(school => ({
+    ...school,
+    school_key: calculateSchoolKey(school),
+  }));
+  return sql`json_to_recordset(${JSON.stringify(rows)}) as school_keys(school text, city text, state text, school_key uuid)`;
 }
 
 /**
@@ -17,6 +39,7 @@ export async function simulateExamAttempts(
   sessionId: string,
   studentIds: string[],
 ): Promise<string[]> {
+  const schoolKeys = await buildSchoolKeysSql(database, studentIds);
   const rows = await queryRows<{ id: string }>(
     database,
     sql`with paper as (
@@ -26,10 +49,10 @@ export async function simulateExamAttempts(
     ), new_enrolments as (
       insert into enrolments (student_id, session_id, status, class_level, school, city, state, school_key, created_at)
       select students.id, exam_sessions.id, 'submitted', exam_sessions.class_level, school, city, state,
-        left(encode(sha256(convert_to(lower(replace(concat_ws('|', school, city, state), ' ', '')), 'UTF8')), 'hex'), 32)::uuid,
-        starts_at - interval '7 days'
+        school_key, starts_at - interval '7 days'
       from unnest(${sql.param(studentIds)}::uuid[]) as student_id
       join students on students.id = student_id
+      join ${schoolKeys} using (school, city, state)
       join exam_sessions on exam_sessions.id = ${sessionId}
       on conflict do nothing
       returning id, student_id

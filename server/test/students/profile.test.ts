@@ -55,9 +55,8 @@ describe('adding a student', () => {
   it("records the version and time of the guardian's consent", async () => {
     const { body } = await addStudent();
 
-    const detail = await (
-      await signInStaff()
-    ).get(`/admin/students/${body.id}`);
+    const administrator = await signInStaff();
+    const detail = await administrator.get(`/admin/students/${body.id}`);
 
     expect(detail.body).toMatchObject({
       consentVersion: '1',
@@ -209,6 +208,20 @@ describe('school suggestions', () => {
       { school: 'केन्द्रीय विद्यालय', city: 'Mysuru' },
     ]);
   });
+
+  it.each([
+    ['a zero-width joiner', 'केन्\u200Dद्रीय विद्यालय', 1],
+    ['a vowel sign', 'केन्द्रिय विद्यालय', 2],
+    ['a virama', 'केनद्रीय विद्यालय', 2],
+  ])(
+    'group two names that differ by %s as the class rank does',
+    async (_difference, school, expectedCount) => {
+      await fixtures.createStudent({ school: 'केन्द्रीय विद्यालय' });
+      await fixtures.createStudent({ school });
+
+      expect(await searchSchools('विद्यालय')).toHaveLength(expectedCount);
+    },
+  );
 
   it('are limited to the state', async () => {
     expect(await searchSchools('Green', 'Kerala')).toEqual([]);

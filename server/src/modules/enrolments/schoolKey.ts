@@ -4,7 +4,7 @@ import type { StudentRow } from '../../db/schema/index.ts';
 const UUID_HEX_LENGTH = 32;
 
 /** Keeps letters, digits and combining marks, which are the vowel signs of Indian scripts. */
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   return name
     .normalize('NFKC')
     .toLowerCase()
