@@ -34,13 +34,26 @@ function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 }
 
-function getIdentifierCounters(
+/** A known device shares no counter with other callers, so their requests cannot exhaust its codes. */
+function getKnownDeviceCounters(
   { purpose, identifier }: ChallengeSubject,
-  knownDeviceId?: string,
+  deviceId: string,
 ): Counter[] {
   return [
-    ['codesPerHour', purpose, identifier, knownDeviceId],
-    ['codesPerDay', purpose, identifier, knownDeviceId],
+    ['codesPerHour', purpose, identifier, 'device', deviceId],
+    ['codesPerDay', purpose, identifier, 'device', deviceId],
+  ];
+}
+
+/** One IP address can use only a part of the identifier's codes, whose total bounds the guesses. */
+function getNewDeviceCounters(
+  { purpose, identifier }: ChallengeSubject,
+  ipAddress: string | undefined,
+): Counter[] {
+  return [
+    ['codesPerHour', purpose, identifier, 'address', ipAddress],
+    ['codesPerDay', purpose, identifier, 'address', ipAddress],
+    ['codesPerIdentifier', purpose, identifier],
   ];
 }
 
@@ -80,11 +93,13 @@ export async function sendChallenge(
   deviceId?: string,
 ): Promise<CodeChallenge> {
   const { config, database } = dependencies;
-  // A known device shares no counter with other callers, so their requests cannot exhaust its codes.
   const counters: Counter[] =
     deviceId && (await isKnownDevice(database, subject.identifier, deviceId))
-      ? getIdentifierCounters(subject, deviceId)
-      : [...getIdentifierCounters(subject), ['codesPerAddress', request.ip]];
+      ? getKnownDeviceCounters(subject, deviceId)
+      : [
+          ...getNewDeviceCounters(subject, request.ip),
+          ['codesPerAddress', request.ip],
+        ];
   await assertResendDelayElapsed(database, subject, now);
   await assertBelowLimits(dependencies, counters);
   await incrementCounters(dependencies, counters);
@@ -146,7 +161,7 @@ function createExpiredCodeError(): ValidationError {
 
 /** Deletes and returns the challenge when `code` is its code. */
 export async function consumeChallenge(
-  { dependencies, now }: AuthContext,
+  { dependencies, now, request }: AuthContext,
   purpose: CodePurpose,
   { challengeId, code }: CodeAnswer,
 ): Promise<CodeChallengeRow> {
@@ -187,6 +202,9 @@ export async function consumeChallenge(
   if (rowCount === 0) {
     throw createExpiredCodeError();
   }
-  await resetCounters(dependencies, getIdentifierCounters(challenge));
+  await resetCounters(
+    dependencies,
+    getNewDeviceCounters(challenge, request.ip),
+  );
   return challenge;
 }

@@ -16,7 +16,8 @@ const RATE_LIMITS = {
   wrongPasswordsPerStaffMember: { points: 50, duration: 15 * MINUTE_SECONDS },
   certificatesPerHour: { points: 60, duration: HOUR_SECONDS },
   codesPerHour: { points: 6, duration: HOUR_SECONDS },
-  codesPerDay: { points: 15, duration: 24 * HOUR_SECONDS },
+  codesPerDay: { points: 10, duration: 24 * HOUR_SECONDS },
+  codesPerIdentifier: { points: 30, duration: 24 * HOUR_SECONDS },
   codesPerAddress: { points: 600, duration: HOUR_SECONDS },
   dataExports: { points: 10, duration: HOUR_SECONDS },
 };
