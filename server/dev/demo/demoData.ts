@@ -78,7 +78,7 @@ export async function loadStarterMocks(
 }
 
 /** 10:00 IST on the day that is `dayCount` days after `now`. */
-function calculateMorning(now: Date, dayCount: number): Date {
+function calculateStartsAt(now: Date, dayCount: number): Date {
   return new Date(addDays(now, dayCount).setUTCHours(4, 30, 0, 0));
 }
 
@@ -91,18 +91,18 @@ function planSessions(
   const { examCode } = mock;
   const isTestClass = mock.classLevel === TEST_CLASS;
   const openedAt = subMinutes(startOfMinute(now), 10);
-  const open = {
+  const openSession = {
     mock,
     windowMinutes: OPEN_WINDOW_MINUTES,
     proctored: false,
     enrolsTestStudent: isTestClass,
   };
   const sessionsByExamCode: Record<string, PlannedSession[]> = {
-    MATH: [{ ...open, name: 'open', startsAt: openedAt }],
+    MATH: [{ ...openSession, name: 'open', startsAt: openedAt }],
     SCI: isTestClass
       ? [
           {
-            ...open,
+            ...openSession,
             name: 'open, proctored',
             startsAt: addMinutes(openedAt, 4),
             proctored: true,
@@ -111,7 +111,7 @@ function planSessions(
       : [],
     CYBER: [
       {
-        ...open,
+        ...openSession,
         name: 'quick result',
         startsAt: addMinutes(openedAt, 8),
         enrolsTestStudent: false,
@@ -120,7 +120,7 @@ function planSessions(
     GK: isTestClass
       ? [
           {
-            ...open,
+            ...openSession,
             name: 'starts soon',
             startsAt: addMinutes(now, 30),
             windowMinutes: 30,
@@ -129,15 +129,15 @@ function planSessions(
         ]
       : [],
   };
-  const upcoming = {
+  const upcomingSession = {
     name: 'upcoming',
     mock,
-    startsAt: calculateMorning(now, 8 + 7 * examIndex),
+    startsAt: calculateStartsAt(now, 8 + 7 * examIndex),
     windowMinutes: 30,
     proctored: true,
     enrolsTestStudent: isTestClass && examCode === 'ENG',
   };
-  return [upcoming, ...(sessionsByExamCode[examCode] ?? [])];
+  return [upcomingSession, ...(sessionsByExamCode[examCode] ?? [])];
 }
 
 async function createPastSessions(
@@ -158,7 +158,7 @@ async function createPastSessions(
     const demoSession = {
       name: 'past',
       mock,
-      startsAt: calculateMorning(clock.getNow(), -ageDays),
+      startsAt: calculateStartsAt(clock.getNow(), -ageDays),
       windowMinutes: 15,
       proctored,
     };

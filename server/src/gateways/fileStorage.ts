@@ -38,7 +38,7 @@ export function limitConcurrency(
 // The callback version takes less CPU than that of node:fs/promises.
 const writeBytes = promisify(writeFile);
 
-function ignoreMissingPath(error: NodeJS.ErrnoException): undefined {
+function rethrowUnlessMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') {
     throw error;
   }
@@ -51,7 +51,7 @@ async function writeNewFile(
 ): Promise<void> {
   await writeBytes(filePath, bytes).catch(
     async (error: NodeJS.ErrnoException) => {
-      ignoreMissingPath(error);
+      rethrowUnlessMissing(error);
       await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
       await writeBytes(filePath, bytes);
     },
@@ -60,7 +60,7 @@ async function writeNewFile(
 
 /** A crash or a full disk can leave an empty file, which a repeated upload must replace. */
 async function hasContent(filePath: string): Promise<boolean> {
-  const stats = await stat(filePath).catch(ignoreMissingPath);
+  const stats = await stat(filePath).catch(rethrowUnlessMissing);
   return Boolean(stats?.size);
 }
 

@@ -24,5 +24,18 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1).max(maxLength);
 }
 
+/** One line of text in any script, with runs of white space collapsed. */
+export function createNameSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(text => text.normalize().replace(/\s+/g, ' ').trim())
+    .max(maxLength)
+    .refine(text => /\p{Letter}/u.test(text), 'expected at least one letter')
+    .refine(
+      text => !/[\p{Control}\p{Bidi_Control}]/u.test(text),
+      'expected no control character',
+    );
+}
+
 /** The reason that a staff member gives for a change. */
 export const reasonSchema = createTextSchema(500);

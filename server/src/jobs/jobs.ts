@@ -1,7 +1,7 @@
 import type { Dependencies } from '../dependencies.ts';
 import { autoSubmitOverdueAttempts } from '../modules/attempts/autoSubmit.ts';
-import { markAbsentEnrolments } from '../modules/enrolments/absence.ts';
 import { deleteExpiredCredentials } from '../modules/auth/auth.jobs.ts';
+import { markAbsentEnrolments } from '../modules/enrolments/absence.ts';
 import { deleteExpiredSnapshots } from '../modules/proctoring/retention.ts';
 import { flagSharedAccounts } from '../modules/proctoring/sharedAccounts.ts';
 import { sendDuePushes } from '../modules/push/push.jobs.ts';

@@ -29,7 +29,7 @@ beforeEach(() => {
   sendMail.mockRejectedValue(new Error('550 <lakshmi@example.com> unknown'));
 });
 
-it('tells the app its settings, and that SMS is unavailable', async () => {
+it('returns the app settings of a server without an SMS gateway', async () => {
   const response = await anonymousClient.get('/app-config');
 
   expect(response.body).toEqual({

@@ -52,13 +52,21 @@ it('puts a snapshot in the bucket with a signed request', async () => {
   expect(storeRequest.headers.authorization).toContain('Credential=test-key/');
 });
 
-it('scores answers while the store hangs, and asks for the snapshot again when it fails', async () => {
+it('accepts a submit while the store hangs', async () => {
   const { candidate, upload, storeResponse } = await startUpload();
 
   const { body } = await candidate.submitAttempt(3);
-  storeResponse.writeHead(403).end();
+  storeResponse.end();
+  await upload;
 
   expect(body.status).toBe('submitted');
+});
+
+it('asks for the snapshot again when the store refuses it', async () => {
+  const { upload, storeResponse } = await startUpload();
+
+  storeResponse.writeHead(403).end();
+
   expect(await upload).toMatchObject({
     status: 503,
     headers: { 'retry-after': '30' },

@@ -23,8 +23,8 @@ export interface JsonSchema {
 export type KnownValues = Record<string, unknown>;
 
 const WRONG_TYPE_VALUES = [undefined, null, true, 1.5, 'text', [], {}];
-const ODD_NUMBERS = [0, -1, 0.001, 2 ** 15, 2 ** 31, 2 ** 53 - 1, -1e308];
-const ODD_STRINGS = [
+const EDGE_CASE_NUMBERS = [0, -1, 0.001, 2 ** 15, 2 ** 31, 2 ** 53 - 1, -1e308];
+const EDGE_CASE_STRINGS = [
   '',
   ' ',
   '\0',
@@ -35,17 +35,17 @@ const ODD_STRINGS = [
   '__proto__',
   'अ😀',
 ];
-const ODD_DATES = [
+const EDGE_CASE_DATES = [
   '0000-01-01',
   '1970-01-01',
   '2027-02-30',
   '2999-12-31',
   '9999-12-31',
 ];
-const ODD_STRINGS_BY_FORMAT: Record<string, string[]> = {
+const EDGE_CASE_STRINGS_BY_FORMAT: Record<string, string[]> = {
   uuid: ['11111111-1111-4111-8111-111111111111'],
-  date: ODD_DATES,
-  'date-time': ODD_DATES.map(date => `${date}T23:59:59+23:59`),
+  date: EDGE_CASE_DATES,
+  'date-time': EDGE_CASE_DATES.map(date => `${date}T23:59:59+23:59`),
 };
 
 /** Follows a reference, merges an intersection, and takes the first member of a union. */
@@ -150,14 +150,14 @@ export function listMutations(
     }
     case 'integer':
     case 'number':
-      return commonValues.concat(ODD_NUMBERS);
+      return commonValues.concat(EDGE_CASE_NUMBERS);
     case 'boolean':
       return commonValues.concat(false);
     default:
       return commonValues.concat(
         schema.enum ??
-          ODD_STRINGS_BY_FORMAT[schema.format ?? ''] ??
-          ODD_STRINGS,
+          EDGE_CASE_STRINGS_BY_FORMAT[schema.format ?? ''] ??
+          EDGE_CASE_STRINGS,
       );
   }
 }

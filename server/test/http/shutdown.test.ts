@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { expect, it } from 'vitest';
 import { startHttpServer } from '../../src/http/listen.ts';
 
-it('finishes a request in progress on a keep-alive connection, and then refuses the next', async () => {
+async function closeDuringRequest() {
   const arrivals = new EventEmitter();
   const server = await startHttpServer(
     (_request, response) => arrivals.emit('request', response),
@@ -16,7 +16,18 @@ it('finishes a request in progress on a keep-alive connection, and then refuses 
   const closing = server.close();
   response.end('saved');
   await closing;
+  return { url, reply: await pendingReply };
+}
 
-  expect(await (await pendingReply).text()).toBe('saved');
+it('finishes a request in progress', async () => {
+  const { reply } = await closeDuringRequest();
+
+  expect(await reply.text()).toBe('saved');
+});
+
+it('refuses the next request of a keep-alive client', async () => {
+  const { url, reply } = await closeDuringRequest();
+  await reply.text();
+
   await expect(fetch(url)).rejects.toThrow('fetch failed');
 });

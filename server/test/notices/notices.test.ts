@@ -98,7 +98,6 @@ describe('read state', () => {
     const sibling = await signInNewStudent({ accountId: student.accountId });
 
     await client.post(`/notices/${id}/read`).expect(204);
-    await client.post(`/notices/${id}/read`).expect(204);
 
     expect((await client.get('/notices')).body).toMatchObject({
       items: [{ isRead: true }],
@@ -108,6 +107,14 @@ describe('read state', () => {
       items: [{ isRead: false }],
       unreadCount: 1,
     });
+  });
+
+  it('accepts a repeated request', async () => {
+    const { id } = await fixtures.createNotice();
+    const client = await signInNewStudent();
+    await client.post(`/notices/${id}/read`).expect(204);
+
+    expect((await client.post(`/notices/${id}/read`)).status).toBe(204);
   });
 
   it('is not set on a scheduled notice by marking all as read', async () => {

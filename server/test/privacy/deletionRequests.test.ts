@@ -250,9 +250,10 @@ describe('withdrawal', () => {
     const request = await requestAccountDeletion();
     await client.delete(`/deletion-requests/${request.id}`);
 
-    const response = await (
-      await signInStaff()
-    ).post(`/admin/deletion-requests/${request.id}/complete`);
+    const administrator = await signInStaff();
+    const response = await administrator.post(
+      `/admin/deletion-requests/${request.id}/complete`,
+    );
 
     expect(response).toMatchObject({
       status: 409,
@@ -266,7 +267,8 @@ it('lists pending requests for an administrator by due date, with the students t
   clock.setTime('2027-01-18T04:30:00Z');
   await requestDeletion();
 
-  const { body } = await (await signInStaff()).get('/admin/deletion-requests');
+  const administrator = await signInStaff();
+  const { body } = await administrator.get('/admin/deletion-requests');
 
   expect(body.items).toMatchObject([
     {

@@ -284,11 +284,8 @@ describe('a failed delivery', () => {
   it('is not retried once the notice is deleted', async () => {
     pushService.response = { status: 503 };
     const { id } = await publishNotice();
-    await (
-      await server.signInStaff()
-    )
-      .delete(`/admin/notices/${id}`)
-      .expect(204);
+    const administrator = await server.signInStaff();
+    await administrator.delete(`/admin/notices/${id}`).expect(204);
 
     await runJobsAfterMinutes(1);
 

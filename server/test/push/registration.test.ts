@@ -149,11 +149,8 @@ describe('a registration is refused', () => {
 describe('with two registered devices', () => {
   beforeEach(async () => {
     await device.registerToken(pushService.createSubscription()).expect(204);
-    await (
-      await signInDevice(server, student)
-    )
-      .registerToken(subscription)
-      .expect(204);
+    const otherDevice = await signInDevice(server, student);
+    await otherDevice.registerToken(subscription).expect(204);
   });
 
   it("sign-out removes only that device's subscription", async () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { staffRole } from '../../db/schema/index.ts';
+import { createNameSchema } from '../../http/schemas.ts';
 import {
   codeAnswerSchema,
   newPasswordSchema,
@@ -7,7 +8,6 @@ import {
   passwordSchema,
 } from '../auth/auth.schemas.ts';
 import { emailSchema } from '../auth/identifier.ts';
-import { createNameSchema } from '../students/students.schemas.ts';
 
 const staffRoleSchema = z.enum(staffRole.enumValues).meta({ id: 'StaffRole' });
 const newStaffPasswordSchema = newPasswordSchema.min(12);

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { classLevelSchema, idSchema } from '../../http/schemas.ts';
+import {
+  classLevelSchema,
+  createNameSchema,
+  idSchema,
+} from '../../http/schemas.ts';
 import { deletionRequestSchema } from '../privacy/privacy.schemas.ts';
 import { INDIAN_STATES } from './indianStates.ts';
 
@@ -9,19 +13,6 @@ export const CONSENT_NOTICE_VERSION = '1';
 export const indianStateSchema = z
   .enum(INDIAN_STATES)
   .meta({ id: 'IndianState' });
-
-/** One line of text in any script, with runs of white space collapsed. */
-export function createNameSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(text => text.normalize().replace(/\s+/g, ' ').trim())
-    .max(maxLength)
-    .refine(text => /\p{Letter}/u.test(text), 'expected at least one letter')
-    .refine(
-      text => !/[\p{Control}\p{Bidi_Control}]/u.test(text),
-      'expected no control character',
-    );
-}
 
 const profileSchema = z.object({
   name: createNameSchema(80),
