@@ -21,13 +21,13 @@ interface ChipGroupProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-interface ChipProps {
+export interface ChoiceProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+function Chip({ label, isSelected, onPress }: ChoiceProps): ReactElement {
   const styles = useStyles();
   const selectionRef = useSelectionRef(isSelected);
   return (

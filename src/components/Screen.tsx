@@ -1,9 +1,10 @@
 import {
   useContext,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
-  type Ref,
+  type RefObject,
 } from 'react';
 import {
   StyleSheet,
@@ -32,7 +33,7 @@ import {
 import { OfflineBanner } from './OfflineBanner';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import {
-  RailWidthContext,
+  SidePaneWidthContext,
   ScreenLayoutContext,
   TabBarHeightContext,
 } from './screenLayout';
@@ -40,6 +41,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 /** Keeps a focused field's error and the button after it above the keyboard. */
 const KEYBOARD_CLEARANCE = 136;
+/** Keeps a field's label visible above a view that is scrolled to. */
+const LABEL_CLEARANCE = 64;
 
 interface ScreenProps extends TitleBarProps {
   children: ReactNode;
@@ -58,7 +61,7 @@ interface ScreenProps extends TitleBarProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollViewRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
 export function Screen({
@@ -72,7 +75,7 @@ export function Screen({
   contentKey,
   onRefresh,
   contentStyle,
-  scrollViewRef,
+  scrollViewRef: externalScrollViewRef,
   ...headerProps
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -80,10 +83,24 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { isWide } = useBreakpoint();
   const availableWidth =
-    useWindowDimensions().width - useContext(RailWidthContext);
+    useWindowDimensions().width - useContext(SidePaneWidthContext);
   const bottomInset = insets.bottom + (useContext(TabBarHeightContext) ?? 0);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const ownScrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = externalScrollViewRef ?? ownScrollViewRef;
+  // Stays null in a browser, which scrolls a focused element into view itself.
+  const contentRef = useRef<View>(null);
+
+  function scrollToView(view: View): void {
+    if (contentRef.current) {
+      view.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, y - LABEL_CLEARANCE),
+        }),
+      );
+    }
+  }
 
   // Padding centres the content, so that the whole window scrolls it.
   const calculatePadding = (maxWidth: ContentWidth): number =>
@@ -106,6 +123,7 @@ export function Screen({
         paddingBottom,
         isScrollable,
         refreshControl,
+        scrollToView,
       }}
     >
       <View role="main" style={styles.screen}>
@@ -125,6 +143,7 @@ export function Screen({
           <KeyboardAwareScrollView
             key={contentKey}
             ref={scrollViewRef}
+            innerViewRef={contentRef as RefObject<View>}
             tabIndex={0}
             bottomOffset={Math.max(
               KEYBOARD_CLEARANCE,

@@ -12,18 +12,16 @@ const THUMB_TRANSITION = {
 
 export interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'leading'
+  'title' | 'subtitle' | 'icon'
 > {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch, so its label is part of the touch target. */
 export function SwitchRow({
   value,
   onChange,
-  isDisabled = false,
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
@@ -33,19 +31,12 @@ export function SwitchRow({
       aria-label={rowProps.title}
       aria-checked={value}
       accessibilityHint={rowProps.subtitle}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
     >
       <ListRow
         {...rowProps}
         trailing={
-          <View
-            style={[
-              styles.track,
-              value && styles.trackOn,
-              isDisabled && styles.disabled,
-            ]}
-          >
+          <View style={[styles.track, value && styles.trackOn]}>
             <AnimatedView
               style={[styles.thumb, value && styles.thumbOn, THUMB_TRANSITION]}
             />
@@ -64,7 +55,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.secondaryText,
   },
   trackOn: { backgroundColor: colors.primary },
-  disabled: { opacity: 0.5 },
   thumb: {
     width: 22,
     height: 22,

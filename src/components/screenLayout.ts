@@ -1,8 +1,8 @@
 import { createContext, type ReactElement } from 'react';
-import type { RefreshControlProps } from 'react-native';
+import type { RefreshControlProps, View } from 'react-native';
 
-/** The width that the side rail takes from the window. */
-export const RailWidthContext = createContext(0);
+/** The width that the side rail or the brand pane takes from the window. */
+export const SidePaneWidthContext = createContext(0);
 
 /** The height that the floating tab bar covers; undefined outside the tabs. */
 export const TabBarHeightContext = createContext<number | undefined>(undefined);
@@ -13,9 +13,10 @@ export interface ScreenLayout {
   paddingBottom: number;
   isScrollable: boolean;
   refreshControl?: ReactElement<RefreshControlProps>;
+  scrollToView?: (view: View) => void;
 }
 
-/** Provided by `Screen` to the lists and columns inside it. */
+/** Provided by `Screen` to the lists, columns and fields inside it. */
 export const ScreenLayoutContext = createContext<ScreenLayout>({
   contentWidth: 0,
   paddingHorizontal: 0,

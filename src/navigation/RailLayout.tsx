@@ -1,18 +1,18 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RailWidthContext } from '../components/screenLayout';
+import { SidePaneWidthContext } from '../components/screenLayout';
 import { useBreakpoint } from '../theme';
 import { RAIL_WIDTH, SideRail } from './SideRail';
 
 function RailLayout({ children }: PropsWithChildren): ReactElement {
   const { isWide } = useBreakpoint();
   return (
-    <RailWidthContext value={isWide ? RAIL_WIDTH : 0}>
+    <SidePaneWidthContext value={isWide ? RAIL_WIDTH : 0}>
       <View style={styles.layout}>
         {isWide && <SideRail />}
         <View style={styles.screen}>{children}</View>
       </View>
-    </RailWidthContext>
+    </SidePaneWidthContext>
   );
 }
 

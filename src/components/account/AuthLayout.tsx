@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, useBreakpoint } from '../../theme';
 import { Screen } from '../Screen';
-import { RailWidthContext } from '../screenLayout';
+import { SidePaneWidthContext } from '../screenLayout';
 import { BrandPane } from './BrandPane';
 
 const BRAND_PANE_FRACTION = 0.45;
@@ -21,7 +21,7 @@ export function AuthLayout({
   const { width } = useWindowDimensions();
   const paneWidth = isWide ? Math.round(width * BRAND_PANE_FRACTION) : 0;
   return (
-    <RailWidthContext value={paneWidth}>
+    <SidePaneWidthContext value={paneWidth}>
       <View style={styles.panes}>
         {isWide && <BrandPane width={paneWidth} />}
         <Screen
@@ -32,7 +32,7 @@ export function AuthLayout({
           {children}
         </Screen>
       </View>
-    </RailWidthContext>
+    </SidePaneWidthContext>
   );
 }
 

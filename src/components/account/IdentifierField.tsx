@@ -38,7 +38,6 @@ export function IdentifierField<Values extends FieldValues>(
       autoCorrect={false}
       inputMode="email"
       enterKeyHint="next"
-      submitBehavior="submit"
       maxLength={MAX_LENGTHS.identifier}
       {...props}
     />

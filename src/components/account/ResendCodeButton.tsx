@@ -23,15 +23,15 @@ export function ResendCodeButton({
   const { deviceId, services } = useRuntime();
   // The wall clock keeps running while the user reads the code in another app.
   const { getWallTime } = services.deviceClock;
-  const [now, setNow] = useState(getWallTime);
-  const [sentAt, setSentAt] = useState(now);
-  const remainingSec = resendAfterSeconds - (now - sentAt) / 1000;
+  const [nowMs, setNowMs] = useState(getWallTime);
+  const [sentAtMs, setSentAtMs] = useState(nowMs);
+  const remainingSec = resendAfterSeconds - (nowMs - sentAtMs) / 1000;
   const resendMutation = useMutation({
     mutationFn: () =>
       api.post('/auth/otp/send', { body: { challengeId, deviceId } }),
     onSuccess() {
-      setSentAt(getWallTime());
-      setNow(getWallTime());
+      setSentAtMs(getWallTime());
+      setNowMs(getWallTime());
       showToast(t('auth.code.resent'));
       onResent();
     },
@@ -39,7 +39,7 @@ export function ResendCodeButton({
   });
 
   useEffect(() => {
-    const interval = setInterval(() => setNow(getWallTime()), 1000);
+    const interval = setInterval(() => setNowMs(getWallTime()), 1000);
     return () => clearInterval(interval);
   }, [getWallTime]);
 

@@ -31,7 +31,8 @@ export function DateField<Values extends FieldValues, Output = Values>({
         style={[
           styles.box,
           fieldState.invalid && styles.invalidBox,
-          isFocused && styles.focusedBox,
+          isFocused &&
+            (fieldState.invalid ? styles.focusedInvalidBox : styles.focusedBox),
         ]}
       >
         <input

@@ -1,28 +1,35 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useId, type ReactElement, type Ref } from 'react';
+import {
+  useContext,
+  useId,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { ScreenLayoutContext } from '../screenLayout';
 import { Touchable } from '../Touchable';
 import { useFieldStyles } from './Field';
 
 interface PickerBoxProps {
   label: string;
   valueText: string | undefined;
-  placeholder?: string;
   icon: LucideIcon;
   isInvalid: boolean;
   isDisabled?: boolean;
   onPress: () => void;
-  ref: Ref<View>;
+  /** The form focuses its first invalid field through this. */
+  ref: Ref<{ focus: () => void }>;
 }
 
 /** A button that looks like an input and opens a picker. */
 export function PickerBox({
   label,
   valueText,
-  placeholder,
   icon,
   isInvalid,
   isDisabled,
@@ -32,9 +39,20 @@ export function PickerBox({
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const valueId = useId();
+  const viewRef = useRef<View>(null);
+  const { scrollToView } = useContext(ScreenLayoutContext);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (viewRef.current) {
+        viewRef.current.focus();
+        // On a phone, focus() scrolls only to a text input.
+        scrollToView?.(viewRef.current);
+      }
+    },
+  }));
   return (
     <Touchable
-      ref={ref}
+      ref={viewRef}
       aria-label={label}
       aria-describedby={valueId}
       accessibilityValue={{ text: valueText }}
@@ -55,7 +73,7 @@ export function PickerBox({
         color={valueText ? 'text' : 'secondaryText'}
         style={styles.value}
       >
-        {valueText ?? placeholder ?? t('common.choose')}
+        {valueText ?? t('common.choose')}
       </AppText>
       <Icon icon={icon} />
     </Touchable>

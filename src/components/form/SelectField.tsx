@@ -12,7 +12,6 @@ interface SelectFieldProps<
   Output,
 > extends FieldProps<Values, Output> {
   options: readonly ChoiceOption<string | number>[];
-  placeholder?: string;
   isSearchable?: boolean;
   isDisabled?: boolean;
 }
@@ -23,7 +22,6 @@ export function SelectField<Values extends FieldValues, Output = Values>({
   label,
   hint,
   options,
-  placeholder,
   isSearchable,
   isDisabled,
 }: SelectFieldProps<Values, Output>): ReactElement {
@@ -35,7 +33,6 @@ export function SelectField<Values extends FieldValues, Output = Values>({
         ref={field.ref}
         label={label}
         valueText={options.find(option => option.value === field.value)?.label}
-        placeholder={placeholder}
         icon={isDisabled ? Lock : ChevronDown}
         isInvalid={fieldState.invalid}
         isDisabled={isDisabled}

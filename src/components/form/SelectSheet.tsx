@@ -2,11 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
-import type { ChoiceOption } from '../ChipGroup';
+import type { ChoiceOption, ChoiceProps } from '../ChipGroup';
 import { Icon } from '../Icon';
+import { SelectionScrollView, useSelectionRef } from '../SelectionScrollView';
 import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 import { TextBox } from './TextBox';
@@ -19,6 +20,25 @@ interface SelectSheetProps<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   isSearchable?: boolean;
+}
+
+function OptionRow({ label, isSelected, onPress }: ChoiceProps): ReactElement {
+  const styles = useStyles();
+  const selectionRef = useSelectionRef(isSelected);
+  return (
+    <Touchable
+      ref={selectionRef}
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selectedOption]}
+    >
+      <AppText variant={isSelected ? 'button' : 'lead'} style={styles.label}>
+        {label}
+      </AppText>
+      {isSelected && <Icon icon={Check} />}
+    </Touchable>
+  );
 }
 
 /** A single choice among up to a few dozen options. Choosing one closes the sheet. */
@@ -34,10 +54,10 @@ export function SelectSheet<Value extends string | number>({
   const { t } = useTranslation();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
+  const searchTerm = searchText.trim().toLowerCase();
   // The value is searched too, so that Latin letters find an option with a Hindi label.
   const matches = options.filter(option =>
-    `${option.label} ${option.value}`.toLowerCase().includes(query),
+    `${option.label} ${option.value}`.toLowerCase().includes(searchTerm),
   );
   return (
     <Sheet
@@ -57,34 +77,22 @@ export function SelectSheet<Value extends string | number>({
           onChangeText={setSearchText}
         />
       )}
-      <ScrollView
+      <SelectionScrollView
         keyboardShouldPersistTaps="handled"
         style={isSearchable && styles.searchResults}
       >
         <View role="radiogroup" aria-label={title}>
-          {matches.map(option => {
-            const isSelected = option.value === value;
-            return (
-              <Touchable
-                key={option.value}
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => {
-                  onChange(option.value);
-                  onClose();
-                }}
-                style={[styles.option, isSelected && styles.selectedOption]}
-              >
-                <AppText
-                  variant={isSelected ? 'button' : 'lead'}
-                  style={styles.label}
-                >
-                  {option.label}
-                </AppText>
-                {isSelected && <Icon icon={Check} />}
-              </Touchable>
-            );
-          })}
+          {matches.map(option => (
+            <OptionRow
+              key={option.value}
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => {
+                onChange(option.value);
+                onClose();
+              }}
+            />
+          ))}
         </View>
         {matches.length === 0 && (
           <AppText
@@ -95,7 +103,7 @@ export function SelectSheet<Value extends string | number>({
             {t('common.noMatches')}
           </AppText>
         )}
-      </ScrollView>
+      </SelectionScrollView>
     </Sheet>
   );
 }

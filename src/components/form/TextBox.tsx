@@ -29,7 +29,6 @@ export function TextBox({
         styles.box,
         isInvalid && styles.invalidBox,
         isFocused && (isInvalid ? styles.focusedInvalidBox : styles.focusedBox),
-        inputProps.readOnly && styles.disabledBox,
       ]}
     >
       {prefix}
@@ -39,6 +38,10 @@ export function TextBox({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.text}
+        // The keyboard stays open while the focus moves to the next field.
+        submitBehavior={
+          inputProps.enterKeyHint === 'next' ? 'submit' : undefined
+        }
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -13,7 +13,7 @@ import { useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../Icon';
-import { RailWidthContext } from '../screenLayout';
+import { SidePaneWidthContext } from '../screenLayout';
 
 const ICONS = [
   Atom,
@@ -29,19 +29,21 @@ const ICONS = [
   DraftingCompass,
 ];
 const CELL_SIZE = 66;
+const ICON_OFFSET_PER_ROW = 6;
 const ROW_OPACITIES = [0.22, 0.14, 0.06, 0.03];
 
 /** School doodles that fade out below the top of the screen. */
 export function DoodlePattern(): ReactElement {
   const { top } = useSafeAreaInsets();
-  const width = useWindowDimensions().width - useContext(RailWidthContext);
+  const width = useWindowDimensions().width - useContext(SidePaneWidthContext);
   const columnCount = Math.round(width / CELL_SIZE);
   return (
     <View aria-hidden style={[styles.pattern, { top }]}>
       {ROW_OPACITIES.map((opacity, rowIndex) => (
         <View key={opacity} style={[styles.row, { opacity }]}>
           {Array.from({ length: columnCount }, (_, columnIndex) => {
-            const index = rowIndex * 6 + columnIndex;
+            const index = rowIndex * ICON_OFFSET_PER_ROW + columnIndex;
+            // The angle varies from -20° to 19°, and is the same on every render.
             const transform = [
               { translateY: columnIndex % 2 === 0 ? -7 : 7 },
               { rotate: `${((index * 17) % 40) - 20}deg` },

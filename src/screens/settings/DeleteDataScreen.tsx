@@ -20,13 +20,23 @@ import { credentialsFormSchema } from '../../services/account/formSchemas';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { RequestDeletionScreen } from './RequestDeletionScreen';
 
-/** The public page that requests an account's deletion without the app and without a session. */
-export function DeleteDataScreen({
+/** The public deletion page, which works without the app and without a session. */
+export function DeleteDataScreen(
+  props: RootScreenProps<'DeleteData'>,
+): ReactElement {
+  const isSignedIn = useAccount(state => state.account !== null);
+  return isSignedIn ? (
+    <RequestDeletionScreen />
+  ) : (
+    <SignedOutDeletionScreen {...props} />
+  );
+}
+
+function SignedOutDeletionScreen({
   navigation,
 }: RootScreenProps<'DeleteData'>): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
-  const isSignedIn = useAccount(state => state.account !== null);
   const setDeletionReceipt = usePreferencesStore(
     state => state.setDeletionReceipt,
   );
@@ -45,9 +55,6 @@ export function DeleteDataScreen({
     }
   });
 
-  if (isSignedIn) {
-    return <RequestDeletionScreen />;
-  }
   return (
     <Screen title={t('navigation.titles.DeleteData')} width="form">
       <AppText variant="lead">{t('deletion.publicIntro')}</AppText>
