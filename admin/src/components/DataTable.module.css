@@ -69,6 +69,12 @@
   }
 }
 
+@media (width >= 48em) {
+  .cell[data-align='right'] + .cell:not([data-align]) {
+    padding-left: var(--mantine-spacing-md);
+  }
+}
+
 @media (width < 48em) {
   .stackingTable,
   .stackingTable tbody {
@@ -88,7 +94,7 @@
   }
 
   .stackingTable .cell {
-    flex: 1 1 0;
+    flex: 1 1 26%;
     min-width: fit-content;
     padding: 0;
     text-align: left;
@@ -105,6 +111,7 @@
   }
 
   .stackingTable .cell[data-kind='actions'] {
+    flex-basis: 0;
     align-self: end;
     text-align: right;
   }

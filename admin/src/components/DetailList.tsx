@@ -1,5 +1,6 @@
 import { DataList } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
+import classes from './DetailList.module.css';
 
 export interface Detail {
   label: string;
@@ -10,10 +11,7 @@ export function DetailList({ details }: { details: Detail[] }): ReactElement {
   return (
     <DataList withDivider gap="xs">
       {details.map(({ label, value }) => (
-        <DataList.Item
-          key={label}
-          style={{ borderColor: 'var(--padak-border)' }}
-        >
+        <DataList.Item key={label} className={classes.item}>
           <DataList.ItemLabel w={120}>{label}</DataList.ItemLabel>
           <DataList.ItemValue miw={0}>{value}</DataList.ItemValue>
         </DataList.Item>

@@ -33,7 +33,9 @@ export function EmptyState({
       py={48}
     >
       {action && (
-        <MantineEmptyState.Actions>{action}</MantineEmptyState.Actions>
+        <MantineEmptyState.Actions style={{ justifyContent: 'center' }}>
+          {action}
+        </MantineEmptyState.Actions>
       )}
     </MantineEmptyState>
   );

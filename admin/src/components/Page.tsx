@@ -9,6 +9,7 @@ interface PageProps {
   subtitle?: ReactNode;
   /** The list that this page belongs to. */
   parent?: { label: string; to: string };
+  status?: ReactNode;
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -18,6 +19,7 @@ export function Page({
   title,
   subtitle,
   parent,
+  status,
   actions,
   children,
 }: PageProps): ReactElement {
@@ -44,8 +46,8 @@ export function Page({
             </Group>
           </Anchor>
         )}
-        <Group justify="space-between" gap="sm">
-          <Box miw={0}>
+        <Group gap="sm">
+          <Box miw={0} mr="auto">
             <Title>{title}</Title>
             {subtitle && (
               <Text component="div" size="xs" c="dimmed">
@@ -53,7 +55,12 @@ export function Page({
               </Text>
             )}
           </Box>
-          {actions && <Group gap="xs">{actions}</Group>}
+          {status}
+          {actions && (
+            <Group gap="xs" w={{ base: '100%', xs: 'auto' }}>
+              {actions}
+            </Group>
+          )}
         </Group>
       </div>
       {children}

@@ -31,7 +31,7 @@ function FormulaImage({
   );
 }
 
-/** Text whose TeX is drawn from the server's SVG. */
+/** Text whose TeX is drawn from the server's SVG. It is one element, so that a flex parent keeps its formulas inline. */
 export function RichText({
   text,
   formulas,
@@ -40,7 +40,7 @@ export function RichText({
   formulas: Schemas['Formulas'];
 }): ReactElement {
   return (
-    <>
+    <span>
       {splitSegments(text).map((segment, index) => {
         if (segment.kind === 'text') {
           return segment.text;
@@ -52,6 +52,6 @@ export function RichText({
           `$${segment.tex}$`
         );
       })}
-    </>
+    </span>
   );
 }

@@ -18,7 +18,7 @@ export function SectionCard({
   return (
     <Card component="section" aria-labelledby={titleId}>
       <Group justify="space-between" align="flex-start" gap="xs" mb="md">
-        <Box flex="1 1 12rem" miw={0}>
+        <Box flex={description ? '1 1 12rem' : 'auto'} miw={0}>
           <Title order={2} id={titleId}>
             {title}
           </Title>

@@ -18,7 +18,7 @@ export function StatCard({
   color,
 }: StatCardProps): ReactElement {
   return (
-    <Card role="group" aria-label={label} padding={14}>
+    <Card role="group" aria-label={label} padding={14} className={classes.card}>
       <Text size="xs" c="dimmed">
         {label}
       </Text>

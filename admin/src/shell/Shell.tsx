@@ -85,7 +85,6 @@ export function Shell(): ReactElement {
         <Burger
           aria-label="Open the menu"
           color="white"
-          opened={isDrawerOpen}
           onClick={drawer.open}
         />
       </Group>

@@ -15,6 +15,10 @@
   cursor: inherit;
 }
 
+.input {
+  text-overflow: ellipsis;
+}
+
 .input:focus,
 .input:focus-within {
   --input-bd-focus: var(--padak-selected-border);
@@ -47,6 +51,10 @@
   white-space: nowrap;
 }
 
+.tabList {
+  gap: 0;
+}
+
 .tab {
   font-weight: 700;
 }
@@ -58,4 +66,29 @@
 .alertBody {
   min-width: 0;
   gap: 0.25rem;
+}
+
+/* Mantine's border is under 3:1 on a card. */
+.choice:not(:checked, :disabled, [data-error], [data-indeterminate]) {
+  border-color: var(--mantine-color-gray-5);
+}
+
+@media (width < 36em) {
+  .tab[data-variant='default'] {
+    flex-grow: 1;
+    padding-inline: 0.125rem;
+  }
+
+  .segmentLabel {
+    padding-inline: 0.25rem;
+  }
+
+  .button {
+    padding-inline: var(--mantine-spacing-sm);
+  }
+
+  /* A row of buttons fills each of its lines. */
+  :global(.mantine-Group-root) > .button:not([data-variant='subtle']) {
+    flex-grow: 1;
+  }
 }

@@ -48,11 +48,15 @@ export const theme = createTheme({
       defaultProps: { variant: 'light', color: 'gray', size: 'lg' },
       classNames: { root: classes.badge },
     },
+    Button: { classNames: { root: classes.button } },
     Card: {
       defaultProps: { withBorder: true, radius: 'lg', shadow: 'xs' },
       classNames: { root: classes.card },
     },
-    Checkbox: { defaultProps: { radius: 'xs' } },
+    Checkbox: {
+      defaultProps: { radius: 'xs' },
+      classNames: { input: classes.choice },
+    },
     CloseButton: { defaultProps: { 'aria-label': 'Close' } },
     Input: { classNames: { input: classes.input } },
     InputWrapper: {
@@ -66,17 +70,24 @@ export const theme = createTheme({
       },
     },
     Menu: {
-      defaultProps: { shadow: 'md', withInitialFocusPlaceholder: false },
+      defaultProps: {
+        shadow: 'md',
+        withInitialFocusPlaceholder: false,
+        // The default portal is outside every landmark.
+        portalProps: { target: 'main' },
+      },
     },
     Modal: {
       defaultProps: { centered: true, radius: 'lg', padding: 'lg' },
       classNames: { title: classes.modalTitle },
     },
+    Radio: { classNames: { radio: classes.choice } },
+    SegmentedControl: { classNames: { label: classes.segmentLabel } },
     Table: {
       defaultProps: { verticalSpacing: 10, horizontalSpacing: 'md' },
       classNames: { thead: classes.tableHeader },
     },
-    Tabs: { classNames: { tab: classes.tab } },
+    Tabs: { classNames: { list: classes.tabList, tab: classes.tab } },
     Text: { defaultProps: { size: 'sm' } },
     Tooltip: {
       defaultProps: {

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { ProblemAlert } from '../Callout';
 import { Dialog } from './Dialog';
+import classes from './FormDialog.module.css';
 
 export interface ActionDialogProps {
   title: string;
@@ -47,6 +48,7 @@ export function FormDialog<Values>({
     <Dialog
       title={title}
       size={width}
+      classNames={{ content: classes.content }}
       onClose={onClose}
       closeOnEscape={isDismissible}
       closeOnClickOutside={isDismissible}
@@ -61,20 +63,22 @@ export function FormDialog<Values>({
       >
         <Stack fz="sm">
           {children}
-          <ProblemAlert error={error} />
-          <Group justify="flex-end" gap="xs" mt="xs">
-            <Button variant="default" onClick={onClose}>
-              {cancelLabel}
-            </Button>
-            <Button
-              type="submit"
-              color={isDestructive ? 'red' : undefined}
-              loading={isSubmitting}
-              disabled={isSubmitDisabled}
-            >
-              {submitLabel}
-            </Button>
-          </Group>
+          <Stack className={classes.footer}>
+            <ProblemAlert error={error} />
+            <Group justify="flex-end" gap="xs">
+              <Button variant="default" onClick={onClose}>
+                {cancelLabel}
+              </Button>
+              <Button
+                type="submit"
+                color={isDestructive ? 'red' : undefined}
+                loading={isSubmitting}
+                disabled={isSubmitDisabled}
+              >
+                {submitLabel}
+              </Button>
+            </Group>
+          </Stack>
         </Stack>
       </form>
     </Dialog>

@@ -70,7 +70,7 @@ function listColumns(
     {
       header: 'What',
       kind: 'title',
-      width: '48%',
+      width: '40%',
       render: entry => <EntrySummary entry={entry} />,
     },
     {

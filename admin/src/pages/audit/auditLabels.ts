@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/types';
 import { formatDateTime } from '../../utils/formatDate';
+import { formatCount } from '../../utils/formatNumber';
 import { capitalizeText, joinParts } from '../../utils/formatText';
 import { getOptionLetter } from '../../utils/optionLetters';
 
@@ -131,12 +132,21 @@ export function listDetails(
 
 /** Names what an entry is about: "Rohan Verma · Mathematics Olympiad · Class 6 · 10 min". */
 export function describeTarget({ student, details }: AuditEntry): string {
-  const { title, email, role, classLevel, questionNumber, minutes } = details;
+  const {
+    title,
+    email,
+    role,
+    classLevel,
+    questionNumber,
+    questionCount,
+    minutes,
+  } = details;
   return joinParts(
     student?.name,
     ...[title, email, role].filter(value => typeof value === 'string'),
     typeof classLevel === 'number' && `Class ${classLevel}`,
     typeof questionNumber === 'number' && `Question ${questionNumber}`,
+    typeof questionCount === 'number' && formatCount(questionCount, 'question'),
     typeof minutes === 'number' && `${minutes} min`,
   );
 }

@@ -37,6 +37,7 @@ const scopeColumn: Column<DeletionRequest> = {
 
 const requestedColumn: Column<DeletionRequest> = {
   header: 'Requested',
+  width: 130,
   render: request => formatDate(request.requestedAt),
 };
 

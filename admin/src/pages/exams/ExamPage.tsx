@@ -33,6 +33,7 @@ function SyllabusTabs({ exam }: { exam: Schemas['Exam'] }): ReactElement {
         const syllabi = items.filter(({ sections }) => sections.length > 0);
         return (
           <Tabs
+            variant="pills"
             value={String(classLevel)}
             onChange={value => setFilters({ classLevel: Number(value) })}
           >

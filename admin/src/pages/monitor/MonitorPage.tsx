@@ -112,18 +112,16 @@ export function MonitorPage(): ReactElement {
           title="Live monitor"
           subtitle={formatSession(session.exam.title, session)}
           parent={{ label: 'All sessions', to: '/monitor' }}
+          status={<StatusBadge {...PHASES[session.phase]} />}
           actions={
-            <>
-              <StatusBadge {...PHASES[session.phase]} />
-              {session.phase !== 'published' && (
-                <Button
-                  leftSection={<ClockPlus size={18} />}
-                  onClick={dialog.open}
-                >
-                  Extra time for everyone…
-                </Button>
-              )}
-            </>
+            session.phase !== 'published' && (
+              <Button
+                leftSection={<ClockPlus size={18} />}
+                onClick={dialog.open}
+              >
+                Extra time for everyone…
+              </Button>
+            )
           }
         >
           <MonitorSummary session={session} />

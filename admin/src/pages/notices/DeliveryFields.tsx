@@ -52,7 +52,7 @@ export function DeliveryFields({
   const exam = exams.find(({ id }) => id === examId) ?? null;
   return (
     <SectionCard title="Audience and time">
-      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+      <SimpleGrid cols={{ base: 1, xs: 2, sm: 1, lg: 2 }}>
         <NativeSelect
           label="Exam"
           {...form.getInputProps('examId')}

@@ -108,7 +108,7 @@ export function NoticeForm({
 
   return (
     <Grid align="flex-start">
-      <Grid.Col span={{ base: 12, lg: 7 }}>
+      <Grid.Col span={{ base: 12, sm: 7 }}>
         <Stack>
           <TextFields form={form} />
           {isPublished ? (
@@ -121,7 +121,7 @@ export function NoticeForm({
           )}
         </Stack>
       </Grid.Col>
-      <Grid.Col span={{ base: 12, lg: 5 }} pos="sticky" top={16}>
+      <Grid.Col span={{ base: 12, sm: 5 }} pos="sticky" top={16}>
         <NoticePreview values={form.values}>
           <ProblemAlert error={error} />
           <Button loading={isSubmitting} onClick={() => handleSubmit()}>

@@ -25,7 +25,7 @@ export function NoticePage(): ReactElement {
             formatDateTime(notice.publishedAt),
           )}
           parent={{ label: 'Notices', to: '/notices' }}
-          actions={<StatusBadge {...getNoticeStatus(notice)} />}
+          status={<StatusBadge {...getNoticeStatus(notice)} />}
         >
           {/* The form copies its initial values once, so it must not start from a cached response. */}
           {noticeQuery.isFetchedAfterMount ? (

@@ -28,8 +28,8 @@
 /* Filled, half filled or empty, so that colour is not the only signal. */
 .stepMark {
   display: block;
-  width: 0.5rem;
-  height: 0.5rem;
+  width: 0.4375rem;
+  height: 0.4375rem;
   border: 1px solid;
   border-radius: 50%;
   color: var(--mantine-color-gray-5);
@@ -52,4 +52,35 @@
   padding: var(--mantine-spacing-sm);
   border: 1px solid var(--padak-border);
   border-radius: var(--mantine-radius-md);
+}
+
+/* Each exam is a heading above the classes for which it is offered. */
+@media (width < 48em) {
+  .readinessTable thead,
+  .readinessTable td:not([data-header]) {
+    display: none;
+  }
+
+  .readinessTable tr {
+    display: grid;
+    grid-template-columns: repeat(5, minmax(0, 1fr));
+    row-gap: 0.25rem;
+  }
+
+  .readinessTable tr + tr {
+    margin-top: var(--mantine-spacing-md);
+  }
+
+  .readinessTable th {
+    grid-column: 1 / -1;
+  }
+
+  .readinessTable td::before {
+    content: attr(data-header);
+    display: block;
+    color: var(--mantine-color-dimmed);
+    font-size: 0.75rem;
+    text-align: center;
+    white-space: nowrap;
+  }
 }

@@ -1,5 +1,6 @@
 import {
   Box,
+  Center,
   SimpleGrid,
   Skeleton,
   ThemeIcon,
@@ -44,7 +45,7 @@ export function PendingTasksCard({
         </Callout>
       ) : (
         <SimpleGrid
-          minColWidth="min(22rem, 100%)"
+          minColWidth="min(21rem, 100%)"
           autoFlow="auto-fit"
           spacing="xs"
         >
@@ -61,7 +62,9 @@ export function PendingTasksCard({
               <Box flex={1} miw={0}>
                 <CellText primary={title} secondary={detail} isBold />
               </Box>
-              <ChevronRight size={18} />
+              <Center visibleFrom="xs">
+                <ChevronRight size={18} />
+              </Center>
             </UnstyledButton>
           ))}
           {(reviewsQuery.isPending || republicationsQuery.isPending) && (

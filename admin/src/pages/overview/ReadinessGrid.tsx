@@ -100,56 +100,54 @@ export function ReadinessGrid({
       description="The dots are syllabus, sample, mock, exam paper and session. Open a cell to finish what is missing."
       actions={legend}
     >
-      <Table.ScrollContainer minWidth={860} type="native" pos="relative">
-        <Table
-          aria-label="Readiness by exam and class"
-          layout="fixed"
-          withRowBorders={false}
-          horizontalSpacing={3}
-          verticalSpacing={3}
-        >
-          <Table.Thead>
-            <Table.Tr>
-              <Table.Th scope="col" w="28%">
-                Exam
+      <Table
+        aria-label="Readiness by exam and class"
+        className={classes.readinessTable}
+        layout="fixed"
+        withRowBorders={false}
+        horizontalSpacing={2}
+        verticalSpacing={2}
+      >
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th scope="col" w={{ base: '24%', lg: '28%' }}>
+              Exam
+            </Table.Th>
+            {listClassLevels().map(classLevel => (
+              <Table.Th key={classLevel} scope="col" ta="center">
+                Class {classLevel}
               </Table.Th>
-              {listClassLevels().map(classLevel => (
-                <Table.Th key={classLevel} scope="col" ta="center">
-                  Class {classLevel}
-                </Table.Th>
-              ))}
-            </Table.Tr>
-          </Table.Thead>
-          <Table.Tbody>
-            {exams.map(exam => (
-              <Table.Tr key={exam.id}>
-                <Table.Th scope="row">
-                  <ExamLabel examCode={exam.code} title={exam.title} />
-                </Table.Th>
-                {listClassLevels().map(classLevel => {
-                  const cell = readiness.find(
-                    entry =>
-                      entry.examId === exam.id &&
-                      entry.classLevel === classLevel,
-                  );
-                  return (
-                    <Table.Td key={classLevel}>
-                      {cell ? (
-                        <ReadinessCell
-                          examTitle={exam.title}
-                          readiness={cell}
-                        />
-                      ) : (
-                        <VisuallyHidden>Not offered</VisuallyHidden>
-                      )}
-                    </Table.Td>
-                  );
-                })}
-              </Table.Tr>
             ))}
-          </Table.Tbody>
-        </Table>
-      </Table.ScrollContainer>
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {exams.map(exam => (
+            <Table.Tr key={exam.id}>
+              <Table.Th scope="row">
+                <ExamLabel examCode={exam.code} title={exam.title} />
+              </Table.Th>
+              {listClassLevels().map(classLevel => {
+                const cell = readiness.find(
+                  entry =>
+                    entry.examId === exam.id && entry.classLevel === classLevel,
+                );
+                return (
+                  <Table.Td
+                    key={classLevel}
+                    data-header={cell && `Class ${classLevel}`}
+                  >
+                    {cell ? (
+                      <ReadinessCell examTitle={exam.title} readiness={cell} />
+                    ) : (
+                      <VisuallyHidden>Not offered</VisuallyHidden>
+                    )}
+                  </Table.Td>
+                );
+              })}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
     </SectionCard>
   );
 }

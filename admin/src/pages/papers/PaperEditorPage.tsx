@@ -13,6 +13,7 @@ import { PaperActions } from './editor/PaperActions';
 import { QuestionsTab } from './editor/QuestionsTab';
 import { KIND_LABELS } from './paperLabels';
 import { usePaper, type Paper } from './paperQueries';
+import { PaperStatusBadge } from './PaperStatusBadge';
 import { PreviewTab } from './preview/PreviewTab';
 import { SettingsTab } from './settings/SettingsTab';
 
@@ -41,6 +42,7 @@ function PaperEditor({ paper }: { paper: Paper }): ReactElement {
         formatCount(paper.questionCount, 'question'),
         formatCount(paper.maxScore, 'mark'),
       )}
+      status={<PaperStatusBadge paper={paper} />}
       actions={<PaperActions paper={paper} />}
     >
       {paper.frozenAt && (

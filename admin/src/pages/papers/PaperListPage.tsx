@@ -33,6 +33,7 @@ const COLUMNS: Column<Schemas['AdminPaperSummary']>[] = [
   {
     header: 'Paper',
     kind: 'title',
+    width: '34%',
     render: paper => (
       <ExamLabel
         examCode={paper.examCode}
@@ -43,6 +44,7 @@ const COLUMNS: Column<Schemas['AdminPaperSummary']>[] = [
   },
   {
     header: 'Type',
+    width: 120,
     render: paper => (
       <CellText
         primary={KIND_LABELS[paper.kind]}

@@ -9,7 +9,7 @@ export function PaperStatusBadge({
   paper: Schemas['AdminPaperSummary'];
 }): ReactElement {
   return (
-    <Group gap={6} wrap="nowrap">
+    <Group gap={6}>
       {paper.publishedAt ? (
         <Badge color="green">Published</Badge>
       ) : (

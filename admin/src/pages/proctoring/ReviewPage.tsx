@@ -56,7 +56,7 @@ export function ReviewPage(): ReactElement {
         <Page
           title="Proctoring review"
           subtitle={formatSession(summary.examTitle, summary)}
-          actions={<PublicationBadge session={summary} />}
+          status={<PublicationBadge session={summary} />}
         >
           <StatGrid>
             <StatCard label="Attempts" value={summary.attemptCount} />

@@ -1,4 +1,4 @@
-import { Badge, Button, Group, NativeSelect, Tabs } from '@mantine/core';
+import { Badge, Button, Group, NativeSelect, Tabs, Text } from '@mantine/core';
 import { Download } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -60,7 +60,10 @@ export function ResultTabs({
             rightSection={
               suspectedKeyCount > 0 && (
                 <Badge color="red" size="md" my={-4}>
-                  {suspectedKeyCount} to check
+                  {suspectedKeyCount}{' '}
+                  <Text span inherit visibleFrom="xs">
+                    to check
+                  </Text>
                 </Badge>
               )
             }
@@ -70,28 +73,32 @@ export function ResultTabs({
           <Tabs.Tab value="ranks">Ranks</Tabs.Tab>
           <Tabs.Tab value="versions">Versions</Tabs.Tab>
         </Tabs.List>
-        <NativeSelect
-          aria-label="Version shown"
-          data={versions.map(option => ({
-            value: option.id,
-            label: getVersionLabel(option),
-          }))}
-          value={version.id}
-          onChange={({ currentTarget: { value } }) =>
-            setFilters({
-              versionId: value === newestVersion.id ? undefined : value,
-            })
-          }
-        />
-        <Button
-          component="a"
-          href={`${API_PREFIX}/admin/result-versions/${version.id}/export`}
-          download
-          variant="default"
-          leftSection={<Download size={16} />}
-        >
-          Export CSV
-        </Button>
+        <Group gap="xs" wrap="nowrap" w={{ base: '100%', xs: 'auto' }}>
+          <NativeSelect
+            flex="1 1 auto"
+            aria-label="Version shown"
+            data={versions.map(option => ({
+              value: option.id,
+              label: getVersionLabel(option),
+            }))}
+            value={version.id}
+            onChange={({ currentTarget: { value } }) =>
+              setFilters({
+                versionId: value === newestVersion.id ? undefined : value,
+              })
+            }
+          />
+          <Button
+            component="a"
+            href={`${API_PREFIX}/admin/result-versions/${version.id}/export`}
+            download
+            flex="none"
+            variant="default"
+            leftSection={<Download size={16} />}
+          >
+            Export CSV
+          </Button>
+        </Group>
       </Group>
       <Tabs.Panel value="scores">
         <ScoreSummary version={version} />

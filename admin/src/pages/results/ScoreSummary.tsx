@@ -71,9 +71,13 @@ export function ScoreSummary({
           series={[{ name: 'count', label: 'Students', color: 'amber.6' }]}
           valueFormatter={count => formatNumber(count)}
           tickLine="none"
+          xAxisProps={{ interval: 'equidistantPreserveStart' }}
           yAxisProps={{ allowDecimals: false, width: 'auto' }}
           barProps={{ radius: [6, 6, 0, 0] }}
-          barChartProps={{ accessibilityLayer: false }}
+          barChartProps={{
+            accessibilityLayer: false,
+            margin: { top: 12, left: 10 },
+          }}
         />
       </SectionCard>
     </Stack>

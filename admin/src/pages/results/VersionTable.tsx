@@ -24,6 +24,7 @@ function listColumns(currentVersion: ResultVersion): Column<ResultVersion>[] {
     },
     {
       header: 'Published',
+      kind: 'text',
       render: ({ publishedAt, publisherName }) => (
         <CellText
           primary={publishedAt && formatDateTime(publishedAt)}

@@ -55,7 +55,7 @@ export function CancelSessionButton({
             <Callout tone="warning">
               This also deletes{' '}
               {formatCount(session.enrolmentCount, 'enrolment')}. To postpone
-              the exam and keep them, change its start instead.
+              the exam instead, change its start.
             </Callout>
           )}
         </ConfirmDialog>

@@ -62,8 +62,8 @@ export function ClassPaperFields({
   }
 
   return (
-    <Stack role="group" aria-label="Classes" gap={4}>
-      <Group mih={36}>
+    <Stack role="group" aria-label="Classes" gap="xs">
+      <Group mih={36} gap="0 1rem">
         <Checkbox
           label={<b>All classes</b>}
           data-path="classLevels"
@@ -88,7 +88,7 @@ export function ClassPaperFields({
           session => session.classLevel === classLevel,
         );
         return (
-          <Group key={classLevel} mih={36} gap="xs">
+          <Group key={classLevel} mih={36} gap="0 0.5rem">
             <Checkbox
               label={`Class ${classLevel}`}
               w={100}

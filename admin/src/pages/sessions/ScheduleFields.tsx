@@ -21,7 +21,7 @@ export function ScheduleFields<Values extends ScheduleValues>({
   const isFixed = hasAttempts || isDisabled;
   return (
     <SectionCard title="Schedule">
-      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+      <SimpleGrid cols={{ base: 1, xs: 2, sm: 1, lg: 2 }}>
         <IstDateTimeInput
           label="Start"
           disabled={isFixed}

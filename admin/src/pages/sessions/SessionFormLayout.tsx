@@ -46,10 +46,10 @@ export function SessionFormLayout({
 }: SessionFormLayoutProps): ReactElement {
   return (
     <Grid align="flex-start">
-      <Grid.Col span={{ base: 12, lg: 8 }}>
+      <Grid.Col span={{ base: 12, sm: 7, lg: 8 }}>
         <Stack>{children}</Stack>
       </Grid.Col>
-      <Grid.Col span={{ base: 12, lg: 4 }} pos="sticky" top={16}>
+      <Grid.Col span={{ base: 12, sm: 5, lg: 4 }} pos="sticky" top={16}>
         <SectionCard title="Timeline">
           {timeline ? (
             <TimelineSummary timeline={timeline} />

@@ -19,11 +19,10 @@ interface SessionProps {
 }
 
 function SessionActions({
-  session: { id, phase, hasAttempts },
+  session: { id, hasAttempts },
 }: SessionProps): ReactElement {
   return (
     <>
-      <StatusBadge {...PHASES[phase]} />
       <Button
         component={Link}
         to={`/monitor/${id}`}
@@ -96,6 +95,7 @@ export function SessionPage(): ReactElement {
             `${formatCount(session.enrolmentCount, 'student')} enrolled`,
           )}
           parent={{ label: 'Sessions', to: '/sessions' }}
+          status={<StatusBadge {...PHASES[session.phase]} />}
           actions={<SessionActions session={session} />}
         >
           <SessionCallout session={session} />

@@ -44,7 +44,11 @@ const COLUMNS: Column<Schemas['StaffMember']>[] = [
   },
   { header: 'Role', render: member => capitalizeText(member.role) },
   { header: 'Status', render: member => <MemberStatus member={member} /> },
-  { header: 'Added', render: member => formatDate(member.createdAt) },
+  {
+    header: 'Added',
+    width: 130,
+    render: member => formatDate(member.createdAt),
+  },
   {
     header: 'Actions',
     kind: 'actions',

@@ -30,6 +30,7 @@ const COLUMNS: Column<Schemas['AdminStudentSummary']>[] = [
   {
     header: 'Student',
     kind: 'title',
+    width: '40%',
     render: ({ name, identifier }) => (
       <PersonLabel name={name} subtitle={identifier} />
     ),

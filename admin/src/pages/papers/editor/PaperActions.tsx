@@ -7,7 +7,6 @@ import { ConfirmDialog } from '../../../components/dialogs/ConfirmDialog';
 import { formatCount } from '../../../utils/formatNumber';
 import { notifyProblem, notifySuccess } from '../../../utils/notify';
 import { usePaperMutationOptions, type Paper } from '../paperQueries';
-import { PaperStatusBadge } from '../PaperStatusBadge';
 import { ExportMenu } from './ExportMenu';
 import { PublishDialog } from './PublishDialog';
 
@@ -81,7 +80,6 @@ export function PaperActions({ paper }: { paper: Paper }): ReactElement {
 
   return (
     <>
-      <PaperStatusBadge paper={paper} />
       <ExportMenu paper={paper} />
       {paper.publishedAt ? (
         <Button variant="default" onClick={() => setDialog('unpublish')}>

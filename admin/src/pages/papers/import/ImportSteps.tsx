@@ -35,7 +35,11 @@ export function ImportSteps({
             >
               {index < activeIndex ? <Check size={16} /> : index + 1}
             </ThemeIcon>
-            <Text fw={700} c={isActive ? undefined : 'dimmed'}>
+            <Text
+              fw={700}
+              c={isActive ? undefined : 'dimmed'}
+              visibleFrom={isActive ? undefined : 'xs'}
+            >
               {label}
             </Text>
           </Group>

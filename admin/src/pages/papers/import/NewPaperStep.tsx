@@ -28,7 +28,7 @@ export function NewPaperStep({
     onSubmit(buildPaperSettings(values)),
   );
   return (
-    <Box component="form" noValidate maw={680} onSubmit={handleSubmit}>
+    <Box component="form" noValidate maw={760} onSubmit={handleSubmit}>
       <SectionCard
         title="The new paper"
         description="It opens as a draft, which students can’t see."

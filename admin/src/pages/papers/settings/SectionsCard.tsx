@@ -43,10 +43,12 @@ function SectionFields({
     <Panel withBorder p="sm" role="group" aria-label={`Section ${index + 1}`}>
       <Stack gap="xs">
         <Group gap={2}>
-          <Title order={3}>Section {index + 1}</Title>
-          <Text size="xs" c="dimmed" ml="xs" mr="auto">
-            {formatCount(questionCount, 'question')}
-          </Text>
+          <Group flex={1} gap="0 0.5rem">
+            <Title order={3}>Section {index + 1}</Title>
+            <Text size="xs" c="dimmed">
+              {formatCount(questionCount, 'question')}
+            </Text>
+          </Group>
           {!isFrozen && (
             <>
               <IconAction
@@ -75,7 +77,7 @@ function SectionFields({
           maxLength={80}
           {...form.getInputProps(`sections.${index}.name`)}
         />
-        <SimpleGrid cols={2} spacing="sm">
+        <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
           <MarksInput
             label="Marks if correct"
             placeholder={`As the paper (${marksCorrect || 0})`}

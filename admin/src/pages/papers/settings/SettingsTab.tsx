@@ -1,4 +1,4 @@
-import { SimpleGrid } from '@mantine/core';
+import { Box, SimpleGrid } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { api } from '../../../api/client';
 import { SectionCard } from '../../../components/SectionCard';
@@ -53,19 +53,21 @@ export function SettingsTab({ paper }: { paper: Paper }): ReactElement {
   return (
     <form noValidate onSubmit={handleSubmit}>
       <SimpleGrid cols={{ base: 1, lg: 2 }} style={{ alignItems: 'start' }}>
-        <SectionCard
-          title="Paper"
-          description={
-            isInUse &&
-            'The exam, class and type can change only on a draft that nobody has attempted.'
-          }
-        >
-          <SettingsFields
-            form={form}
-            isInUse={isInUse}
-            isFrozen={paper.frozenAt !== null}
-          />
-        </SectionCard>
+        <Box pos={{ lg: 'sticky' }} top={16}>
+          <SectionCard
+            title="Paper"
+            description={
+              isInUse &&
+              'The exam, class and type can change only on a draft that nobody has attempted.'
+            }
+          >
+            <SettingsFields
+              form={form}
+              isInUse={isInUse}
+              isFrozen={paper.frozenAt !== null}
+            />
+          </SectionCard>
+        </Box>
         <SectionsCard paper={paper} form={form} />
       </SimpleGrid>
       <SaveBar

@@ -1,0 +1,9 @@
+.item {
+  border-color: var(--padak-border);
+}
+
+@media (width < 36em) {
+  .item {
+    display: block;
+  }
+}
