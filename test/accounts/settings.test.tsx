@@ -61,7 +61,7 @@ describe('profile', () => {
     expect(family.server.state.enrolments).toEqual([]);
   });
 
-  it('keeps the class when that confirmation is cancelled', async () => {
+  it('keeps the class when the withdrawal of enrolments is cancelled', async () => {
     await saveClassWithEnrolment();
 
     await pressControl('button', 'Cancel');
@@ -181,7 +181,7 @@ describe('account', () => {
     expect(atob(file.base64)).toContain('Ananya Rao');
   });
 
-  it('removes that file at sign-out', async () => {
+  it('removes the downloaded file at sign-out', async () => {
     const app = await renderApp(family);
     await openSetting('Download my data');
 

@@ -9,7 +9,6 @@ import {
 } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 import { FAKE_CODE } from '../fakeServer/accountRoutes';
-import { FIXTURE_PASSWORD } from '../fakeServer/fixtures';
 import {
   answerQuestions,
   getStoredChoices,
@@ -172,7 +171,7 @@ describe('expired session', () => {
     await answerQuestions(['C']);
     await runTimers(SYNC_INTERVAL_MS);
 
-    await signIn(app.server.state.accounts[0].identifier, FIXTURE_PASSWORD);
+    await signIn(app.server.state.accounts[0].identifier);
     await runTimers(SYNC_INTERVAL_MS);
 
     expect(screen.getByRole('timer')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openLink, runTimers } from '../appSteps';
+import { openLink, runTimers, setUpAppTests } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 
-beforeEach(() => jest.useFakeTimers());
+setUpAppTests();
 
 async function openCatalogue() {
   const server = createFakeServer();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { openLink, pressButton, runTimers } from '../appSteps';
+import { openLink, pressButton, runTimers, setUpAppTests } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 
-beforeEach(() => jest.useFakeTimers());
+setUpAppTests();
 
 async function openExamDetail(sessionValues = {}) {
   const server = createFakeServer();

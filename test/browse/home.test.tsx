@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, runTimers } from '../appSteps';
+import { pressButton, runTimers, setUpAppTests } from '../appSteps';
 import { createFakeServer } from '../fakeServer';
 import { renderApp } from '../renderApp';
 
-beforeEach(() => jest.useFakeTimers());
+setUpAppTests();
 
 function openHome(enrolments, server = createFakeServer()) {
   const signedInAs = server.fixtures.createAccount();

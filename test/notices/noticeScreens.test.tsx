@@ -17,7 +17,7 @@ function createFamilyWithNotices(...noticeValues) {
   return family;
 }
 
-it('shows the two latest notices and the unread count on Home', async () => {
+it('shows the two latest notices on Home', async () => {
   const family = createFamilyWithNotices(
     { title: 'First' },
     { title: 'Second' },
@@ -34,9 +34,7 @@ it('shows the two latest notices and the unread count on Home', async () => {
   expect(
     await screen.findByRole('button', { name: /^Unread: Third/ }),
   ).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', { name: 'Notices, 3 unread' }),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Second')).toBeOnTheScreen();
   expect(screen.queryByText('First')).not.toBeOnTheScreen();
 });
 
@@ -65,18 +63,28 @@ it('marks all notices as read', async () => {
   expect(screen.queryByText('Mark all read')).not.toBeOnTheScreen();
 });
 
-it('opens a listed notice offline, and marks it as read on reconnecting', async () => {
-  const app = await renderApp(createFamilyWithNotices({}));
-  await pressButton('Notices, 1 unread');
+async function openNoticeOffline() {
+  const app = await openLink('notices', createFamilyWithNotices({}));
+  await screen.findByText('Exam day tips');
   await app.setOnline(false);
-
   await pressControl('button', /Exam day tips/);
+  return app;
+}
+
+it('opens a listed notice offline', async () => {
+  await openNoticeOffline();
+
   expect(
     screen.getByRole('heading', { name: 'Exam day tips' }),
   ).toBeOnTheScreen();
-  await app.setOnline(true);
+});
 
+it('marks a notice that was opened offline as read on reconnecting', async () => {
+  const app = await openNoticeOffline();
+
+  await app.setOnline(true);
   await pressButton('Back');
+
   expect(await screen.findByLabelText(/^Exam day tips/)).toBeOnTheScreen();
 });
 

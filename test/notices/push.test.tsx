@@ -133,14 +133,18 @@ describe('a message', () => {
 });
 
 describe('the permission', () => {
-  it('is requested after the first enrolment only', async () => {
+  async function openExamDetail() {
     const family = createFamily();
     const { session } = family.server.fixtures.createScheduledExam({
       startsAt: '2027-01-24T04:30:00Z',
     });
     const app = await openLink(`exams/${session.examId}`, family);
-    const { notifier } = app.services;
     await screen.findByRole('button', { name: 'Enrol' });
+    return app;
+  }
+
+  it('is requested after the first enrolment only', async () => {
+    const { notifier } = (await openExamDetail()).services;
     expect(notifier.permissionRequestCount).toBe(0);
 
     await pressButton('Enrol');
@@ -149,7 +153,14 @@ describe('the permission', () => {
     await pressControl('button', 'Enrol');
 
     expect(notifier.permissionRequestCount).toBe(1);
-    expect(listRegistrations(app)).toHaveLength(1);
+  });
+
+  it('leads to a registration once it is granted', async () => {
+    const app = await openExamDetail();
+
+    await pressButton('Enrol');
+
+    await waitFor(() => expect(listRegistrations(app)).toHaveLength(1));
   });
 
   function openSettingsWhileBlocked() {
