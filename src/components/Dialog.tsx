@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
   createThemedStyles,
@@ -33,16 +33,29 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     <AppModal label={title} position="center" {...controls}>
       <View onAccessibilityEscape={controls.onClose} style={styles.dialog}>
         <ScrollView
+          // A keyboard can scroll only what takes focus.
+          tabIndex={contentHeight > visibleHeight ? 0 : undefined}
+          onLayout={event => setVisibleHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
           <View style={styles.summary}>
             {icon && (
-              <IconTile icon={icon} size={56} isRound {...colors.tones[tone]} />
+              <View style={styles.icon}>
+                <IconTile
+                  icon={icon}
+                  size={56}
+                  isRound
+                  {...colors.tones[tone]}
+                />
+              </View>
             )}
             <AppText variant="subtitle" align="center" headingLevel={2}>
               {title}
@@ -77,5 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The bottom padding leaves room for the last button's focus ring.
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: 2 },
   footer: { marginTop: spacing.md },
-  summary: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  summary: { gap: spacing.md, marginBottom: spacing.sm },
+  icon: { alignSelf: 'center' },
 }));

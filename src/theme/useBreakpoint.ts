@@ -1,18 +1,26 @@
 import { useWindowDimensions } from 'react-native';
 import { breakpoints } from './metrics';
 
+const MIN_PORTRAIT_TABLET_HEIGHT = 900;
+
 export interface Breakpoint {
   /** A small phone, or enlarged text: rows of controls need to stack or shrink. */
   isCompact: boolean;
   isMedium: boolean;
   isWide: boolean;
+  /** A medium window with height to spare. */
+  isPortraitTablet: boolean;
 }
 
 export function useBreakpoint(): Breakpoint {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isMedium = width >= breakpoints.medium;
+  const isWide = width >= breakpoints.wide;
   return {
     isCompact: width / fontScale < breakpoints.regular,
-    isMedium: width >= breakpoints.medium,
-    isWide: width >= breakpoints.wide,
+    isMedium,
+    isWide,
+    isPortraitTablet:
+      isMedium && !isWide && height / fontScale >= MIN_PORTRAIT_TABLET_HEIGHT,
   };
 }

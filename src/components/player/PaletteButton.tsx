@@ -17,13 +17,13 @@ interface PaletteButtonProps {
   onSubmit: () => void;
 }
 
-/** Opens the palette in a sheet. A wide window has `PalettePanel` instead. */
+/** Opens the palette in a sheet. A larger window always shows the palette. */
 export function PaletteButton({
   kind,
   onSubmit,
 }: PaletteButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const { isWide } = useBreakpoint();
+  const { isWide, isPortraitTablet } = useBreakpoint();
   const [isOpen, setIsOpen] = useState(false);
   const goToQuestion = useAttempt(state => state.goToQuestion);
   const selectQuestion = useCallback(
@@ -39,7 +39,7 @@ export function PaletteButton({
     onSubmit();
   }
 
-  if (isWide) {
+  if (isWide || isPortraitTablet) {
     return null;
   }
   return (

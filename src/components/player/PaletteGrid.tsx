@@ -24,6 +24,8 @@ const BATCH_CELL_COUNT = 10;
 
 interface PaletteGridProps {
   onSelect: (index: number) => void;
+  /** Sets short sections side by side. */
+  isHorizontal?: boolean;
 }
 
 interface PaletteEntry {
@@ -31,7 +33,8 @@ interface PaletteEntry {
   index: number;
 }
 
-interface PaletteCellProps extends PaletteEntry, PaletteGridProps {
+interface PaletteCellProps
+  extends PaletteEntry, Pick<PaletteGridProps, 'onSelect'> {
   /** A prop, because mounting `useTranslation` in each of 200 cells is slow. */
   t: TFunction;
 }
@@ -104,7 +107,10 @@ function useRenderedCellCount(questionCount: number): number {
   return cellCount;
 }
 
-export function PaletteGrid({ onSelect }: PaletteGridProps): ReactElement {
+export function PaletteGrid({
+  onSelect,
+  isHorizontal = false,
+}: PaletteGridProps): ReactElement {
   const { t } = useTranslation();
   const questions = useAttempt(state => state.questions);
   const cellCount = useRenderedCellCount(questions.length);
@@ -114,7 +120,7 @@ export function PaletteGrid({ onSelect }: PaletteGridProps): ReactElement {
       onLayout={event =>
         setColumnGap(calculateColumnGap(event.nativeEvent.layout.width))
       }
-      style={styles.sections}
+      style={[styles.sections, isHorizontal && styles.horizontalSections]}
     >
       {groupBySection(questions.slice(0, cellCount)).map(
         ([section, entries]) => (
@@ -141,7 +147,12 @@ export function PaletteGrid({ onSelect }: PaletteGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.lg },
-  section: { gap: spacing.md },
+  horizontalSections: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xxl,
+  },
+  section: { maxWidth: '100%', gap: spacing.md },
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   cell: { borderRadius: radius.control },
 });

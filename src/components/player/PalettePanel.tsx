@@ -36,6 +36,28 @@ export function PalettePanel({
   );
 }
 
+/** The palette of a portrait tablet, under the question. */
+export function PaletteDock(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const goToQuestion = useAttempt(state => state.goToQuestion);
+  return (
+    <View
+      role="navigation"
+      aria-label={t('attempt.palette.title')}
+      style={styles.dock}
+    >
+      <View style={styles.dockLegend}>
+        <PaletteLegend isHorizontal />
+        <Divider />
+      </View>
+      <SelectionScrollView contentContainerStyle={styles.grid}>
+        <PaletteGrid isHorizontal onSelect={goToQuestion} />
+      </SelectionScrollView>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     width: 344,
@@ -47,6 +69,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.xl,
+  },
+  dock: {
+    maxHeight: '32%',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  dockLegend: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.lg,
   },
   camera: { height: 140, borderRadius: radius.control },
   grid: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },

@@ -10,7 +10,7 @@ import { ExamProctoring } from '../proctoring/ExamProctoring';
 import { AnswerProgress } from './AnswerProgress';
 import { CurrentQuestion } from './CurrentQuestion';
 import { ExamExitGuard, MockExitGuard } from './ExitGuards';
-import { PalettePanel } from './PalettePanel';
+import { PaletteDock, PalettePanel } from './PalettePanel';
 import { PlayerControls } from './PlayerControls';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerShortcuts } from './PlayerShortcuts';
@@ -33,8 +33,12 @@ function PlayerContent({
 }: PlayerContentProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { isWide } = useBreakpoint();
-  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  const { isWide, isPortraitTablet } = useBreakpoint();
+  const columnStyle = [
+    styles.column,
+    isPortraitTablet && styles.tabletColumn,
+    isWide && styles.wideColumn,
+  ];
 
   return (
     <>
@@ -49,10 +53,12 @@ function PlayerContent({
             <SaveAlerts fallback={<AnswerProgress />} />
           </View>
           <CurrentQuestion paper={paper} contentStyle={columnStyle} />
+          {isPortraitTablet && <PaletteDock />}
           <View
             style={[
               columnStyle,
               isWide ? styles.wideFooter : styles.footer,
+              isPortraitTablet && styles.tabletFooter,
               { paddingBottom: bottom + spacing.md },
             ]}
           >
@@ -122,6 +128,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
   },
+  tabletColumn: { paddingHorizontal: spacing.xl },
   wideColumn: { paddingHorizontal: spacing.xxl },
   // As tall as the offline banner, so that a lost connection moves no option under a finger.
   status: {
@@ -137,5 +144,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  tabletFooter: { paddingTop: spacing.md },
   wideFooter: { gap: spacing.md, marginVertical: spacing.md },
 }));

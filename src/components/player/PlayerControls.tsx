@@ -12,7 +12,11 @@ import { sizes, spacing, useBreakpoint } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { IconButton } from '../IconButton';
 import { PaletteButton } from './PaletteButton';
-import { selectCurrentResponse } from './questionStatus';
+import {
+  selectIsCurrentAnswered,
+  selectIsCurrentMarked,
+} from './questionStatus';
+import { useDeferredAttempt } from './useDeferredAttempt';
 import { useMoveBy } from './useMoveBy';
 
 interface PlayerControlsProps {
@@ -34,9 +38,7 @@ function ResponseButton(props: ButtonProps): ReactElement {
 
 function MarkButton(): ReactElement {
   const { t } = useTranslation();
-  const isMarked = useAttempt(
-    state => selectCurrentResponse(state)?.markedForReview === true,
-  );
+  const isMarked = useAttempt(selectIsCurrentMarked);
   const toggleMarkForReview = useAttempt(state => state.toggleMarkForReview);
   return (
     <ResponseButton
@@ -50,9 +52,7 @@ function MarkButton(): ReactElement {
 
 function ClearButton(): ReactElement {
   const { t } = useTranslation();
-  const isAnswered = useAttempt(
-    state => typeof selectCurrentResponse(state)?.chosenIndex === 'number',
-  );
+  const isAnswered = useDeferredAttempt(selectIsCurrentAnswered);
   const clearAnswer = useAttempt(state => state.clearAnswer);
   return (
     <ResponseButton

@@ -34,19 +34,21 @@ export function PlayerHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isWide } = useBreakpoint();
+  const { isWide, isPortraitTablet } = useBreakpoint();
+  const showsTitle = isWide || isPortraitTablet;
   const title = (
     <AppText
       variant="heading"
       headingLevel={1}
       numberOfLines={1}
-      style={isWide ? styles.fill : visuallyHidden}
+      style={showsTitle ? styles.fill : visuallyHidden}
     >
       {`${translateExamText(attempt.title)} · ${t('common.classLevel', { classLevel })}`}
     </AppText>
   );
-  const buttons = (
+  const controls = (
     <>
+      {attempt.proctored && !isWide && <CameraPreview style={styles.camera} />}
       {attempt.kind === 'mock' && (
         <IconButton
           icon={X}
@@ -63,14 +65,14 @@ export function PlayerHeader({
     </>
   );
 
-  if (isWide) {
+  if (showsTitle) {
     return (
       <View style={[styles.header, styles.wideHeader]}>
         <Medal size={36} />
         {title}
         <SaveIndicator />
         <Timer deadline={attempt.deadline} />
-        {buttons}
+        {controls}
       </View>
     );
   }
@@ -93,8 +95,7 @@ export function PlayerHeader({
           }
         />
       </View>
-      {attempt.proctored && <CameraPreview style={styles.camera} />}
-      {buttons}
+      {controls}
     </View>
   );
 }

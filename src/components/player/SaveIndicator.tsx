@@ -1,6 +1,6 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSaveStatus } from '../../hooks/useAttempt';
@@ -17,10 +17,11 @@ export function SaveIndicator({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const status = useSaveStatus();
+  // Mounting the other icon would delay the paint of the tapped option.
+  const isSaved = useDeferredValue(status === 'saved');
   if (status !== 'saved' && status !== 'saving') {
     return <>{fallback}</>;
   }
-  const isSaved = status === 'saved';
   return (
     <View style={styles.indicator}>
       <Icon

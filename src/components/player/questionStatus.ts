@@ -1,7 +1,6 @@
-import { startTransition, useEffect, useState } from 'react';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { QuestionResponse } from '../../services/attempts/types';
 import type { AttemptState } from '../../store/attemptStore';
+import { useDeferredAttempt } from './useDeferredAttempt';
 
 export const QUESTION_STATUSES = [
   'answered',
@@ -44,17 +43,8 @@ function selectStatusCounts(
   return counts;
 }
 
-/** Updates in a background render, so that a tapped option is painted before the totals. */
 export function useStatusCounts(): Record<QuestionStatus, number> {
-  const { attemptStore } = useRuntime();
-  const [state, setState] = useState(attemptStore.getState);
-  useEffect(() => {
-    setState(attemptStore.getState());
-    return attemptStore.subscribe(nextState =>
-      startTransition(() => setState(nextState)),
-    );
-  }, [attemptStore]);
-  return selectStatusCounts(state);
+  return useDeferredAttempt(selectStatusCounts);
 }
 
 interface AnswerCounts {
@@ -77,11 +67,19 @@ export function useAnswerCounts(): AnswerCounts {
   };
 }
 
-export function selectCurrentResponse({
+function selectCurrentResponse({
   questions,
   currentIndex,
   responses,
 }: AttemptState): QuestionResponse | undefined {
   const question = questions[currentIndex];
   return question && responses[question.id];
+}
+
+export function selectIsCurrentAnswered(state: AttemptState): boolean {
+  return typeof selectCurrentResponse(state)?.chosenIndex === 'number';
+}
+
+export function selectIsCurrentMarked(state: AttemptState): boolean {
+  return selectCurrentResponse(state)?.markedForReview === true;
 }

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translateExamText } from '../../i18n/examText';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+
+/** With less room than this for the text, the badges wrap to their own line. */
+const MIN_TEXT_WIDTH = 150;
 
 interface QuestionHeadingProps {
   index: number;
@@ -21,6 +24,7 @@ export function QuestionHeading({
   children,
 }: QuestionHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const position = t('questions.position', {
     number: index + 1,
     total: questionCount,
@@ -28,7 +32,7 @@ export function QuestionHeading({
   useAnnouncement(position);
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="button" headingLevel={2} aria-live="polite">
           {position}
         </AppText>
@@ -48,6 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  text: { flexGrow: 1, flexBasis: 150 },
+  text: { flexGrow: 1, flexShrink: 1 },
   badges: { flexShrink: 1 },
 });

@@ -49,7 +49,7 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact, isMedium } = useBreakpoint();
+  const { isCompact, isMedium, isPortraitTablet } = useBreakpoint();
   const isShortWindow =
     useWindowDimensions().height < SHORT_WINDOW.height && !isMedium;
   const variants = useTextVariants(classLevel);
@@ -68,10 +68,11 @@ export function QuestionView({
     question.options.every(
       option => option.length <= SHORT_WINDOW.maxHalfWidthOptionLength,
     );
+  const hasSpareHeight = isPortraitTablet && question.image === null;
   const hasTwoColumns =
     hasOnlyImageOptions ||
     fitsOptionsUnderFigure ||
-    (isMedium && hasShortOptions);
+    (isMedium && hasShortOptions && !hasSpareHeight);
 
   function getOptionState(index: number): OptionState {
     if (correctIndexes?.includes(index)) {

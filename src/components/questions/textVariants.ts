@@ -7,10 +7,10 @@ type QuestionTextVariants = Record<
   TextVariant
 >;
 
-/** Class 1 and 2 get larger type, as does every class in a wide window. */
+/** Class 1 and 2 get larger type, as does every class on a tablet or a computer. */
 export function useTextVariants(classLevel: number): QuestionTextVariants {
-  const { isWide } = useBreakpoint();
-  return isWide || classLevel <= MAX_EARLY_READER_CLASS
+  const { isWide, isPortraitTablet } = useBreakpoint();
+  return isWide || isPortraitTablet || classLevel <= MAX_EARLY_READER_CLASS
     ? {
         question: 'largeQuestion',
         option: 'largeOption',
