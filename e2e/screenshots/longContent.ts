@@ -35,3 +35,11 @@ export const LONG_PAPER = {
     { name: 'Arithmetic', questions: 58 },
   ],
 } satisfies PaperValues;
+
+export const WIDE_FORMULA_QUESTION = {
+  text: 'Let $S = \\frac{1}{1 \\times 2} + \\frac{1}{2 \\times 3} + \\frac{1}{3 \\times 4} + \\frac{1}{4 \\times 5} + \\cdots + \\frac{1}{99 \\times 100}$. Which of these equals $S$?',
+  options: [
+    '$1 - \\frac{1}{2} + \\frac{1}{2} - \\frac{1}{3} + \\frac{1}{3} - \\cdots + \\frac{1}{99} - \\frac{1}{100}$',
+    '$\\frac{100}{101}$',
+  ],
+};

@@ -1,7 +1,13 @@
 import type { PaperValues } from '../../server/dev/fixtures.ts';
 import type { QuestionRow } from '../../server/src/db/schema/index.ts';
+import { renderFormulas } from '../../server/src/modules/papers/tex/formulas.ts';
+import { endTrack } from '../support/mediaTracks.ts';
 import { enrolStudent, signInNewStudent } from './dataSteps.ts';
-import { LONG_PAPER, LONG_PROFILE } from './longContent.ts';
+import {
+  LONG_PAPER,
+  LONG_PROFILE,
+  WIDE_FORMULA_QUESTION,
+} from './longContent.ts';
 import {
   openPath,
   pressButton,
@@ -82,6 +88,18 @@ export const openOneMinuteMock = combineSteps(
   openNewMock({ title: 'Speed round', classLevel: 8, durationMinutes: 1 }),
 );
 
+export const openWideFormulaMock = combineSteps(
+  signInNewStudent({ classLevel: 8 }),
+  async context => {
+    const { text, options } = WIDE_FORMULA_QUESTION;
+    const formulas = await renderFormulas([text, ...options].join(' '));
+    await openNewMock({
+      classLevel: 8,
+      sections: [{ questions: [{ text, options, formulas }] }],
+    })(context);
+  },
+);
+
 export function openQuestion({ attempt }: Messages, number: number): Step {
   return combineSteps(
     pressButton(attempt.palette.title),
@@ -110,16 +128,16 @@ export const answerQuestions = pressKeys(
   'c',
 );
 
-export const stopCamera: Step = ({ page }) =>
-  page
-    .locator('video')
-    .last()
-    .evaluate((video: HTMLVideoElement) => {
-      for (const track of (video.srcObject as MediaStream).getVideoTracks()) {
-        track.stop();
-        track.dispatchEvent(new Event('ended'));
-      }
+/** Later requests fail too, so that the app's automatic retry does not close the dialog. */
+export function disconnectDevice(trackKind: 'audio' | 'video'): Step {
+  return async ({ page }) => {
+    await page.evaluate(() => {
+      navigator.mediaDevices.getUserMedia = () =>
+        Promise.reject(new DOMException('No device', 'NotFoundError'));
     });
+    await endTrack(page, trackKind);
+  };
+}
 
 /** Chromium's fake prompt accepts every request, so the refusal is made in the page. */
 export const denyDevices: Step = async ({ page }) => {
@@ -129,4 +147,20 @@ export const denyDevices: Step = async ({ page }) => {
     navigator.mediaDevices.getUserMedia = () =>
       Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
   });
+};
+
+export const fillStorage: Step = ({ page }) =>
+  page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
+    };
+  });
+
+export const movePlayerToOtherTab: Step = async ({ page }) => {
+  const playerUrl = page.url();
+  await page.goto('about:blank');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(playerUrl);
+  await otherTab.getByRole('timer').waitFor();
+  await page.goto(playerUrl);
 };

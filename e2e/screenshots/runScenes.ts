@@ -65,7 +65,7 @@ async function runScene(
   { name, language, messages, width, steps }: Scene,
   { server, data, filters }: RunOptions,
 ): Promise<string[]> {
-  const page = await browser.newPage({
+  const context = await browser.newContext({
     baseURL: server.origin,
     locale: `${language}-IN`,
     permissions: ['camera', 'microphone', 'notifications'],
@@ -73,7 +73,8 @@ async function runScene(
     serviceWorkers: 'block',
     viewport: { width, height: HEIGHT_BY_WIDTH[width] },
   });
-  page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  context.setDefaultTimeout(STEP_TIMEOUT_MS);
+  const page = await context.newPage();
   const pendingRequests = trackPendingRequests(page);
   const problems: string[] = [];
   try {
@@ -114,7 +115,7 @@ async function runScene(
       ),
     });
   }
-  await page.close();
+  await context.close();
   return problems;
 }
 

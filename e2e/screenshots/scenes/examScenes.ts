@@ -1,4 +1,5 @@
 import { leaveTab } from '../../proctoring/proctoredTest.ts';
+import { recordOpenedTracks } from '../../support/mediaTracks.ts';
 import {
   enrolStudent,
   signInDemoStudent,
@@ -22,15 +23,18 @@ import {
 import {
   answerQuestions,
   denyDevices,
+  disconnectDevice,
+  fillStorage,
+  movePlayerToOtherTab,
   openLargestQuestion,
   openLongMock,
   openOneMinuteMock,
   openPreExam,
   openQuestion,
   openStarterMock,
+  openWideFormulaMock,
   startExam,
   startMock,
-  stopCamera,
 } from '../playerSteps.ts';
 import type { Messages, Scenes, Step } from '../scene.ts';
 
@@ -60,6 +64,7 @@ export function createExamScenes(messages: Messages): Scenes {
   const { attempt, common, exams, proctoring, questions } = messages;
   return {
     proctored: [
+      ({ page }) => recordOpenedTracks(page),
       openPreExam('proctoredSessionId'),
       waitForText(proctoring.faces.one),
       captureFullPage('pre-exam'),
@@ -72,7 +77,9 @@ export function createExamScenes(messages: Messages): Scenes {
       captureQuestion('player'),
       ({ page }) => leaveTab(page, 3),
       captureDialog('warning'),
-      stopCamera,
+      disconnectDevice('audio'),
+      captureDialog('microphone-lost'),
+      disconnectDevice('video'),
       captureDialog('camera-lost'),
     ],
     exam: [
@@ -170,6 +177,11 @@ export function createExamScenes(messages: Messages): Scenes {
       ),
       captureQuestion('formulas'),
     ],
+    'player-wide-formula': [
+      openWideFormulaMock,
+      startMock(messages),
+      captureQuestion('question'),
+    ],
     'time-limit': [
       openOneMinuteMock,
       startMock(messages),
@@ -185,6 +197,33 @@ export function createExamScenes(messages: Messages): Scenes {
       pressKeys('a'),
       waitForText(attempt.save.signInRequired),
       captureQuestion('signed-out'),
+    ],
+    'player-refused': [
+      openPreExam('openSessionId'),
+      startExam(messages),
+      failRequests('attempts/.+/(responses|submit)', 409, 'attempt_finalized'),
+      pressKeys('a'),
+      waitForText(attempt.save.refused),
+      captureState('question'),
+      pressButton(attempt.player.submit),
+      pressButton(attempt.submit.confirm.exam),
+      waitForText(attempt.submitted.refused.title),
+      captureState('submitted'),
+    ],
+    'player-storage-full': [
+      openPreExam('openSessionId'),
+      startExam(messages),
+      fillStorage,
+      pressKeys('a'),
+      waitForText(attempt.save.storageFailed),
+      captureState('question'),
+    ],
+    'player-other-tab': [
+      openPreExam('openSessionId'),
+      startExam(messages),
+      movePlayerToOtherTab,
+      waitForText(attempt.otherTab.title),
+      captureState('refused'),
     ],
     'long-mock': [
       openLongMock,
