@@ -20,6 +20,7 @@ function createProject(platform, testMatch) {
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/setup/libraryMocks.ts',
+      '<rootDir>/test/setup/knownWarnings.ts',
     ],
     testMatch,
     transform: { '\\.mjs$': 'babel-jest' },
