@@ -5,7 +5,7 @@ import { useAccount } from '../hooks/useAccount';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { selectEntryRouteName } from './entryRoute';
 import { LazyStackScreen } from './LazyStackScreen';
-import { renderRailLayout } from './RailLayout';
+import { renderBrandLayout, renderRailLayout } from './screenLayouts';
 import { StudentTabs } from './StudentTabs';
 import type { RootStackParamList, StackScreenName } from './types';
 
@@ -59,14 +59,17 @@ export function RootNavigator(): ReactElement {
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-      {entryRouteName === 'SignIn' && (
-        <Stack.Group>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          {SIGNED_OUT_SCREENS.map(renderScreen)}
-        </Stack.Group>
-      )}
-      {entryRouteName === 'ProfileSetup' && renderScreen('ProfileSetup')}
-      {entryRouteName === 'PendingDeletion' && renderScreen('PendingDeletion')}
+      <Stack.Group screenLayout={renderBrandLayout}>
+        {entryRouteName === 'SignIn' && (
+          <Stack.Group>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            {SIGNED_OUT_SCREENS.map(renderScreen)}
+          </Stack.Group>
+        )}
+        {entryRouteName === 'ProfileSetup' && renderScreen('ProfileSetup')}
+        {entryRouteName === 'PendingDeletion' &&
+          renderScreen('PendingDeletion')}
+      </Stack.Group>
       {entryRouteName === 'Tabs' && (
         <Stack.Group navigationKey={navigationKey}>
           <Stack.Group screenLayout={renderRailLayout}>
@@ -84,7 +87,9 @@ export function RootNavigator(): ReactElement {
       )}
       <Stack.Group
         navigationKey={navigationKey}
-        screenLayout={entryRouteName === 'Tabs' ? renderRailLayout : undefined}
+        screenLayout={
+          entryRouteName === 'Tabs' ? renderRailLayout : renderBrandLayout
+        }
       >
         {PUBLIC_SCREENS.map(renderScreen)}
       </Stack.Group>

@@ -16,7 +16,7 @@ const FEATURES = [
   { name: 'results', icon: ChartColumn },
 ] as const;
 
-/** The left half of the signed-out screens in a wide window. */
+/** Fills the left of a wide window that has no side rail. */
 export function BrandPane({ width }: { width: number }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();

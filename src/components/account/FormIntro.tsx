@@ -1,14 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useBreakpoint, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 
 interface FormIntroProps {
   icon: LucideIcon;
-  /** Omit it on a screen whose header has the title. */
-  title?: string;
+  title: string;
   message: string;
 }
 
@@ -18,20 +17,19 @@ export function FormIntro({
   message,
 }: FormIntroProps): ReactElement {
   const { colors } = useTheme();
+  const { isCompact } = useBreakpoint();
   return (
     <View style={styles.intro}>
       <IconTile
         icon={icon}
-        size={72}
+        size={isCompact ? 48 : 72}
         foreground={colors.onPrimary}
         background={colors.primary}
       />
       <View style={styles.text}>
-        {title ? (
-          <AppText variant="title" align="center" headingLevel={1}>
-            {title}
-          </AppText>
-        ) : null}
+        <AppText variant="title" align="center" headingLevel={1}>
+          {title}
+        </AppText>
         <AppText variant="lead" color="secondaryText" align="center">
           {message}
         </AppText>
@@ -41,6 +39,6 @@ export function FormIntro({
 }
 
 const styles = StyleSheet.create({
-  intro: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.md },
+  intro: { alignItems: 'center', gap: spacing.lg, paddingBottom: spacing.md },
   text: { alignSelf: 'stretch', gap: spacing.xs },
 });

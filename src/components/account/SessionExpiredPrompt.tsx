@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsTestOpen } from '../../hooks/useIsTestOpen';
+import { useBreakpoint } from '../../theme';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { SignInForm } from './SignInForm';
@@ -14,11 +15,12 @@ export function SessionExpiredPrompt(): ReactElement {
   const isSessionExpired = useAccount(state => state.isSessionExpired);
   const signOut = useAccount(state => state.signOut);
   const isTestOpen = useIsTestOpen();
+  const { isCompact } = useBreakpoint();
   return (
     <Dialog
       isVisible={isSessionExpired && !isTestOpen}
       onClose={() => {}}
-      icon={LogIn}
+      icon={isCompact ? undefined : LogIn}
       title={t('auth.expired.title')}
       message={t('auth.expired.message')}
     >

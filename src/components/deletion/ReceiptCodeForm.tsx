@@ -33,7 +33,11 @@ export function ReceiptCodeForm({
   });
   return (
     <>
-      <FormIntro icon={FileClock} message={t('deletion.receipt.intro')} />
+      <FormIntro
+        icon={FileClock}
+        title={t('navigation.titles.DeletionStatus')}
+        message={t('deletion.receipt.intro')}
+      />
       <TextField
         control={form.control}
         name="receiptCode"

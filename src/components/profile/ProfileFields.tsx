@@ -12,10 +12,10 @@ import {
 } from '../../services/account/studentLimits';
 import { formatState, INDIAN_STATES } from '../../utils/indianStates';
 import { Card } from '../Card';
-import { Columns } from '../Columns';
 import { DateField } from '../form/DateField';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
+import { SectionColumns } from '../SectionColumns';
 import { SectionHeader } from '../SectionHeader';
 import { SchoolField } from './SchoolField';
 
@@ -50,7 +50,7 @@ export function ProfileFields({
     maxLength: MAX_LENGTHS.name,
   } as const;
   return (
-    <Columns>
+    <SectionColumns>
       <>
         <SectionHeader title={t('profile.studentSection')} />
         <Card>
@@ -97,6 +97,6 @@ export function ProfileFields({
           <TextField {...nameProps} name="city" label={t('profile.city')} />
         </Card>
       </>
-    </Columns>
+    </SectionColumns>
   );
 }

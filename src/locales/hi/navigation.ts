@@ -33,7 +33,7 @@ export const navigation: typeof en = {
     EditProfile: 'प्रोफ़ाइल बदलें',
     AddStudent: 'बच्चा जोड़ें',
     ChangePassword: 'पासवर्ड बदलें',
-    ChangeIdentifier: 'मोबाइल नंबर या ईमेल बदलें',
+    ChangeIdentifier: 'नंबर या ईमेल बदलें',
     RequestDeletion: 'डेटा हटाने का अनुरोध करें',
     DeleteData: 'अपना डेटा हटाएँ',
     DeletionStatus: 'डेटा हटाने की स्थिति',

@@ -5,9 +5,9 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AuthLayout } from '../../components/account/AuthLayout';
 import { CodeField } from '../../components/account/CodeField';
 import { FormIntro } from '../../components/account/FormIntro';
+import { FormScreen } from '../../components/account/FormScreen';
 import { IdentifierField } from '../../components/account/IdentifierField';
 import { RememberMeField } from '../../components/account/RememberMeField';
 import {
@@ -33,7 +33,7 @@ export function ResetPasswordScreen({
 }: RootScreenProps<'ResetPassword'>): ReactElement {
   const [challenge, setChallenge] = useState<SentChallenge>();
   return (
-    <AuthLayout>
+    <FormScreen>
       {challenge ? (
         <NewPasswordStep challenge={challenge} />
       ) : (
@@ -42,7 +42,7 @@ export function ResetPasswordScreen({
           onCodeSent={setChallenge}
         />
       )}
-    </AuthLayout>
+    </FormScreen>
   );
 }
 

@@ -2,7 +2,7 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AuthLayout } from '../../components/account/AuthLayout';
+import { FormScreen } from '../../components/account/FormScreen';
 import { LanguageChips } from '../../components/account/LanguageChips';
 import { PublicPageLinks } from '../../components/account/PublicPageLinks';
 import { SignInForm } from '../../components/account/SignInForm';
@@ -22,7 +22,7 @@ export function SignInScreen({
   const { isCompact } = useBreakpoint();
   const deletionReceipt = usePreferencesStore(state => state.deletionReceipt);
   return (
-    <AuthLayout hasDoodles>
+    <FormScreen hasDoodles>
       <View style={styles.topSpace} />
       <View style={styles.brand}>
         <Logo size={isCompact ? 72 : 104} />
@@ -57,7 +57,7 @@ export function SignInScreen({
         <LanguageChips />
         <PublicPageLinks pages={['Help', 'Privacy', 'Terms']} />
       </View>
-    </AuthLayout>
+    </FormScreen>
   );
 }
 

@@ -3,8 +3,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AuthLayout } from '../../components/account/AuthLayout';
 import { FormIntro } from '../../components/account/FormIntro';
+import { FormScreen } from '../../components/account/FormScreen';
 import { IdentifierField } from '../../components/account/IdentifierField';
 import { PublicPageLinks } from '../../components/account/PublicPageLinks';
 import { SubmitButton } from '../../components/account/SubmitButton';
@@ -32,7 +32,7 @@ export function SignUpScreen({
     });
   });
   return (
-    <AuthLayout>
+    <FormScreen>
       <FormIntro
         icon={UserPlus}
         title={t('navigation.titles.SignUp')}
@@ -58,6 +58,6 @@ export function SignUpScreen({
         {t('auth.signUp.terms')}
       </AppText>
       <PublicPageLinks pages={['Terms', 'Privacy']} />
-    </AuthLayout>
+    </FormScreen>
   );
 }

@@ -3,9 +3,9 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AuthLayout } from '../../components/account/AuthLayout';
 import { CodeField } from '../../components/account/CodeField';
 import { FormIntro } from '../../components/account/FormIntro';
+import { FormScreen } from '../../components/account/FormScreen';
 import { RememberMeField } from '../../components/account/RememberMeField';
 import { ResendCodeButton } from '../../components/account/ResendCodeButton';
 import { SubmitButton } from '../../components/account/SubmitButton';
@@ -39,7 +39,7 @@ export function VerifyCodeScreen({
     );
   });
   return (
-    <AuthLayout>
+    <FormScreen>
       <FormIntro
         icon={MessageSquareText}
         title={t('navigation.titles.VerifyCode')}
@@ -66,6 +66,6 @@ export function VerifyCodeScreen({
           onResent={() => form.resetField('code')}
         />
       )}
-    </AuthLayout>
+    </FormScreen>
   );
 }

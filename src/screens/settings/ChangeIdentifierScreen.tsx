@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CodeField } from '../../components/account/CodeField';
 import { FormIntro } from '../../components/account/FormIntro';
+import { FormScreen } from '../../components/account/FormScreen';
 import { IdentifierField } from '../../components/account/IdentifierField';
 import {
   ResendCodeButton,
@@ -14,7 +15,6 @@ import {
 } from '../../components/account/ResendCodeButton';
 import { SubmitButton } from '../../components/account/SubmitButton';
 import { PasswordField } from '../../components/form/PasswordField';
-import { Screen } from '../../components/Screen';
 import { useIsSmsAvailable } from '../../hooks/queries/useAppConfig';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -27,24 +27,15 @@ import { formatIdentifier } from '../../services/account/identifier';
 import { showToast } from '../../store/toastStore';
 
 export function ChangeIdentifierScreen(): ReactElement {
-  const { t } = useTranslation();
-  const isSmsAvailable = useIsSmsAvailable();
   const [challenge, setChallenge] = useState<SentChallenge>();
   return (
-    <Screen
-      title={t(
-        isSmsAvailable
-          ? 'navigation.titles.ChangeIdentifier'
-          : 'settings.identifier.changeEmail',
-      )}
-      width="form"
-    >
+    <FormScreen>
       {challenge ? (
         <CodeStep challenge={challenge} />
       ) : (
         <NewIdentifierStep onCodeSent={setChallenge} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -71,6 +62,11 @@ function NewIdentifierStep({
     <>
       <FormIntro
         icon={AtSign}
+        title={t(
+          isSmsAvailable
+            ? 'navigation.titles.ChangeIdentifier'
+            : 'settings.identifier.changeEmail',
+        )}
         message={t('settings.identifier.intro', {
           identifier: formatIdentifier(currentIdentifier),
         })}
@@ -118,6 +114,7 @@ function CodeStep({ challenge }: { challenge: SentChallenge }): ReactElement {
     <>
       <FormIntro
         icon={MessageSquareText}
+        title={t('navigation.titles.VerifyCode')}
         message={t('auth.code.sentTo', { identifier })}
       />
       <CodeField

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormIntro } from '../../components/account/FormIntro';
+import { FormScreen } from '../../components/account/FormScreen';
 import { SubmitButton } from '../../components/account/SubmitButton';
 import { PasswordField } from '../../components/form/PasswordField';
-import { Screen } from '../../components/Screen';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useApi, useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
@@ -29,8 +29,12 @@ export function ChangePasswordScreen({
     navigation.goBack();
   });
   return (
-    <Screen title={t('navigation.titles.ChangePassword')} width="form">
-      <FormIntro icon={KeyRound} message={t('settings.password.intro')} />
+    <FormScreen>
+      <FormIntro
+        icon={KeyRound}
+        title={t('navigation.titles.ChangePassword')}
+        message={t('settings.password.intro')}
+      />
       <PasswordField
         control={form.control}
         name="password"
@@ -51,6 +55,6 @@ export function ChangePasswordScreen({
         label={t('settings.password.save')}
         submission={submission}
       />
-    </Screen>
+    </FormScreen>
   );
 }
