@@ -42,8 +42,7 @@ export const settings = {
     everywhere: {
       action: 'Sign out everywhere',
       title: 'Sign out everywhere?',
-      message:
-        'This device is signed out now, and all the others within 15 minutes.',
+      message: 'Every device is signed out now, even one that is in an exam.',
     },
   },
   unsentAnswers: {
