@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -87,6 +88,7 @@ export function EnrolledFooter({
       </Columns>
       <ConfirmDialog
         {...dialogProps}
+        icon={CalendarX}
         title={t('exams.enrolled.withdrawTitle')}
         message={t('exams.enrolled.withdrawMessage')}
         confirmLabel={t('exams.enrolled.confirmWithdrawal')}

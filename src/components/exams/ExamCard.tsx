@@ -13,6 +13,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { ExamIcon } from '../ExamIcon';
+import { Skeleton } from '../Skeleton';
 
 interface ExamCardProps {
   exam: Schemas['Exam'];
@@ -78,7 +79,7 @@ export function ExamCard({
       {isCompact || isWide ? (
         <View style={styles.row}>
           {icon}
-          <View style={[styles.top, styles.fill]}>
+          <View style={[isCompact ? styles.stack : styles.top, styles.fill]}>
             {summary}
             {badge}
           </View>
@@ -101,11 +102,22 @@ export function ExamCard({
   );
 }
 
+export function ExamCardSkeleton(): ReactElement {
+  return (
+    <Card>
+      <Skeleton width={48} height={48} />
+      <Skeleton width="80%" />
+      <Skeleton width="55%" height={12} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   smallCard: { gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  stack: { alignItems: 'flex-start', gap: spacing.xs },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -113,5 +125,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  text: { flexShrink: 1, gap: 2 },
+  text: { flexShrink: 1, maxWidth: '100%', gap: 2 },
 });

@@ -15,8 +15,8 @@ import { spacing, useBreakpoint } from '../../theme';
 import { ChipGroup } from '../ChipGroup';
 import { Columns } from '../Columns';
 import { EmptyState } from '../EmptyState';
-import { ChipsSkeleton, Skeleton } from '../Skeleton';
-import { ExamCard } from './ExamCard';
+import { ChipsSkeleton } from '../Skeleton';
+import { ExamCard, ExamCardSkeleton } from './ExamCard';
 
 const FILTERS = ['all', 'eligible', 'enrolled'] as const;
 
@@ -40,7 +40,7 @@ export function ExamCatalogueSkeleton(): ReactElement {
       <ChipsSkeleton />
       <ExamGrid>
         {Array.from({ length: 8 }, (_, index) => (
-          <Skeleton key={index} height={136} />
+          <ExamCardSkeleton key={index} />
         ))}
       </ExamGrid>
     </>

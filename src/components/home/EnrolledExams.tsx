@@ -8,6 +8,7 @@ import {
   isUnfinished,
   sortByUrgency,
 } from '../../services/exams/enrolmentStage';
+import { countCalendarDays } from '../../utils/formatDate';
 import { ListCard } from '../ListCard';
 import { SectionHeader } from '../SectionHeader';
 import { EnrolmentRow } from './EnrolmentRow';
@@ -41,7 +42,13 @@ export function EnrolledExams({
     ...laterEnrolments,
     ...finishedEnrolments.slice(0, MAX_FINISHED_ROW_COUNT),
   ];
-  const suggestionCount = MIN_ROW_COUNT - listedEnrolments.length;
+  const isExamDay =
+    nextEnrolment !== undefined &&
+    countCalendarDays(nowMs, nextEnrolment.session.startsAt) <= 0;
+  // Suggestions would add a request per candidate to the peak load of an exam day.
+  const suggestionCount = isExamDay
+    ? 0
+    : MIN_ROW_COUNT - listedEnrolments.length;
   const seeAllAction = {
     label: t('common.seeAll'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Results' }),

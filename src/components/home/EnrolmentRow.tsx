@@ -54,7 +54,9 @@ export function EnrolmentRow({
     );
     return remainingDayCount > 0
       ? t('home.remainingDays', { count: remainingDayCount })
-      : formatDuration(remainingMinutes * secondsInMinute);
+      : t('home.startsIn', {
+          duration: formatDuration(remainingMinutes * secondsInMinute),
+        });
   }
 
   function openEnrolment(): void {

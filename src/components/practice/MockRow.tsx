@@ -116,5 +116,9 @@ const styles = StyleSheet.create({
     columnGap: 6,
     marginTop: -spacing.md,
   },
-  score: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  score: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
 });

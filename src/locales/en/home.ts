@@ -5,6 +5,7 @@ export const home = {
   practice: 'Practice',
   remainingDays_one: 'Tomorrow',
   remainingDays_other: '{{count}} days',
+  startsIn: 'In {{duration}}',
   suggestedExams: 'More exams for you',
   takenOn: 'Taken on {{date}}',
   empty: {

@@ -1,7 +1,7 @@
 import type { auth as en } from '../en/auth';
 
 export const auth: typeof en = {
-  tagline: 'कक्षा 1 से 10 के लिए ओलंपियाड परीक्षाएँ',
+  tagline: 'कक्षा 1 से 10 के लिए ओलंपियाड',
   identifier: 'मोबाइल नंबर या ईमेल',
   email: 'ईमेल',
   password: 'पासवर्ड',

@@ -21,7 +21,7 @@ export const exams: typeof en = {
     empty: {
       all: 'अभी किसी परीक्षा की घोषणा नहीं हुई है। कुछ दिन बाद देखें।',
       eligible: 'कक्षा {{classLevel}} के लिए अभी कोई परीक्षा नहीं है',
-      enrolled: 'आगे आपकी कोई परीक्षा नहीं है',
+      enrolled: 'आगे कोई परीक्षा नहीं है',
     },
   },
   detail: {

@@ -7,6 +7,7 @@ export const home: typeof en = {
   practice: 'अभ्यास',
   remainingDays_one: 'कल',
   remainingDays_other: '{{count}} दिन बाद',
+  startsIn: '{{duration}} बाद',
   suggestedExams: 'आपके लिए और परीक्षाएँ',
   takenOn: '{{date}} को दी',
   empty: {

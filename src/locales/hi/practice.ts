@@ -1,7 +1,7 @@
 import type { practice as en } from '../en/practice';
 
 export const practice: typeof en = {
-  best: 'सबसे अच्छा {{score}}',
+  best: 'बेस्ट {{score}}',
   empty: 'कक्षा {{classLevel}} के अभ्यास प्रश्न जल्द आएँगे',
   examLabel: 'किस परीक्षा का अभ्यास करें',
   intro: 'पहले कुछ प्रश्न हल करें, फिर मॉक टेस्ट दें। आपके अंक यहाँ दिखेंगे।',

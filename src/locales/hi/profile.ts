@@ -16,7 +16,7 @@ export const profile: typeof en = {
   save: 'प्रोफ़ाइल सेव करें',
   saved: 'प्रोफ़ाइल सेव हो गई।',
   children: 'बच्चे',
-  studentLimit: 'एक खाते में ज़्यादा से ज़्यादा {{limit}} बच्चे',
+  studentLimit: 'एक खाते में {{limit}} बच्चों तक',
   switcher: {
     label: '{{name}}, कक्षा {{classLevel}}। दूसरा बच्चा चुनें',
     title: 'पदक कौन चला रहा है?',
