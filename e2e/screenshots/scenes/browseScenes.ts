@@ -73,6 +73,11 @@ export function createBrowseScenes({
       pressButton(exams.enrol.action),
       captureState('busy'),
     ],
+    'exam-dates': [
+      signInDemoStudent,
+      openPath('/exams/:mathExamId'),
+      captureFullPage('overlap'),
+    ],
     practice: [
       signInDemoStudent,
       openPath('/practice'),

@@ -1,20 +1,28 @@
 import { FIXTURE_PASSWORD } from '../../../server/dev/fixtures.ts';
-import { signInLongNameStudent } from '../dataSteps.ts';
+import {
+  enrolStudent,
+  signInLongNameStudent,
+  signInNewStudent,
+} from '../dataSteps.ts';
 import {
   captureDialog,
   captureFullPage,
   captureState,
   fillField,
   openPath,
+  overrideResponse,
   pressButton,
+  pressControl,
   waitForText,
 } from '../browserSteps.ts';
+import { LONG_PROFILE } from '../longContent.ts';
 import type { Messages, Scenes } from '../scene.ts';
 
 export function createSettingsScenes({
   auth,
   common,
   deletion,
+  help,
   navigation: { titles },
   profile,
   settings,
@@ -38,6 +46,7 @@ export function createSettingsScenes({
       captureState('identifier'),
       pressButton(common.back),
       pressButton(titles.Help),
+      pressButton(help.connectionLost.question),
       captureFullPage('help'),
     ],
     profile: [
@@ -47,6 +56,24 @@ export function createSettingsScenes({
       fillField(profile.city, 'Daman'),
       pressButton(common.back),
       captureDialog('discard'),
+    ],
+    'profile-school': [
+      signInLongNameStudent,
+      openPath('/settings/profile'),
+      overrideResponse('schools*', { items: [LONG_PROFILE] }),
+      fillField(profile.school, 'Jawahar'),
+      waitForText(LONG_PROFILE.school),
+      captureFullPage('suggestion'),
+    ],
+    'class-change': [
+      signInNewStudent(),
+      enrolStudent('upcomingSessionId'),
+      openPath('/settings/profile'),
+      pressButton(profile.classLevel),
+      pressControl('radio', common.classLevel),
+      pressButton(profile.save),
+      waitForText(profile.classChange.title),
+      captureState('confirm'),
     ],
     'add-child': [
       signInLongNameStudent,
@@ -60,6 +87,15 @@ export function createSettingsScenes({
       fillField(auth.password, FIXTURE_PASSWORD),
       pressButton(deletion.request),
       captureDialog('confirm'),
+    ],
+    'deletion-sent': [
+      signInNewStudent(),
+      openPath('/settings/deletion'),
+      fillField(auth.password, FIXTURE_PASSWORD),
+      pressButton(deletion.request),
+      pressButton(deletion.confirm.action),
+      waitForText(deletion.received),
+      captureFullPage('sign-in'),
     ],
     'deletion-status': [
       openPath('/deletion-status'),
