@@ -34,12 +34,19 @@ export async function typeText(label: string, text: string): Promise<void> {
   await act(async () => fireEvent.changeText(input, text));
 }
 
-export async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  // The handler's promise is not awaited: it can be waiting for a dialog's answer.
-  await act(async () => {
-    fireEvent.press(button);
+/** The handler's promise is not awaited: it can be waiting for a dialog's answer. */
+function pressElement(
+  element: ReturnType<typeof screen.getByRole>,
+): Promise<void> {
+  return act(async () => {
+    fireEvent.press(element);
   });
+}
+
+export async function pressButton(name: string): Promise<void> {
+  await pressElement(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
 }
 
 /** Presses a control, and lets a sheet or dialog finish its animation. */
@@ -47,11 +54,7 @@ export async function pressControl(
   role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
   name: string | RegExp,
 ): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  // The handler's promise is not awaited: it can be waiting for a dialog's answer.
-  await act(async () => {
-    fireEvent.press(control);
-  });
+  await pressElement(await screen.findByRole(role, { name }));
   await runTimers(MODAL_ANIMATION_MS);
 }
 

@@ -4,10 +4,10 @@ import { useServerClock } from './useRuntime';
 /** Returns the server time in epoch milliseconds, and re-renders the caller every `intervalMs`. */
 export function useServerTime(intervalMs = 1000): number {
   const clock = useServerClock();
-  const [time, setTime] = useState(clock.getTime);
+  const [nowMs, setNowMs] = useState(clock.getTime);
 
   useEffect(() => {
-    const updateTime = (): void => setTime(clock.getTime());
+    const updateTime = (): void => setNowMs(clock.getTime());
     const interval = setInterval(updateTime, intervalMs);
     const unsubscribe = clock.subscribeToCorrection(updateTime);
     return () => {
@@ -16,5 +16,5 @@ export function useServerTime(intervalMs = 1000): number {
     };
   }, [clock, intervalMs]);
 
-  return time;
+  return nowMs;
 }

@@ -41,7 +41,7 @@ export function createServerClock(
   let lastTick: Tick = { serverTime: getWallTime(), wallTime: getWallTime() };
   let isEstimate = true;
   let isForeground = true;
-  let returnCount = 0;
+  let resumeCount = 0;
   let pendingRequestCount = 0;
   const correctionListeners = new Set<() => void>();
 
@@ -49,9 +49,9 @@ export function createServerClock(
     return Math.round(getMonotonicTime() + monotonicOffsetMs);
   }
 
-  function setTime(time: number): void {
-    const correctionMs = Math.abs(time - getTime());
-    monotonicOffsetMs = time - getMonotonicTime();
+  function setTime(timeMs: number): void {
+    const correctionMs = Math.abs(timeMs - getTime());
+    monotonicOffsetMs = timeMs - getMonotonicTime();
     if (correctionMs >= 1000) {
       correctionListeners.forEach(listener => listener());
     }
@@ -72,14 +72,14 @@ export function createServerClock(
   async function trackRequest<Reply extends { serverTime: string }>(
     sendRequest: () => Promise<Reply>,
   ): Promise<Reply> {
-    const sentAt = getMonotonicTime();
-    const sentReturnCount = returnCount;
+    const sentAtMs = getMonotonicTime();
+    const resumeCountAtSend = resumeCount;
     const reply = await sendRequest();
-    if (sentReturnCount !== returnCount) {
+    if (resumeCountAtSend !== resumeCount) {
       // The reply may have waited through a sleep of unknown length.
       return reply;
     }
-    const roundTripMs = getMonotonicTime() - sentAt;
+    const roundTripMs = getMonotonicTime() - sentAtMs;
     const serverTime = Date.parse(reply.serverTime);
     // The true time is at most one round trip after serverTime. A clock inside that
     // range is kept, so that a slow reply does not move the timer backwards.
@@ -108,7 +108,7 @@ export function createServerClock(
     setForeground(value) {
       isForeground = value;
       if (isForeground) {
-        returnCount += 1;
+        resumeCount += 1;
         setTime(Math.max(getTime(), estimateTime()));
         synchronizeTime();
       }

@@ -196,7 +196,7 @@ export function createAttemptStore({
       if (!attempt || !question || (change && isOverdue(attempt))) {
         return;
       }
-      const elapsedSec = stopwatch.takeSeconds(
+      const elapsedSec = stopwatch.consumeSeconds(
         clock.getTime() - Date.parse(attempt.deadline),
       );
 

@@ -3,7 +3,7 @@ import { calculateScore } from './attemptRules';
 import { findOrRefuse } from './route';
 import type { FakeAttempt, FakePaper, FakeState } from './state';
 
-const NO_STANDING = {
+const NO_RANKS = {
   percentile: null,
   rankNational: null,
   rankState: null,
@@ -14,8 +14,8 @@ const NO_STANDING = {
   state: null,
 };
 
-/** The fake ranks nobody: every published exam has this standing, unless `state.statsOverrides` replaces it. */
-const FIXTURE_STANDING = {
+/** The fake ranks nobody: every published exam has these ranks, unless `state.statsOverrides` replaces them. */
+const FIXTURE_RANKS = {
   percentile: 94.2021858,
   rankNational: 1062,
   rankState: 87,
@@ -136,8 +136,8 @@ export function buildStats(
     previousRankNational: null,
     isUnderReview: false,
     ...(kind === 'exam'
-      ? FIXTURE_STANDING
-      : { ...NO_STANDING, award: null, resultVersion: null }),
+      ? FIXTURE_RANKS
+      : { ...NO_RANKS, award: null, resultVersion: null }),
     ...state.statsOverrides.get(attemptId),
   };
 }
@@ -199,7 +199,7 @@ export function listResults(
           score: null,
           maxScore: null,
           accuracy: null,
-          ...NO_STANDING,
+          ...NO_RANKS,
         },
       ];
     },

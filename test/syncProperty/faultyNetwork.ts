@@ -30,7 +30,7 @@ export interface FaultyNetwork {
   waitUntilIdle(): Promise<void>;
 }
 
-function waitFor(delayMs: number): Promise<void> {
+function waitForDelay(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
 }
 
@@ -41,12 +41,12 @@ function failRequest(): never {
 /** Delays run on Jest's fake timers. Requests reach the server one at a time, so a seed replays exactly. */
 export function createFaultyNetwork(backend: Backend): FaultyNetwork {
   let lastDelivery: Promise<unknown> = Promise.resolve();
-  const arrivals = new Set<{ time: number; resolve(): void }>();
+  const arrivals = new Set<{ timeMs: number; resolve(): void }>();
 
   /** Not a timer: the device's timers stop while it sleeps, and the network does not. */
   function waitInTransit(delayMs: number): Promise<void> {
     return new Promise(resolve =>
-      arrivals.add({ time: Date.now() + delayMs, resolve }),
+      arrivals.add({ timeMs: Date.now() + delayMs, resolve }),
     );
   }
 
@@ -67,16 +67,16 @@ export function createFaultyNetwork(backend: Backend): FaultyNetwork {
   ): Promise<AxiosResponse> {
     switch (type) {
       case 'lostRequest':
-        return waitFor(delayMs).then(failRequest);
+        return waitForDelay(delayMs).then(failRequest);
       case 'lostReply':
         return deliverRequest(config).finally(() =>
-          waitFor(delayMs).then(failRequest),
+          waitForDelay(delayMs).then(failRequest),
         );
       case 'slowRequest':
         // Past the timeout, this request arrives after its own retry and later requests.
         return waitInTransit(delayMs).then(() => deliverRequest(config));
       case 'slowReply':
-        return deliverRequest(config).finally(() => waitFor(delayMs));
+        return deliverRequest(config).finally(() => waitForDelay(delayMs));
       case 'repeatedRequest':
         waitInTransit(delayMs)
           .then(() => deliverRequest(config))
@@ -110,13 +110,13 @@ export function createFaultyNetwork(backend: Backend): FaultyNetwork {
       return fault
         ? Promise.race([
             applyFault(config, fault),
-            waitFor(config.timeout ?? 0).then(failRequest),
+            waitForDelay(config.timeout ?? 0).then(failRequest),
           ])
         : deliverRequest(config);
     },
     async waitUntilIdle() {
       for (const arrival of arrivals) {
-        if (arrival.time <= Date.now()) {
+        if (arrival.timeMs <= Date.now()) {
           arrivals.delete(arrival);
           arrival.resolve();
         }

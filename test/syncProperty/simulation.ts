@@ -65,7 +65,7 @@ export async function runScenario(
           paper: await backend.createPaper({ durationMinutes, sections }),
         };
   let runtime = await startRuntime(createTestServices(device));
-  const getPlayer = (): AttemptState => runtime.attemptStore.getState();
+  const getAttemptState = (): AttemptState => runtime.attemptStore.getState();
 
   async function advanceTime(
     durationMs: number,
@@ -101,7 +101,7 @@ export async function runScenario(
         studentId: student.id,
         sessionId: session.id,
       });
-      return getPlayer().startExam({ enrolmentId: enrolment.id });
+      return getAttemptState().startExam({ enrolmentId: enrolment.id });
     }
     if (scenario.kind === 'offlineMock') {
       await runtime.queryClient.fetchQuery(
@@ -109,7 +109,7 @@ export async function runScenario(
       );
       device.setOnline(false);
     }
-    return getPlayer().startMock(paper.id);
+    return getAttemptState().startMock(paper.id);
   }
 
   const attempt = await startAttempt();
@@ -118,9 +118,9 @@ export async function runScenario(
   async function openPlayer(): Promise<void> {
     if (
       runtime.accountStore.getState().account &&
-      getPlayer().phase === 'idle'
+      getAttemptState().phase === 'idle'
     ) {
-      getPlayer()
+      getAttemptState()
         .openAttempt(attempt.id)
         .opened.catch(() => {});
     }
@@ -131,14 +131,14 @@ export async function runScenario(
     questionIndex: number,
     chosenIndex: number | null,
   ): void {
-    getPlayer().goToQuestion(questionIndex);
-    const { responses, phase } = getPlayer();
+    getAttemptState().goToQuestion(questionIndex);
+    const { responses, phase } = getAttemptState();
     if (chosenIndex === null) {
-      getPlayer().clearAnswer();
+      getAttemptState().clearAnswer();
     } else {
-      getPlayer().chooseOption(chosenIndex);
+      getAttemptState().chooseOption(chosenIndex);
     }
-    const isAccepted = getPlayer().responses !== responses;
+    const isAccepted = getAttemptState().responses !== responses;
     if (isAccepted) {
       acceptedAnswers[questionIndex] = chosenIndex;
     }
@@ -167,8 +167,8 @@ export async function runScenario(
       case 'answer':
         return answerQuestion(step.questionIndex, step.chosenIndex);
       case 'mark':
-        getPlayer().goToQuestion(step.questionIndex);
-        return getPlayer().toggleMarkForReview();
+        getAttemptState().goToQuestion(step.questionIndex);
+        return getAttemptState().toggleMarkForReview();
       case 'wait':
         return advanceTime(step.durationMs);
       case 'kill':
@@ -224,7 +224,7 @@ export async function runScenario(
         return;
       case 'submit':
         history.wasSubmitted = true;
-        return getPlayer().submitAttempt('manual');
+        return getAttemptState().submitAttempt('manual');
     }
   }
 
@@ -241,7 +241,7 @@ export async function runScenario(
     expect(runtime.accountStore.getState().isSessionExpired).toBe(false);
     await signIn();
     await openPlayer();
-    getPlayer().submitAttempt('manual');
+    getAttemptState().submitAttempt('manual');
     await advanceTime(5000);
   }
 

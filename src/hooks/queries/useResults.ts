@@ -19,10 +19,10 @@ const OVERDUE_REFETCH_DELAY_MS = 30_000;
 /** The delay until the next awaited result is due, or false when none is awaited. */
 function calculateRefetchDelayMs(
   results: ResultSummary[],
-  now: number,
+  nowMs: number,
 ): number | false {
   const delaysMs = results.flatMap(({ status, resultsAt }) =>
-    status === 'awaiting' && resultsAt ? [Date.parse(resultsAt) - now] : [],
+    status === 'awaiting' && resultsAt ? [Date.parse(resultsAt) - nowMs] : [],
   );
   return (
     delaysMs.length > 0 &&

@@ -15,9 +15,12 @@ interface BirthDateRange {
   initialDate: string;
 }
 
-export function getBirthDateRange(now: number, classLevel = 5): BirthDateRange {
+export function getBirthDateRange(
+  nowMs: number,
+  classLevel = 5,
+): BirthDateRange {
   function getBirthDate(ageYears: number): string {
-    return formatISO(subYears(now, ageYears), { representation: 'date' });
+    return formatISO(subYears(nowMs, ageYears), { representation: 'date' });
   }
 
   return {

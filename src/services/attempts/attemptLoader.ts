@@ -227,11 +227,11 @@ export function createAttemptLoader({
     },
 
     async removeOldAttempts(studentId) {
-      const cutoffTime = clock.getTime() - FINALIZED_RETENTION_MS;
+      const cutoffMs = clock.getTime() - FINALIZED_RETENTION_MS;
       for (const { id, finalizedAt } of await attemptStorage.listAttempts(
         studentId,
       )) {
-        if (finalizedAt && Date.parse(finalizedAt) < cutoffTime) {
+        if (finalizedAt && Date.parse(finalizedAt) < cutoffMs) {
           await attemptStorage.removeAttempt({ studentId, attemptId: id });
         }
       }

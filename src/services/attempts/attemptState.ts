@@ -66,7 +66,7 @@ export function createOfflineMock(
   id: string,
   paper: Schemas['Paper'],
   deviceId: string,
-  startTime: number,
+  startedAtMs: number,
 ): LocalAttempt {
   const durationMs = (paper.durationMinutes ?? 0) * 60_000;
   return {
@@ -78,8 +78,8 @@ export function createOfflineMock(
     title: paper.title,
     questionOrder: paper.questions.map(question => question.id),
     status: 'inProgress',
-    startedAt: new Date(startTime).toISOString(),
-    deadline: new Date(startTime + durationMs).toISOString(),
+    startedAt: new Date(startedAtMs).toISOString(),
+    deadline: new Date(startedAtMs + durationMs).toISOString(),
     proctored: false,
     backgroundCount: 0,
     enrolmentId: null,

@@ -18,9 +18,9 @@ export function createBlankResponse(
 }
 
 /** The server keeps the newest `updatedAt`, so it must increase even if the clock went back. */
-function createTimestamp(previous: QuestionResponse, time: number): string {
+function createTimestamp(previous: QuestionResponse, nowMs: number): string {
   return new Date(
-    Math.max(time, Date.parse(previous.updatedAt) + 1),
+    Math.max(nowMs, Date.parse(previous.updatedAt) + 1),
   ).toISOString();
 }
 
@@ -28,13 +28,13 @@ export function applyAnswer(
   previous: QuestionResponse,
   change: AnswerChange,
   elapsedSec: number,
-  time: number,
+  nowMs: number,
 ): QuestionResponse {
   return {
     ...previous,
     ...change,
     timeSpentSec: previous.timeSpentSec + elapsedSec,
-    updatedAt: createTimestamp(previous, time),
+    updatedAt: createTimestamp(previous, nowMs),
   };
 }
 

@@ -79,10 +79,10 @@ export function createUploadQueue(
   }
 
   async function removeExpiredUploads(): Promise<void> {
-    const time = clock.getTime();
+    const nowMs = clock.getTime();
     const expired = store
       .getState()
-      .uploads.filter(upload => isExpired(upload, time));
+      .uploads.filter(upload => isExpired(upload, nowMs));
     if (expired.length > 0) {
       await sender.removeFiles(expired);
       removeUploads(expired);

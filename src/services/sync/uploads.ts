@@ -80,8 +80,8 @@ export function hasUnsentAnswers(uploads: Upload[]): boolean {
 }
 
 /** Unsent answers never expire. Refused ones and photos do not stay on the device forever. */
-export function isExpired(upload: Upload, time: number): boolean {
-  return time - upload.queuedAt > RETENTION_MS && !hasUnsentAnswers([upload]);
+export function isExpired(upload: Upload, nowMs: number): boolean {
+  return nowMs - upload.queuedAt > RETENTION_MS && !hasUnsentAnswers([upload]);
 }
 
 /**
