@@ -10,7 +10,7 @@ import { expect, test } from './consoleTest.ts';
 test.beforeEach(({ signInStaff }) => signInStaff());
 
 /** Returns the paths of the three most complex pages. The screenshot run checks every page. */
-async function createSeason(server) {
+async function createPagePaths(server) {
   const scheduledExam = await server.fixtures.createScheduledExam({
     proctored: true,
     paper: { sections: [{ questions: 2 }] },
@@ -41,7 +41,7 @@ for (const [colorScheme, width] of [
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height: 800 });
 
-    for (const path of await createSeason(server)) {
+    for (const path of await createPagePaths(server)) {
       await page.goto(`/admin/${path}`);
       await expect(getPageTitle(page)).toBeVisible();
       await expect(

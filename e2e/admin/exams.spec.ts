@@ -1,5 +1,5 @@
 import { clickButton } from '../support/pageSteps.ts';
-import { openSection } from './consoleSteps.ts';
+import { fillDialog, openSection } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());
@@ -45,7 +45,7 @@ test('a code that another exam has is refused', async ({ page, server }) => {
   await page.goto(`/admin/exams/${exam.id}`);
 
   await clickButton(page, 'Edit details');
-  await page.getByLabel('Code').fill('math');
+  await fillDialog(page, { Code: 'math' });
   await clickButton(page, 'Save exam');
 
   await expect(page.getByRole('dialog')).toContainText(

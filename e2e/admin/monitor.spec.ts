@@ -3,7 +3,7 @@ import { clickButton } from '../support/pageSteps.ts';
 import { getStatValue, sitExam, submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
-let writingCandidates;
+let inProgressCandidates;
 
 test.beforeEach(async ({ page, server, signInStaff }) => {
   const scheduledExam = await server.fixtures.createScheduledExam();
@@ -16,7 +16,7 @@ test.beforeEach(async ({ page, server, signInStaff }) => {
     name: 'Sara Joseph',
   });
   await sara.startAttempt();
-  writingCandidates = [rohan, sara];
+  inProgressCandidates = [rohan, sara];
   await sitExam(server, scheduledExam, 'Kabir Shah', [0]);
   await enrolCandidate(server, scheduledExam, { name: 'Meera Iyer' });
   await signInStaff();
@@ -25,7 +25,7 @@ test.beforeEach(async ({ page, server, signInStaff }) => {
 
 async function listAllowedMinutes() {
   const attempts = await Promise.all(
-    writingCandidates.map(candidate => candidate.getAttemptRow()),
+    inProgressCandidates.map(candidate => candidate.getAttemptRow()),
   );
   return attempts.map(
     ({ startedAt, deadline }) => (deadline - startedAt) / 60_000,

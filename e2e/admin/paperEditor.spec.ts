@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { clickButton, getButton } from '../support/pageSteps.ts';
+import { chooseMenuItem, getPageTitle, submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 const CIRCLE_FILE = {
@@ -44,6 +45,12 @@ async function saveQuestion(page) {
   await expect(page.getByText('Question saved.')).toBeVisible();
 }
 
+async function saveTitle(page, title) {
+  await getTextbox(page, 'Title').fill(title);
+  await clickButton(page, 'Save settings');
+  await expect(getPageTitle(page)).toHaveText(title);
+}
+
 async function readPaper(server, paper) {
   const author = await server.signInStaff('author');
   return (await author.get(`/admin/papers/${paper.id}`)).body;
@@ -82,9 +89,7 @@ test('an author writes and publishes a mock that a student receives', async ({
   await clickButton(page, 'Publish');
   await expect(page.getByText('Published', { exact: true })).toBeVisible();
 
-  const student = await server.signInStudent(
-    await server.fixtures.createStudent(),
-  );
+  const student = await server.signInNewStudent();
   expect((await student.get('/papers')).body.items).toMatchObject([
     { title: 'Fractions', kind: 'mock', marksWrong: -0.25, questionCount: 1 },
   ]);
@@ -154,30 +159,27 @@ test('an option image without a description prevents publishing', async ({
   await expect(getButton(page, 'Publish')).toBeDisabled();
 });
 
-test('a question moves by button and by dragging', async ({ page, server }) => {
+test('a button moves a question down', async ({ page, server }) => {
+  await openPaper(page, server);
+
+  await clickButton(page, 'Move question down');
+
+  await expect(getOutline(page)).toHaveText(['1Two', '2One', '3Three']);
+});
+
+test('a question is dragged into another section', async ({ page, server }) => {
   await openPaper(page, server);
   const outline = getOutline(page);
 
-  await clickButton(page, 'Move question down');
-  await expect(outline).toHaveText(['1Two', '2One', '3Three']);
   await outline.last().dragTo(outline.first());
 
-  await expect(outline).toHaveText(['1Three', '2Two', '3One']);
+  await expect(outline).toHaveText(['1Three', '2One', '3Two']);
 });
 
-test('section marks change the total, and a new section is saved once', async ({
-  page,
-  server,
-}) => {
-  const paper = await openPaper(page, server);
+test('section marks change the total', async ({ page, server }) => {
+  await openPaper(page, server);
   await page.getByRole('tab', { name: 'Settings' }).click();
 
-  await clickButton(page, 'Add section');
-  await getTextbox(page.getByRole('group', { name: 'Section 3' }), 'Name').fill(
-    'Challenge',
-  );
-  await clickButton(page, 'Save settings');
-  await expect(page.getByText('Settings saved.')).toBeVisible();
   await page
     .getByRole('group', { name: 'Section 2' })
     .getByLabel('Marks if correct')
@@ -185,27 +187,47 @@ test('section marks change the total, and a new section is saved once', async ({
   await clickButton(page, 'Save settings');
 
   await expect(page.getByText('3 questions · 6 marks')).toBeVisible();
-  expect((await readPaper(server, paper)).sections).toMatchObject([
-    { name: 'Numbers' },
-    { name: 'Shapes' },
-    { name: 'Challenge' },
-  ]);
 });
 
-test('selecting another question asks before it discards edits', async ({
+test('a second save keeps the section that the first one added', async ({
   page,
   server,
 }) => {
-  await openPaper(page, server);
-  await getTextbox(page, 'Question').fill('Edited');
+  const paper = await openPaper(page, server);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await clickButton(page, 'Add section');
+  const section = page.getByRole('group', { name: 'Section 3' });
+  await getTextbox(section, 'Name').fill('Challenge');
+  await saveTitle(page, 'First save');
+  const { sections } = await readPaper(server, paper);
 
-  await getOutline(page).nth(1).click();
-  await clickButton(page, 'Keep editing');
-  await expect(getTextbox(page, 'Question')).toHaveValue('Edited');
-  await getOutline(page).nth(1).click();
-  await clickButton(page, 'Discard changes');
+  await saveTitle(page, 'Second save');
 
-  await expect(getTextbox(page, 'Question')).toHaveValue('Two');
+  expect((await readPaper(server, paper)).sections).toMatchObject([
+    { name: 'Numbers' },
+    { name: 'Shapes' },
+    { name: 'Challenge', id: sections[2].id },
+  ]);
+});
+
+test.describe('selecting another question during an edit', () => {
+  test.beforeEach(async ({ page, server }) => {
+    await openPaper(page, server);
+    await getTextbox(page, 'Question').fill('Edited');
+    await getOutline(page).nth(1).click();
+  });
+
+  test('can be cancelled', async ({ page }) => {
+    await submitDialog(page, 'Keep editing');
+
+    await expect(getTextbox(page, 'Question')).toHaveValue('Edited');
+  });
+
+  test('can discard the edit', async ({ page }) => {
+    await submitDialog(page, 'Discard changes');
+
+    await expect(getTextbox(page, 'Question')).toHaveValue('Two');
+  });
 });
 
 test("a conflicting save shows the other author's version and keeps the edits", async ({
@@ -237,9 +259,7 @@ test('an attempt that starts during an edit freezes the paper and keeps the text
 }) => {
   const paper = await openPaper(page, server, { publishedAt: new Date() });
   await getTextbox(page, 'Question').fill('Too late');
-  const student = await server.signInStudent(
-    await server.fixtures.createStudent(),
-  );
+  const student = await server.signInNewStudent();
   await student.post('/attempts', {
     id: randomUUID(),
     deviceId: randomUUID(),
@@ -267,7 +287,7 @@ test('the preview hides the answers until they are asked for', async ({
   await expect(keyMarks).toHaveCount(3);
 });
 
-test('a frozen paper is duplicated to an editable draft, which can be deleted', async ({
+test('a frozen paper is duplicated to an editable draft', async ({
   page,
   server,
 }) => {
@@ -277,14 +297,16 @@ test('a frozen paper is duplicated to an editable draft, which can be deleted', 
   });
   await expect(getTextbox(page, 'Question')).toHaveCount(0);
 
-  await clickButton(page, 'More paper actions');
-  await page.getByRole('menuitem', { name: 'Duplicate' }).click();
-  await expect(getTextbox(page, 'Question')).toHaveValue('One');
-  await clickButton(page, 'More paper actions');
-  await page.getByRole('menuitem', { name: 'Delete draft' }).click();
-  await clickButton(page, 'Delete draft');
+  await chooseMenuItem(page, 'More paper actions', 'Duplicate');
 
-  await expect(
-    page.getByRole('table', { name: 'Papers' }).getByRole('link'),
-  ).toHaveCount(1);
+  await expect(getTextbox(page, 'Question')).toHaveValue('One');
+});
+
+test('a deleted draft leaves the list', async ({ page, server }) => {
+  await openPaper(page, server);
+
+  await chooseMenuItem(page, 'More paper actions', 'Delete draft');
+  await submitDialog(page, 'Delete draft');
+
+  await expect(page.getByText('No papers yet')).toBeVisible();
 });

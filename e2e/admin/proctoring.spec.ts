@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 import {
   repeatEvent,
   startCandidate,
@@ -49,6 +50,26 @@ test('C clears the attempt and opens the next', async ({ page, server }) => {
   ]);
 });
 
+test('a flag that arrives while the attempt is open needs a second clearance', async ({
+  page,
+  server,
+}) => {
+  const scheduledExam = await server.fixtures.createScheduledExam({
+    proctored: true,
+  });
+  const candidate = await startCandidate(server, scheduledExam);
+  await candidate.sendEvents(repeatEvent('loudAudio', 1));
+  await page.goto(`/admin/proctoring/${scheduledExam.session.id}`);
+  await expect(getReviewedName(page)).toHaveText('Ananya Rao');
+  await candidate.sendEvents(repeatEvent('multipleFaces', 1));
+
+  await page.keyboard.press('c');
+  await expect(page.getByText('New flags arrived while')).toBeVisible();
+  await clickButton(page, 'Clear and next');
+
+  await expect(page.getByText('Ananya Rao has been cleared.')).toBeVisible();
+});
+
 test('holding C clears only one attempt', async ({ page, server }) => {
   await openQueue(page, server);
   await page.keyboard.down('c');
@@ -60,6 +81,8 @@ test('holding C clears only one attempt', async ({ page, server }) => {
 
   await expect(getReviewedName(page)).toHaveText('Dev Kumar');
   await page.reload();
+  // Opening an attempt writes an audit row, which must not race the next test's reset.
+  await expect(getReviewedName(page)).toHaveText('Dev Kumar');
   await expect(getStatValue(page, 'Left to review')).toHaveText('2');
 });
 
@@ -96,57 +119,72 @@ test('each opened attempt is audited once', async ({ page, server }) => {
   ]);
 });
 
-test('the timeline opens on the main flag, beside the reference photo', async ({
-  page,
-  server,
-}) => {
-  const scheduledExam = await server.fixtures.createScheduledExam({
-    proctored: true,
+test.describe('the timeline', () => {
+  test.beforeEach(async ({ page, server }) => {
+    const scheduledExam = await server.fixtures.createScheduledExam({
+      proctored: true,
+    });
+    const candidate = await startCandidate(server, scheduledExam);
+    const jpeg = await sharp({
+      create: { width: 320, height: 240, channels: 3, background: 'gray' },
+    })
+      .jpeg()
+      .toBuffer();
+    for (const type of ['referencePhoto', 'snapshot', 'multipleFaces']) {
+      const id = randomUUID();
+      await candidate.sendEvents([{ id, type }]);
+      await candidate.uploadFile(id, jpeg);
+    }
+    await page.goto(`/admin/proctoring/${scheduledExam.session.id}`);
+    await expect(getReviewedName(page)).toHaveText('Ananya Rao');
   });
-  const candidate = await startCandidate(server, scheduledExam);
-  const jpeg = await page.screenshot({
-    type: 'jpeg',
-    clip: { x: 0, y: 0, width: 320, height: 240 },
+
+  test('shows the reference photo', async ({ page }) => {
+    await expect(page.getByAltText('before the exam')).toHaveJSProperty(
+      'naturalWidth',
+      320,
+    );
   });
-  for (const type of ['referencePhoto', 'snapshot', 'multipleFaces']) {
-    const id = randomUUID();
-    await candidate.sendEvents([{ id, type }]);
-    await candidate.uploadFile(id, jpeg);
-  }
 
-  await page.goto(`/admin/proctoring/${scheduledExam.session.id}`);
+  test('opens on the main flag', async ({ page }) => {
+    await expect(page.getByRole('figure', { name: 'Two faces' })).toBeVisible();
+  });
 
-  await expect(page.getByAltText('before the exam')).toHaveJSProperty(
-    'naturalWidth',
-    320,
-  );
-  await expect(page.getByRole('figure', { name: 'Two faces' })).toBeVisible();
-  await page.keyboard.press('ArrowLeft');
-  await expect(page.getByRole('figure', { name: 'Snapshot' })).toBeVisible();
+  test('moves to the previous snapshot with the left arrow key', async ({
+    page,
+  }) => {
+    await page.keyboard.press('ArrowLeft');
+
+    await expect(page.getByRole('figure', { name: 'Snapshot' })).toBeVisible();
+  });
 });
 
-test('a late upload shows both scores, and its earlier answers can be restored', async ({
-  page,
-  server,
-}) => {
-  server.clock.setTime('2027-01-17T10:00:00+05:30');
-  const candidate = await startExamAttempt(server);
-  await candidate.saveResponses([candidate.createResponse(0, 0)]);
-  const lateResponses = [
-    candidate.createResponse(1, 0),
-    candidate.createResponse(2, 0),
-  ];
-  server.clock.setTime('2027-01-17T18:00:00+05:30');
-  await candidate.saveResponses(lateResponses);
-  await page.goto(`/admin/proctoring/${candidate.session.id}`);
-  await expect(
-    page.getByText('Score 1 on time, 3 with the late upload'),
-  ).toBeVisible();
-
-  await clickButton(page, 'Restore earlier answers…');
-  await submitDialog(page, 'Restore answers', {
-    Reason: 'The phone was online all day.',
+test.describe('a late upload', () => {
+  test.beforeEach(async ({ page, server }) => {
+    server.clock.setTime('2027-01-17T10:00:00+05:30');
+    const candidate = await startExamAttempt(server);
+    await candidate.saveResponses([candidate.createResponse(0, 0)]);
+    const lateResponses = [
+      candidate.createResponse(1, 0),
+      candidate.createResponse(2, 0),
+    ];
+    server.clock.setTime('2027-01-17T18:00:00+05:30');
+    await candidate.saveResponses(lateResponses);
+    await page.goto(`/admin/proctoring/${candidate.session.id}`);
   });
 
-  await expect(page.getByText('Score 1 · Green Valley School')).toBeVisible();
+  test('shows both scores', async ({ page }) => {
+    await expect(
+      page.getByText('Score 1 on time, 3 with the late upload'),
+    ).toBeVisible();
+  });
+
+  test('is undone by restoring the earlier answers', async ({ page }) => {
+    await clickButton(page, 'Restore earlier answers…');
+    await submitDialog(page, 'Restore answers', {
+      Reason: 'The phone was online all day.',
+    });
+
+    await expect(page.getByText('Score 1 · Green Valley School')).toBeVisible();
+  });
 });

@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { clickButton, getButton } from '../support/pageSteps.ts';
+import { chooseMenuItem } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 const HEADER = 'Question,A,B,C,Answer';
-const CAPITAL_ROW = 'Capital of Goa?,Margao,Panaji,Vasco,B';
+const VALID_ROW = 'Capital of Goa?,Margao,Panaji,Vasco,B';
+const INVALID_ROW = 'Half of 1?,01-Feb,2,3,A';
 
 test.beforeEach(async ({ page, server, signInStaff }) => {
   const exam = await server.fixtures.createExam();
@@ -20,13 +23,8 @@ function chooseCsv(page, lines) {
   return chooseFile(page, 'questions.csv', Buffer.from(lines.join('\n')));
 }
 
-test('the import reports each row and opens the paper', async ({ page }) => {
-  await chooseCsv(page, [
-    'Class 6 quiz',
-    HEADER,
-    CAPITAL_ROW,
-    'Half of 1?,01-Feb,2,3,A',
-  ]);
+test('the import reports the outcome of each row', async ({ page }) => {
+  await chooseCsv(page, ['Class 6 quiz', HEADER, VALID_ROW, INVALID_ROW]);
 
   await expect(page.getByRole('row', { name: /^3 Capital/ })).toContainText(
     'Ready',
@@ -34,12 +32,19 @@ test('the import reports each row and opens the paper', async ({ page }) => {
   await expect(page.getByRole('row', { name: /^4 Half/ })).toContainText(
     'was turned into a date',
   );
-  await expect(page.getByRole('radio', { name: 'Letters' })).toBeChecked();
-  await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('the valid rows are imported once the invalid ones are left out', async ({
+  page,
+}) => {
+  await chooseCsv(page, [HEADER, VALID_ROW, INVALID_ROW]);
+  await expect(page.getByText('1 question ready')).toBeVisible();
+  await expect(getButton(page, 'Continue')).toBeDisabled();
+
   await page.getByLabel('Leave out 1 row with a problem').check();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await page.getByLabel('Title').fill('Round one');
-  await page.getByRole('button', { name: 'Import 1 question' }).click();
+  await clickButton(page, 'Import 1 question');
 
   await expect(page.getByRole('heading', { name: 'Round one' })).toBeVisible();
   await expect(page.getByLabel('Option B is correct')).toBeChecked();
@@ -49,14 +54,14 @@ test('an ambiguous key waits for the author to choose', async ({ page }) => {
   await chooseCsv(page, [HEADER, 'Symbol of carbon?,C,Ca,Co,C']);
 
   await expect(page.getByText('Row 2 means option C, “Co”')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  await expect(getButton(page, 'Continue')).toBeDisabled();
   await page.getByRole('radio', { name: 'The option’s text' }).check();
 
   await expect(page.getByRole('cell', { name: 'A · C' })).toBeVisible();
 });
 
 test('an unrecognized column is mapped by hand', async ({ page }) => {
-  await chooseCsv(page, ['Sawal,A,B,C,Answer', CAPITAL_ROW]);
+  await chooseCsv(page, ['Sawal,A,B,C,Answer', VALID_ROW]);
   await expect(
     page.getByText('No column was found for: Question'),
   ).toBeVisible();
@@ -69,10 +74,10 @@ test('an unrecognized column is mapped by hand', async ({ page }) => {
 test('an image that the file names is uploaded during the import', async ({
   page,
 }) => {
-  await chooseCsv(page, [`${HEADER},Image`, `${CAPITAL_ROW},map.svg`]);
+  await chooseCsv(page, [`${HEADER},Image`, `${VALID_ROW},map.svg`]);
 
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose images' }).click();
+  await clickButton(page, 'Choose images');
   await (
     await fileChooser
   ).setFiles({
@@ -101,18 +106,16 @@ test('an exported workbook imports into an existing paper', async ({
   const paper = await server.fixtures.createPaper();
   await page.goto(`/admin/papers/${paper.id}`);
   const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export' }).click();
-  await page.getByRole('menuitem', { name: 'Excel' }).click();
+  await chooseMenuItem(page, 'Export', 'Excel');
   const download = await pendingDownload;
 
-  await page.getByRole('button', { name: 'More paper actions' }).click();
-  await page.getByRole('menuitem', { name: 'Import questions' }).click();
+  await chooseMenuItem(page, 'More paper actions', 'Import questions');
   await chooseFile(
     page,
     download.suggestedFilename(),
     await readFile(await download.path()),
   );
-  await page.getByRole('button', { name: 'Import 10 questions' }).click();
+  await clickButton(page, 'Import 10 questions');
 
   await expect(page.getByText('20 questions · 20 marks')).toBeVisible();
 });

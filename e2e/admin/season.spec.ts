@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { answerQuestions } from '../player/playerSteps.ts';
@@ -19,12 +20,6 @@ What is 6 × 7?,42,48,36,A
 What is half of 90?,40,45,55,B
 Which number is prime?,13,15,21,C`;
 
-const ANSWERS_BY_STUDENT = {
-  'Ananya Rao': ['A', 'B', 'A'],
-  'Kabir Shah': ['A', 'B', 'C'],
-  'Rohan Verma': ['A', 'B', 'C'],
-};
-
 /** Returns the invitation link that the command prints. */
 async function runCreateAdministrator({ DATABASE_URL, PUBLIC_URL }) {
   const { stdout } = await promisify(execFile)(
@@ -43,6 +38,37 @@ async function runCreateAdministrator({ DATABASE_URL, PUBLIC_URL }) {
   return stdout.match(/http\S+/)[0];
 }
 
+async function enrolNewStudent(server, name) {
+  const student = await server.fixtures.createStudent({ name });
+  const client = await server.signInStudent(student);
+  const [session] = (await client.get('/sessions')).body.items;
+  const { body: enrolment } = await client.post('/enrolments', {
+    sessionId: session.id,
+  });
+  return { student, client, enrolment };
+}
+
+async function sitExamThroughApi(server, { client, enrolment }, chosenIndexes) {
+  const id = randomUUID();
+  const deviceId = 'phone';
+  await client.post('/attempts', { id, deviceId, enrolmentId: enrolment.id });
+  const { questions } = (await client.get(`/attempts/${id}/paper`)).body;
+  const submittedAt = server.clock.getNow();
+  const responses = questions.map((question, index) => ({
+    questionId: question.id,
+    chosenIndex: chosenIndexes[index],
+    updatedAt: submittedAt,
+  }));
+  await client
+    .post(`/attempts/${id}/submit`, {
+      deviceId,
+      submittedAt,
+      reason: 'manual',
+      responses,
+    })
+    .expect(200);
+}
+
 test('a season runs from an empty database to a revised rank', async ({
   openDevice,
   page,
@@ -52,7 +78,9 @@ test('a season runs from an empty database to a revised rank', async ({
   test.slow();
   // The command dates its invitation by the system clock, so the season lies before any present time.
   server.clock.setTime('2026-01-18T08:00:00+05:30');
-  const candidates = [];
+  const ananyaPhone = await openDevice({
+    viewport: { width: 390, height: 844 },
+  });
 
   await test.step('the first administrator comes from the command line', async () => {
     await page.goto(await runCreateAdministrator(server.dependencies.config));
@@ -106,32 +134,25 @@ test('a season runs from an empty database to a revised rank', async ({
     );
   });
 
-  await test.step('three students enrol', async () => {
-    for (const [name, answers] of Object.entries(ANSWERS_BY_STUDENT)) {
-      const student = await server.fixtures.createStudent({ name });
-      const client = await server.signInStudent(student);
-      const [session] = (await client.get('/sessions')).body.items;
-      const { body: enrolment } = await client.post('/enrolments', {
-        sessionId: session.id,
-      });
-      const phone = await openDevice({ viewport: { width: 390, height: 844 } });
-      candidates.push({ student, enrolment, answers, phone });
-    }
+  await test.step('three students enrol and sit it, one of them in the app', async () => {
+    const ananya = await enrolNewStudent(server, 'Ananya Rao');
+    const kabir = await enrolNewStudent(server, 'Kabir Shah');
+    const rohan = await enrolNewStudent(server, 'Rohan Verma');
+    server.clock.setTime('2026-01-18T10:00:00+05:30');
+    await sitExamThroughApi(server, kabir, [0, 1, 2]);
+    await sitExamThroughApi(server, rohan, [0, 1, 2]);
+    await signInStudent(ananya.student, ananyaPhone);
+    await ananyaPhone.goto(`/get-ready/${ananya.enrolment.id}`);
+    await clickButton(ananyaPhone, 'Start');
+    await answerQuestions(ananyaPhone, ['A', 'B', 'A']);
+    await clickButton(ananyaPhone, 'Submit');
+    await clickButton(ananyaPhone, 'Submit exam');
+    await expect(
+      ananyaPhone.getByRole('heading', { name: 'Well done' }),
+    ).toBeVisible();
   });
 
-  await test.step('they sit the exam in the app', async () => {
-    server.clock.setTime('2026-01-18T10:00:00+05:30');
-    for (const { student, enrolment, answers, phone } of candidates) {
-      await signInStudent(student, phone);
-      await phone.goto(`/get-ready/${enrolment.id}`);
-      await clickButton(phone, 'Start');
-      await answerQuestions(phone, answers);
-      await clickButton(phone, 'Submit');
-      await clickButton(phone, 'Submit exam');
-      await expect(
-        phone.getByRole('heading', { name: 'Well done' }),
-      ).toBeVisible();
-    }
+  await test.step('the monitor counts their submissions', async () => {
     await openSection(page, 'Live monitor');
     await page.getByRole('link', { name: 'Class 6' }).click();
     await expect(getStatValue(page, 'Submitted')).toHaveText('3');
@@ -150,8 +171,6 @@ test('a season runs from an empty database to a revised rank', async ({
     await clickButton(page, 'Disqualify…');
     await submitDialog(page, 'Disqualify', { Reason: 'An adult answered.' });
   });
-
-  const [{ phone: ananyaPhone }] = candidates;
 
   await test.step('she publishes, and a student sees her rank', async () => {
     await openSection(page, 'Results');

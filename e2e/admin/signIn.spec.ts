@@ -1,5 +1,10 @@
 import { clickButton } from '../support/pageSteps.ts';
-import { getPageTitle, submitDialog } from './consoleSteps.ts';
+import {
+  chooseMenuItem,
+  fillDialog,
+  getPageTitle,
+  submitDialog,
+} from './consoleSteps.ts';
 import { expect, FIXTURE_PASSWORD, test } from './consoleTest.ts';
 
 const EMAIL = 'kavita@example.com';
@@ -101,10 +106,7 @@ test('signing out closes the console', async ({ page, signInStaff }) => {
   await signInStaff();
   await page.goto('/admin/staff');
 
-  await page
-    .getByRole('button', { name: 'Kavita Menon Administrator' })
-    .click();
-  await page.getByRole('menuitem', { name: 'Sign out' }).click();
+  await chooseMenuItem(page, 'Kavita Menon Administrator', 'Sign out');
   await expect(getPageTitle(page)).toHaveText('Sign in');
   await page.goto('/admin/staff');
 
@@ -120,10 +122,12 @@ test('an expired session loses no typed text', async ({
   await submitPassword(page);
   await submitCode(page, await waitForCode(EMAIL));
   await clickButton(page, 'Add the first exam');
-  await page.getByLabel('Title').fill('Art Olympiad');
-  await page.getByLabel('Subject').fill('Art');
-  await page.getByLabel('Code').fill('ART');
-  await page.getByLabel('Description').fill('Colour and form.');
+  await fillDialog(page, {
+    Title: 'Art Olympiad',
+    Subject: 'Art',
+    Code: 'ART',
+    Description: 'Colour and form.',
+  });
   server.clock.advanceSeconds(13 * 3600);
 
   await clickButton(page, 'Add exam');

@@ -1,13 +1,12 @@
 import { clickButton } from '../support/pageSteps.ts';
-import { getPageTitle, submitDialog } from './consoleSteps.ts';
+import { chooseMenuItem, getPageTitle, submitDialog } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
 
 test.beforeEach(({ signInStaff }) => signInStaff());
 
 async function chooseMemberAction(page, memberName, actionName) {
   await page.goto('/admin/staff');
-  await clickButton(page, `Actions for ${memberName}`);
-  await page.getByRole('menuitem', { name: actionName }).click();
+  await chooseMenuItem(page, `Actions for ${memberName}`, actionName);
 }
 
 test('an invited reviewer joins through the e-mailed link', async ({

@@ -61,9 +61,7 @@ test('a class correction appears in the audit log with its reason', async ({
 test.describe('a deletion request', () => {
   test.beforeEach(async ({ server }) => {
     server.clock.setTime('2027-01-10T10:00:00+05:30');
-    const client = await server.signInStudent(
-      await server.fixtures.createStudent(),
-    );
+    const client = await server.signInNewStudent();
     await client.post('/deletion-requests', { password: FIXTURE_PASSWORD });
   });
 
