@@ -1,0 +1,162 @@
+import {
+  openPath,
+  overrideResponse,
+  pressButton,
+  pressControl,
+} from './browserSteps.ts';
+import { resizeWindow } from './captureVariants.ts';
+import { signInStaff } from './dataSteps.ts';
+import { LONG_PAPER, LONG_PROFILE } from './longContent.ts';
+import { combineSteps, getPathParam, type Step } from './scene.ts';
+
+const ATTEMPT_REVIEW_PATH = 'admin/proctoring/attempts/*';
+const REVIEW_INSTANT = '2027-01-05T04:30:00Z';
+
+export function openConsole(path: string): Step {
+  return combineSteps(signInStaff(), openPath(`/admin/${path}`));
+}
+
+export const openDrawer = combineSteps(
+  ({ page }) => resizeWindow(page, 390),
+  pressButton('Open the menu'),
+  ({ page }) => page.getByRole('dialog').waitFor(),
+);
+
+export const expireSession: Step = ({ page }) => page.context().clearCookies();
+
+export const runJobs: Step = ({ server }) => server.runJobs();
+
+export function chooseMenuItem(buttonName: string, itemName: string): Step {
+  return combineSteps(
+    pressButton(buttonName),
+    pressControl('menuitem', itemName),
+  );
+}
+
+/** Captures the menu that the previous step opened, then closes it. */
+export function captureMenu(stateName: string): Step {
+  return async ({ page, captureVariants }) => {
+    await page.getByRole('menu').waitFor();
+    await captureVariants(stateName, { isFullPage: true });
+    await page.keyboard.press('Escape');
+    await page.getByRole('menu').waitFor({ state: 'hidden' });
+  };
+}
+
+export function overrideListAsEmpty(path: string): Step {
+  return overrideResponse(path, { items: [], nextCursor: null });
+}
+
+export function failScript(moduleName: string): Step {
+  return ({ page }) =>
+    page.route(`**/${moduleName}-*.js`, route => route.abort());
+}
+
+export function chooseQuestionFile(...lines: string[]): Step {
+  return ({ page }) =>
+    page.getByLabel('Question file').setInputFiles({
+      name: 'questions.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(lines.join('\n')),
+    });
+}
+
+/** Sets `:draftId`. The first question has an image without a description, which prevents publishing. */
+export const createLongDraft: Step = async context => {
+  const [image] = context.data.mocks.flatMap(({ questions }) =>
+    questions.flatMap(question => question.image ?? []),
+  );
+  const { id } = await context.server.fixtures.createPaper({
+    ...LONG_PAPER,
+    examId: getPathParam(context, 'rmoExamId'),
+    publishedAt: null,
+    sections: [
+      {
+        name: 'Pictures',
+        questions: [
+          {
+            text: 'What is $\\frac{3}{4}$ of the largest number?',
+            image: image && { ...image, description: '' },
+          },
+        ],
+      },
+      ...LONG_PAPER.sections.slice(0, 1),
+    ],
+  });
+  context.pathParams.draftId = id;
+};
+
+export const editDraftAsOtherAuthor: Step = async context => {
+  const author = await context.server.signInStaff('author');
+  const paperPath = `/admin/papers/${getPathParam(context, 'draftId')}`;
+  const [question] = (await author.get(paperPath)).body.questions;
+  await author
+    .put(`${paperPath}/questions/${question.id}`, {
+      ...question,
+      text: 'What is half of the largest number?',
+    })
+    .expect(200);
+};
+
+export const overrideOverviewWithoutExams = combineSteps(
+  overrideResponse('admin/overview', {
+    studentCount: 0,
+    upcomingEnrolmentCount: 0,
+    attemptsInProgressCount: 0,
+    draftPaperCount: 0,
+    oldestDeletionRequestedAt: null,
+    waitingSessions: [],
+    readiness: [],
+  }),
+  overrideListAsEmpty(
+    'admin/{exams,pending-republications,proctoring/sessions}*',
+  ),
+);
+
+/** Leaves every class with a draft exam paper and no session. */
+export const overrideReadiness: Step = context =>
+  overrideResponse('admin/overview', {
+    readiness: context.data.mocks.map(({ id, examId, classLevel }) => ({
+      examId,
+      classLevel,
+      hasSyllabus: true,
+      sample: { id, isPublished: true },
+      mock: { id, isPublished: true },
+      paper: { id, isPublished: false },
+      sessionStartsAt: null,
+    })),
+  })(context);
+
+export const overrideReviewWithLateUpload = overrideResponse(
+  ATTEMPT_REVIEW_PATH,
+  {
+    studentName: LONG_PROFILE.name,
+    school: LONG_PROFILE.school,
+    score: 41,
+    flags: [
+      { type: 'lateUpload', count: 1, severity: 'high' },
+      { type: 'silentClient', count: 1, severity: 'medium' },
+      { type: 'sharedAccount', count: 1, severity: 'medium' },
+    ],
+    snapshotCount: 0,
+    events: [],
+    lateUpload: {
+      receivedAt: REVIEW_INSTANT,
+      changedAnswerCount: 4,
+      earlierScore: 29,
+    },
+    sharedAccountAttempts: [
+      { attemptId: 'sibling', studentName: 'Ira Chakravarthy', score: 38 },
+    ],
+  },
+);
+
+export const overrideReviewWithVerdict = overrideResponse(ATTEMPT_REVIEW_PATH, {
+  reviewStatus: 'disqualified',
+  verdict: {
+    verdict: 'disqualified',
+    reason: 'A second person answered.',
+    reviewerName: 'Deepa Nair',
+    reviewedAt: REVIEW_INSTANT,
+  },
+});
