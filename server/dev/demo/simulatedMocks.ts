@@ -46,7 +46,7 @@ async function simulateMockAttempt(
   );
   const session = await createAccountSession(
     database,
-    { accountId: student.accountId, isPersistent: false },
+    { accountId: student.accountId, isPersistent: true },
     startedAt,
   );
   const requestedStudent = {

@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { addSeconds } from 'date-fns';
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { attempts, type AttemptRow } from '../../src/db/schema/index.ts';
+import {
+  attempts,
+  students,
+  type AttemptRow,
+} from '../../src/db/schema/index.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
+import { createAccountSession } from '../../src/modules/auth/accountSessions.ts';
 import type { ProctorEventBatch } from '../../src/modules/proctoring/proctoring.schemas.ts';
 import { saveProctorEvents } from '../../src/modules/proctoring/proctoring.service.ts';
 import { saveSnapshot } from '../../src/modules/proctoring/snapshots.service.ts';
@@ -81,20 +86,27 @@ export async function simulateProctoring(
   }
 
   const simulatedAttempts = await database
-    .select()
+    .select({ attempt: attempts, accountId: students.accountId })
     .from(attempts)
+    .innerJoin(students, eq(students.id, attempts.studentId))
     .where(inArray(attempts.id, attemptIds));
   await pLimit(UPLOAD_CONCURRENCY).map(
     simulatedAttempts,
-    async (attempt, index) => {
+    async ({ attempt, accountId }, index) => {
       const { id: attemptId, studentId, deviceId, deadline } = attempt;
-      if (!studentId || !deviceId) {
+      if (!deviceId) {
         return;
       }
+      const session = await createAccountSession(
+        database,
+        { accountId, isPersistent: false },
+        dependencies.clock.getNow(),
+      );
+      const requestedStudent = { accountSessionId: session.id, studentId };
       const events = createEvents(attempt, FLAGS[index]);
       await saveProctorEvents(
         database,
-        studentId,
+        requestedStudent,
         { attemptId, deviceId, events },
         deadline,
       );
@@ -103,7 +115,8 @@ export async function simulateProctoring(
         if (jpeg) {
           await saveSnapshot(
             dependencies,
-            { eventId, studentId, jpeg },
+            requestedStudent,
+            { eventId, jpeg },
             deadline,
           );
         }

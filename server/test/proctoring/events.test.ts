@@ -100,6 +100,21 @@ it("returns 404 for another student's attempt", async () => {
   expect(response.status).toBe(404);
 });
 
+it("refuses a batch that names another account's student in X-Student-Id", async () => {
+  const { sendEvents } = await startProctoredCandidate(server);
+  const { headers } = await server.signInNewStudent();
+
+  const response = await sendEvents([{ type: 'noFace' }]).set(
+    'Authorization',
+    headers.Authorization,
+  );
+
+  expect(response).toMatchObject({
+    status: 403,
+    body: { code: 'student_not_owned' },
+  });
+});
+
 it('stores nothing for an unproctored session', async () => {
   const { sendEvents } = await startCandidate(
     server,

@@ -70,6 +70,21 @@ describe('upload', () => {
     expect((await otherCandidate.uploadFile(eventId)).status).toBe(404);
   });
 
+  it("refuses an upload that names another account's student in X-Student-Id", async () => {
+    const { eventId, uploadFile } = await createSnapshotEvent();
+    const { headers } = await server.signInNewStudent();
+
+    const response = await uploadFile(eventId).set(
+      'Authorization',
+      headers.Authorization,
+    );
+
+    expect(response).toMatchObject({
+      status: 403,
+      body: { code: 'student_not_owned' },
+    });
+  });
+
   it('stores at most 65 photos for a 5-minute exam', async () => {
     const exam = await server.fixtures.createScheduledExam({
       proctored: true,

@@ -116,7 +116,6 @@ export type Formula = z.infer<typeof formulaSchema>;
 export type Formulas = z.infer<typeof formulasSchema>;
 export type QuestionImage = z.infer<typeof questionImageSchema>;
 export type Question = z.infer<typeof questionSchema>;
-export type PaperSection = z.infer<typeof paperSectionSchema>;
 export type PaperSummary = z.infer<typeof paperSummarySchema>;
 export type Paper = z.infer<typeof paperSchema>;
 export type PaperSolutions = z.infer<typeof paperSolutionsSchema>;

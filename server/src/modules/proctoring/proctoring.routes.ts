@@ -14,25 +14,26 @@ export const proctoringRoutes = [
     path: '/proctor-events',
     summary:
       'Store a batch of proctor events; an event whose id is already stored is ignored',
-    access: 'student',
+    access: 'requestedStudent',
     body: proctorEventBatchSchema,
     response: proctorEventReceiptSchema,
-    handle: ({ dependencies, student, body, now }) =>
-      saveProctorEvents(dependencies.database, student.id, body, now),
+    handle: ({ dependencies, requestedStudent, body, now }) =>
+      saveProctorEvents(dependencies.database, requestedStudent, body, now),
   }),
   defineRoute({
     operationId: 'uploadSnapshot',
     method: 'post',
     path: '/proctor-events/:id/snapshot',
     summary: "Store an event's JPEG photo; the first upload is kept",
-    access: 'student',
+    access: 'requestedStudent',
     priority: 'low',
     params: idParamsSchema,
     upload: { field: 'file', maxBytes: MAX_SNAPSHOT_BYTES },
-    handle: ({ dependencies, student, params, file, now }) =>
+    handle: ({ dependencies, requestedStudent, params, file, now }) =>
       saveSnapshot(
         dependencies,
-        { eventId: params.id, studentId: student.id, jpeg: file.buffer },
+        requestedStudent,
+        { eventId: params.id, jpeg: file.buffer },
         now,
       ),
   }),

@@ -1,6 +1,10 @@
 import type { Database } from '../../db/database.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import {
+  loadActiveStudent,
+  type RequestedStudent,
+} from '../students/activeStudent.ts';
+import {
   insertProctorEvents,
   MAX_ATTEMPT_EVENT_COUNT,
 } from './proctoring.queries.ts';
@@ -9,19 +13,22 @@ import type { ProctorEventBatch } from './proctoring.schemas.ts';
 /** Accepts events after finalization and from a replaced device too: both upload from a queue. */
 export async function saveProctorEvents(
   database: Database,
-  studentId: string,
+  requestedStudent: RequestedStudent,
   { attemptId, deviceId, events }: ProctorEventBatch,
   now: Date,
 ): Promise<{ backgroundCount: number }> {
   const [result] = await insertProctorEvents(
     database,
+    requestedStudent.accountSessionId,
+    requestedStudent.studentId,
     attemptId,
-    studentId,
     deviceId,
     JSON.stringify(events),
     now,
   );
   if (!result) {
+    // Throws when the student, and not the attempt, is the cause.
+    await loadActiveStudent(database, requestedStudent);
     throw new NotFoundError('attempt', attemptId);
   }
   if (!result.isProctored) {

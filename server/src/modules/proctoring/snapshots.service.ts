@@ -8,6 +8,10 @@ import {
   ServiceUnavailableError,
   ValidationError,
 } from '../../http/errors.ts';
+import {
+  loadActiveStudent,
+  type RequestedStudent,
+} from '../students/activeStudent.ts';
 import { reserveSnapshotFile } from './proctoring.queries.ts';
 
 export const MAX_SNAPSHOT_BYTES = 300 * 1024;
@@ -20,11 +24,8 @@ const STORAGE_RETRY_SECONDS = 30;
 /** Stores the bytes as sent: decoding them would cost several times the rest of the request. */
 export async function saveSnapshot(
   { config, database, fileStorage, logger }: Dependencies,
-  {
-    eventId,
-    studentId,
-    jpeg,
-  }: { eventId: string; studentId: string; jpeg: Buffer },
+  requestedStudent: RequestedStudent,
+  { eventId, jpeg }: { eventId: string; jpeg: Buffer },
   now: Date,
 ): Promise<void> {
   if (!jpeg.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
@@ -35,12 +36,15 @@ export async function saveSnapshot(
   const retentionCutoff = subDays(now, config.SNAPSHOT_RETENTION_DAYS);
   const [reservation] = await reserveSnapshotFile(
     database,
+    requestedStudent.accountSessionId,
+    requestedStudent.studentId,
     eventId,
-    studentId,
     SNAPSHOT_KEY_PREFIX,
     retentionCutoff,
   );
   if (!reservation) {
+    // Throws when the student, and not the event, is the cause.
+    await loadActiveStudent(database, requestedStudent);
     throw new NotFoundError('proctor event', eventId);
   }
   const { fileKey, isRepeat, isExpired, maxFileCount } = reservation;
