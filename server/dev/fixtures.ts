@@ -17,21 +17,20 @@ import {
   type ExamSessionRow,
   type NoticeRow,
   type PaperRow,
+  type PaperSectionRow,
   type QuestionRow,
+  type StaffMemberRow,
   type StudentRow,
 } from '../src/db/schema/index.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 
 /** The password of every account and staff member that the fixtures create. */
 export const FIXTURE_PASSWORD = 'fixture-password';
-export const FIXTURE_PASSWORD_HASH =
-  '$argon2id$v=19$m=19456,t=2,p=1$KNPMzwGQ9lOY0kGXwCtWNQ$QcswqxT+KhsAVonVa0jlAFoM4XuylXwzbHNtvWQsMCI';
+/** With argon2's minimum cost, so that a test's sign-in is fast. */
+const FIXTURE_PASSWORD_HASH =
+  '$argon2id$v=19$m=8,t=1,p=1$yJDoRBkuYMnxGscBhMUyyg$WlpD+ZLZ6WN7Ti0380vIlI32QT9ntQQs65MtKgw/lHg';
 
-type StaffRow = typeof staffMembers.$inferSelect;
-
-export interface SectionFixture extends Partial<
-  typeof paperSections.$inferSelect
-> {
+export interface SectionFixture extends Partial<PaperSectionRow> {
   /** A count of default questions, whose key is option 0 of 4, or the values of each question. */
   questions: number | Partial<QuestionRow>[];
 }
@@ -45,7 +44,7 @@ export interface Fixtures {
   createStudent(
     values?: Partial<StudentRow> & { identifier?: string },
   ): Promise<StudentRow & { identifier: string }>;
-  createStaff(values?: Partial<StaffRow>): Promise<StaffRow>;
+  createStaff(values?: Partial<StaffMemberRow>): Promise<StaffMemberRow>;
   createExam(values?: Partial<ExamRow>): Promise<ExamRow>;
   /** By default unproctored, for Class 6, starting now, with a 15-minute window, 60 minutes long and results after 7 days. */
   createSession(values?: Partial<ExamSessionRow>): Promise<ExamSessionRow>;

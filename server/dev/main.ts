@@ -5,6 +5,7 @@ import { migrateDatabase } from '../src/db/migrate.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { createDiskStorage } from '../src/gateways/fileStorage.ts';
 import { createLogger } from '../src/logger.ts';
+import { createPasswordHasher } from '../src/modules/auth/passwordHasher.ts';
 import { runServer } from '../src/runServer.ts';
 import {
   createDatabaseIfMissing,
@@ -58,6 +59,8 @@ await runEntry(async () => {
       config.DATABASE_POOL_SIZE,
     ),
     fileStorage: createDiskStorage(config.STORAGE_DIRECTORY),
+    // At a low priority, a sign-in would wait for the bundlers.
+    passwordHasher: createPasswordHasher({ niceIncrement: 0 }),
     ...createFakeGateways(message => {
       sentMessages.push(message);
       printMessage(message);

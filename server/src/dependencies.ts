@@ -7,6 +7,7 @@ import type { MailGateway } from './gateways/mailGateway.ts';
 import type { ApnsGateway } from './gateways/push/apnsGateway.ts';
 import type { WebPushGateway } from './gateways/push/webPushGateway.ts';
 import type { SmsGateway } from './gateways/smsGateway.ts';
+import type { PasswordHasher } from './modules/auth/passwordHasher.ts';
 
 /** What an entry point hands to `createApp` and `startWorker`. */
 export interface Dependencies {
@@ -15,6 +16,7 @@ export interface Dependencies {
   logger: Logger;
   database: PooledDatabase;
   fileStorage: FileStorage;
+  passwordHasher: PasswordHasher;
   mailGateway: MailGateway;
   /** Null when no SMS gateway is configured: the app then offers e-mail only. */
   smsGateway: SmsGateway | null;

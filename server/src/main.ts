@@ -17,6 +17,7 @@ import { createPushGateways } from './gateways/push/createPushGateways.ts';
 import { createS3Storage } from './gateways/s3Storage.ts';
 import { createHttpsSmsGateway } from './gateways/smsGateway.ts';
 import { createLogger } from './logger.ts';
+import { createPasswordHasher } from './modules/auth/passwordHasher.ts';
 import { runServer } from './runServer.ts';
 
 await runEntry(async () => {
@@ -36,6 +37,7 @@ await runEntry(async () => {
       process.env.S3_ENDPOINT || process.env.S3_BUCKET
         ? createS3Storage(parseConfig(s3ConfigSchema, process.env))
         : createDiskStorage(config.STORAGE_DIRECTORY),
+    passwordHasher: createPasswordHasher(),
     ...createPushGateways(config),
     mailGateway: createSmtpGateway(config.SMTP_URL, config.MAIL_FROM),
     smsGateway: config.SMS_GATEWAY_URL

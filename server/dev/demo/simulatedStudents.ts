@@ -1,7 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Database } from '../../src/db/database.ts';
 import { CONSENT_NOTICE_VERSION } from '../../src/modules/students/students.schemas.ts';
-import { FIXTURE_PASSWORD_HASH } from '../fixtures.ts';
+
+/** Of FIXTURE_PASSWORD, with the production cost, because the benchmark signs these accounts in. */
+const PASSWORD_HASH =
+  '$argon2id$v=19$m=19456,t=2,p=1$KNPMzwGQ9lOY0kGXwCtWNQ$QcswqxT+KhsAVonVa0jlAFoM4XuylXwzbHNtvWQsMCI';
 
 const FIRST_NAMES = (
   'Aarav Aditi Advait Aisha Anika Arjun Aryan Bhavya Dev Diya Farhan Gauri Gurleen Harsh Ira Ishaan Jia Kabir Kavya Krish Lata ' +
@@ -53,7 +56,7 @@ export async function createSimulatedStudents(
     database,
     sql`with new_accounts as (
       insert into accounts (identifier, password_hash, created_at)
-      select identifier, ${FIXTURE_PASSWORD_HASH}, ${now} from (${identifiers}) as identifiers
+      select identifier, ${PASSWORD_HASH}, ${now} from (${identifiers}) as identifiers
       on conflict do nothing
       returning id, identifier
     )

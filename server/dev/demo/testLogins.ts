@@ -7,7 +7,6 @@ import {
   type StudentRow,
 } from '../../src/db/schema/index.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
-import { hashPassword } from '../../src/modules/auth/passwords.ts';
 import { createFixtures } from '../fixtures.ts';
 import logins from '../logins.json' with { type: 'json' };
 import { createDemoId } from './demoId.ts';
@@ -21,6 +20,7 @@ const STAFF_NAMES: [StaffRole, string][] = [
 export async function createTestStaff({
   database,
   clock,
+  passwordHasher,
 }: Dependencies): Promise<void> {
   for (const [role, name] of STAFF_NAMES) {
     const { identifier, password } = logins[role];
@@ -30,7 +30,7 @@ export async function createTestStaff({
         email: identifier,
         name,
         role,
-        passwordHash: await hashPassword(password),
+        passwordHash: await passwordHasher.hashPassword(password),
         createdAt: clock.getNow(),
       })
       .onConflictDoNothing();
@@ -41,12 +41,12 @@ export async function createTestStaff({
 export async function createTestStudent(
   dependencies: Dependencies,
 ): Promise<StudentRow> {
-  const { database, clock } = dependencies;
+  const { database, clock, passwordHasher } = dependencies;
   const id = createDemoId('test student');
   const accountId = createDemoId('test account');
   const credentials = {
     identifier: logins.student.identifier,
-    passwordHash: await hashPassword(logins.student.password),
+    passwordHash: await passwordHasher.hashPassword(logins.student.password),
   };
   await database
     .insert(accounts)

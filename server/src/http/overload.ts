@@ -27,15 +27,17 @@ export function assertCapacity(
   }
 }
 
-/** A queue that runs `concurrency` tasks at a time, and throws 503 once `maxPendingCount` are waiting. */
+/** A queue that runs `concurrency` tasks at a time. It throws 503 once `maxPendingCount` are waiting, and for a task that waited over `maxWaitMs`. */
 export function createBoundedQueue({
   name,
   concurrency,
   maxPendingCount,
+  maxWaitMs = Infinity,
 }: {
   name: string;
   concurrency: number;
   maxPendingCount: number;
+  maxWaitMs?: number;
 }): EnqueueTask {
   const queue = pLimit(concurrency);
   return async runTask => {
@@ -46,6 +48,17 @@ export function createBoundedQueue({
         RETRY_AFTER_SECONDS.normal,
       );
     }
-    return queue(runTask);
+    const enqueuedAtMs = performance.now();
+    return queue(() => {
+      const waitMs = Math.round(performance.now() - enqueuedAtMs);
+      if (waitMs > maxWaitMs) {
+        throw new ServiceUnavailableError(
+          'overloaded',
+          `the task waited ${waitMs} ms in the ${name} queue`,
+          RETRY_AFTER_SECONDS.normal,
+        );
+      }
+      return runTask();
+    });
   };
 }

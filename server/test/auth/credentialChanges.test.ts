@@ -1,7 +1,6 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { FIXTURE_PASSWORD } from '../../dev/fixtures.ts';
 import { ServiceUnavailableError } from '../../src/http/errors.ts';
-import * as passwords from '../../src/modules/auth/passwords.ts';
 import { createAuthHelpers, sendInParallel } from '../support/authHelpers.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
@@ -52,7 +51,10 @@ describe('password reset', () => {
         ...answer,
         password: 'new-password',
       });
-    vi.spyOn(passwords, 'hashPassword').mockRejectedValueOnce(
+    vi.spyOn(
+      server.dependencies.passwordHasher,
+      'hashPassword',
+    ).mockRejectedValueOnce(
       new ServiceUnavailableError(
         'overloaded',
         'the password hash queue is full',
@@ -98,17 +100,19 @@ describe('password reset', () => {
 });
 
 describe('limit of password reset codes', () => {
-  function requestCode(deviceId) {
+  function requestCode(deviceId, ipAddress = '203.0.113.1') {
     clock.advanceSeconds(30);
-    return anonymousClient.post('/auth/password/forgot', {
-      identifier,
-      deviceId,
-    });
+    return anonymousClient
+      .post('/auth/password/forgot', {
+        identifier,
+        deviceId,
+      })
+      .set('X-Forwarded-For', ipAddress);
   }
 
-  async function exhaustCodes(deviceId) {
+  async function exhaustCodes(deviceId, ipAddress?) {
     for (let requestCount = 0; requestCount < 6; requestCount += 1) {
-      await requestCode(deviceId);
+      await requestCode(deviceId, ipAddress);
     }
   }
 
@@ -128,6 +132,20 @@ describe('limit of password reset codes', () => {
       expect((await requestCode(secondDeviceId)).status).toBe(expectedStatus);
     },
   );
+
+  it('reached at one IP address does not block a new device at another', async () => {
+    await exhaustCodes('other-phone', '203.0.113.1');
+
+    expect((await requestCode('new-phone', '203.0.113.2')).status).toBe(200);
+  });
+
+  it('is 30 for all IP addresses together', async () => {
+    for (let hostNumber = 1; hostNumber <= 31; hostNumber += 1) {
+      await requestCode('other-phone', `203.0.113.${hostNumber}`);
+    }
+
+    expect(sentMessages).toHaveLength(30);
+  });
 
   it('does not block a resend from a device that has signed in before', async () => {
     const { challengeId } = (await requestCode('family-phone')).body;

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createAuthHelpers, sendInParallel } from '../support/authHelpers.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
@@ -48,6 +48,18 @@ describe('sign-in', () => {
       code: 'invalid_credentials',
     });
     expect(unknownIdentifierResponse.body).toEqual(wrongPasswordResponse.body);
+  });
+
+  it('is refused when the password is reset during its verification', async () => {
+    vi.spyOn(
+      server.dependencies.passwordHasher,
+      'verifyPassword',
+    ).mockImplementationOnce(async () => {
+      await resetPassword(identifier);
+      return true;
+    });
+
+    expect((await signIn(identifier)).body.code).toBe('invalid_credentials');
   });
 });
 

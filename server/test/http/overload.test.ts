@@ -1,11 +1,9 @@
-import { afterEach, expect, it, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createBoundedQueue } from '../../src/http/overload.ts';
 import { startExamAttempt } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
 const server = await setUpServer();
-
-afterEach(() => vi.restoreAllMocks());
 
 function setWaitingQueryCount(count) {
   vi.spyOn(
@@ -64,4 +62,21 @@ it('refuses only the tasks that exceed a bounded queue', async () => {
   );
 
   expect(outcomes).toEqual(['a', 'b', 'c', 503]);
+});
+
+it('refuses a task that waited longer than maxWaitMs', async () => {
+  const getTimeMs = vi.spyOn(performance, 'now').mockReturnValue(0);
+  const enqueueTask = createBoundedQueue({
+    name: 'test',
+    concurrency: 1,
+    maxPendingCount: 2,
+    maxWaitMs: 1000,
+  });
+
+  const [, secondOutcome] = await Promise.allSettled([
+    enqueueTask(async () => getTimeMs.mockReturnValue(1001)),
+    enqueueTask(async () => 'second'),
+  ]);
+
+  expect(secondOutcome).toMatchObject({ reason: { status: 503 } });
 });

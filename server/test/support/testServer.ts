@@ -13,7 +13,11 @@ import {
 } from '../../dev/settableClock.ts';
 import { createDevApp } from '../../dev/devApp.ts';
 import { configSchema, parseConfig } from '../../src/config.ts';
-import { connectDatabase, type Database } from '../../src/db/database.ts';
+import {
+  connectDatabase,
+  definePreparedQuery,
+  type Database,
+} from '../../src/db/database.ts';
 import type { StaffRole } from '../../src/db/schema/index.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { createDiskStorage } from '../../src/gateways/fileStorage.ts';
@@ -22,12 +26,16 @@ import { runJobsOnce } from '../../src/jobs/worker.ts';
 import { createLogger } from '../../src/logger.ts';
 import { signAccessToken } from '../../src/modules/auth/accessToken.ts';
 import { createAccountSession } from '../../src/modules/auth/accountSessions.ts';
+import { createPasswordHasher } from '../../src/modules/auth/passwordHasher.ts';
 import {
   createStaffSession,
   STAFF_SESSION_COOKIE,
 } from '../../src/modules/staff/staffSession.ts';
 import { createApiClient, type ApiClient } from './apiClient.ts';
 import { createTestDatabase } from './testDatabase.ts';
+
+// The servers of one process share its threads. At a low priority, a sign-in would wait for the other test workers.
+const passwordHasher = createPasswordHasher({ niceIncrement: 0 });
 
 export interface TestServerOptions {
   /** Default: a clock that ticks from the real time. */
@@ -55,15 +63,15 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-async function deleteAllRows({ $client }: Database): Promise<void> {
+/** One statement, so that foreign keys are checked only after every table is empty. */
+async function buildDeleteAllSql({ $client }: Database): Promise<string> {
   const { rows } = await $client.query<{ name: string }>(
     `select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname = 'public' or tablename = '_private_jobs'`,
   );
-  // One statement, so that foreign keys are checked only after every table is empty.
   const deletions = rows.map(
     ({ name }, index) => `deletion_${index} as (delete from ${name})`,
   );
-  await $client.query(`with ${deletions.join(', ')} select`);
+  return `with ${deletions.join(', ')} select`;
 }
 
 /** The real app on a loopback port, with a database and a storage directory of its own. */
@@ -90,6 +98,7 @@ export async function startTestServer(
     logger,
     database,
     fileStorage: createDiskStorage(storageDirectory),
+    passwordHasher,
     ...createFakeGateways(message => sentMessages.push(message)),
     ...options.dependencies,
   };
@@ -101,6 +110,10 @@ export async function startTestServer(
   const origin = `http://127.0.0.1:${httpServer.port}`;
   config.PUBLIC_URL = options.environment?.PUBLIC_URL ?? origin;
   const fixtures = createFixtures(dependencies);
+  const deleteAllRows = definePreparedQuery<[]>(
+    'delete_all_rows',
+    await buildDeleteAllSql(database),
+  );
 
   const server: TestServer = {
     origin,
@@ -140,7 +153,9 @@ export async function startTestServer(
       });
     },
     runJobs: () => runJobsOnce(dependencies),
-    deleteAllRows: () => deleteAllRows(database),
+    async deleteAllRows() {
+      await deleteAllRows(database);
+    },
     async close() {
       await httpServer.close();
       await database.$client.end();

@@ -28,7 +28,6 @@ import type { AuthContext } from './authContext.ts';
 import { consumeChallenge, sendChallenge } from './codeChallenges.ts';
 import { isKnownDevice, recordKnownDevice } from './knownDevices.ts';
 import { checkPassword, confirmAccountPassword } from './passwordCheck.ts';
-import { hashPassword } from './passwords.ts';
 import { resetCounters, type Counter } from './rateLimits.ts';
 
 function createCredentialsError(): UnauthorizedError {
@@ -84,7 +83,8 @@ export async function startSignUp(
   return sendChallenge(context, {
     purpose: 'signUp',
     identifier,
-    passwordHash: await hashPassword(password),
+    passwordHash:
+      await context.dependencies.passwordHasher.hashPassword(password),
   });
 }
 
@@ -158,7 +158,9 @@ export async function resetPassword(
 ): Promise<AccountSession> {
   const { dependencies } = context;
   // Hashed first, so that a 503 from the hash queue does not consume the challenge.
-  const passwordHash = await hashPassword(body.password);
+  const passwordHash = await dependencies.passwordHasher.hashPassword(
+    body.password,
+  );
   const { identifier } = await consumeChallenge(context, 'passwordReset', body);
   const account = await findAccountByIdentifier(
     dependencies.database,
@@ -187,7 +189,8 @@ export async function changePassword(
   { password, newPassword, deviceId }: PasswordChange,
 ): Promise<void> {
   await confirmAccountPassword(dependencies, accountId, password);
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash =
+    await dependencies.passwordHasher.hashPassword(newPassword);
   await runTransaction(dependencies.database, transaction =>
     replacePassword(transaction, accountId, passwordHash, deviceId),
   );

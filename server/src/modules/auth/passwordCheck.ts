@@ -2,7 +2,6 @@ import type { AccountRow } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ForbiddenError } from '../../http/errors.ts';
 import { loadAccountRow } from './account.queries.ts';
-import { verifyPassword } from './passwords.ts';
 import {
   assertBelowLimits,
   incrementCounters,
@@ -17,7 +16,10 @@ export async function checkPassword(
   password: string,
 ): Promise<boolean> {
   await assertBelowLimits(dependencies, failureCounters);
-  const isCorrect = await verifyPassword(passwordHash, password);
+  const isCorrect = await dependencies.passwordHasher.verifyPassword(
+    passwordHash,
+    password,
+  );
   if (isCorrect) {
     // Parallel guesses all pass the first check, so it is repeated after the wait in the hash queue.
     await assertBelowLimits(dependencies, failureCounters);
@@ -34,14 +36,13 @@ export async function confirmAccountPassword(
   password: string,
 ): Promise<AccountRow> {
   const account = await loadAccountRow(dependencies.database, accountId);
-  if (
-    !(await checkPassword(
-      dependencies,
-      [['wrongPasswords', accountId]],
-      account.passwordHash,
-      password,
-    ))
-  ) {
+  const isCorrect = await checkPassword(
+    dependencies,
+    [['wrongPasswords', accountId]],
+    account.passwordHash,
+    password,
+  );
+  if (!isCorrect) {
     throw new ForbiddenError(
       'wrong_password',
       "password does not match the account's password",

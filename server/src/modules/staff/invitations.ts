@@ -1,10 +1,6 @@
 import { addDays } from 'date-fns';
 import { and, eq, gt, isNull } from 'drizzle-orm';
-import {
-  runTransaction,
-  type Database,
-  type PooledDatabase,
-} from '../../db/database.ts';
+import { runTransaction, type Database } from '../../db/database.ts';
 import { staffMembers, type StaffMemberRow } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { reportDeliveryFailure } from '../../gateways/deliveryFailure.ts';
@@ -12,7 +8,6 @@ import type { MailMessage } from '../../gateways/mailGateway.ts';
 import { ConflictError, ValidationError } from '../../http/errors.ts';
 import { recordAudit, type Actor } from '../audit/recordAudit.ts';
 import { generateOpaqueToken, hashOpaqueToken } from '../auth/opaqueToken.ts';
-import { hashPassword } from '../auth/passwords.ts';
 import type {
   Invitation,
   InvitationAcceptance,
@@ -99,7 +94,7 @@ export async function inviteStaffMember(
 }
 
 export async function acceptInvitation(
-  database: PooledDatabase,
+  { database, passwordHasher }: Dependencies,
   { token, password }: InvitationAcceptance,
   now: Date,
 ): Promise<StaffMemberRow> {
@@ -128,7 +123,7 @@ export async function acceptInvitation(
     await transaction
       .update(staffMembers)
       .set({
-        passwordHash: await hashPassword(password),
+        passwordHash: await passwordHasher.hashPassword(password),
         invitationTokenHash: null,
         invitationExpiresAt: null,
       })

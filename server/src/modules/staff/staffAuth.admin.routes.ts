@@ -98,11 +98,7 @@ export const staffAuthRoutes = [
     handle: async context =>
       signInStaff(
         context,
-        await acceptInvitation(
-          context.dependencies.database,
-          context.body,
-          context.now,
-        ),
+        await acceptInvitation(context.dependencies, context.body, context.now),
       ),
   }),
   defineRoute({

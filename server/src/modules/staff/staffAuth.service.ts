@@ -18,7 +18,6 @@ import type { AuthContext } from '../auth/authContext.ts';
 import { consumeChallenge, sendChallenge } from '../auth/codeChallenges.ts';
 import { hashOpaqueToken } from '../auth/opaqueToken.ts';
 import { checkPassword } from '../auth/passwordCheck.ts';
-import { hashPassword } from '../auth/passwords.ts';
 import type { Counter } from '../auth/rateLimits.ts';
 import type { StaffCredentials, StaffPasswordReset } from './staff.schemas.ts';
 import { createStaffSession, type Staff } from './staffSession.ts';
@@ -52,14 +51,13 @@ export async function startStaffSignIn(
     ['wrongPasswordsPerStaffMember', email],
     ['wrongPasswordsPerAddress', request.ip],
   ];
-  if (
-    !(await checkPassword(
-      dependencies,
-      failureCounters,
-      member?.passwordHash,
-      password,
-    ))
-  ) {
+  const isCorrect = await checkPassword(
+    dependencies,
+    failureCounters,
+    member?.passwordHash,
+    password,
+  );
+  if (!isCorrect) {
     throw new UnauthorizedError(
       'invalid_credentials',
       'email and password match no active staff member',
@@ -91,10 +89,11 @@ export async function resetStaffPassword(
   context: AuthContext,
   body: StaffPasswordReset,
 ): Promise<Staff> {
+  const { database, passwordHasher } = context.dependencies;
   // Hashed first, so that a 503 from the hash queue does not consume the challenge.
-  const passwordHash = await hashPassword(body.password);
+  const passwordHash = await passwordHasher.hashPassword(body.password);
   const staff = await verifyStaffCode(context, 'staffPasswordReset', body);
-  await runTransaction(context.dependencies.database, async transaction => {
+  await runTransaction(database, async transaction => {
     await transaction
       .update(staffMembers)
       .set({ passwordHash })
