@@ -1,9 +1,10 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
+import { createSettableClock } from '../../dev/settableClock.ts';
 import openApi from '../../openapi.json' with { type: 'json' };
 import { createSvg } from '../papers/paperHelpers.ts';
 import { createJpeg } from '../proctoring/proctoringHelpers.ts';
-import { setUpServer } from '../support/setUpServer.ts';
+import { startTestServer } from '../support/testServer.ts';
 import { populateDatabase } from './populatedDatabase.ts';
 import { createValidValue, listMutations } from './schemaValues.ts';
 
@@ -29,7 +30,9 @@ const FILES = [
   { name: 'empty', bytes: Buffer.alloc(0) },
 ];
 
-const server = await setUpServer();
+// The tests share one set of rows, which is restored after each request that can change it.
+const server = await startTestServer({ clock: createSettableClock(() => 0) });
+afterAll(() => server.close());
 server.clock.setTime('2027-01-17T04:30:00Z');
 const { getScenario, restoreRows } = await populateDatabase(server);
 
@@ -118,7 +121,6 @@ it.each(routes.map(route => [route.name, route]))(
     const { client, values } = getScenario(routeName);
     const failedRequests = [];
     let isHandlerReached = false;
-    await restoreRows();
 
     for (const request of listRequests(route, values)) {
       const { status, body } = await sendRequest(client, route, request);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { FIXTURE_PASSWORD } from '../../dev/fixtures.ts';
-import { getFirstRow } from '../../src/db/database.ts';
+import { definePreparedQuery, getFirstRow } from '../../src/db/database.ts';
 import { certificates, resultVersions } from '../../src/db/schema/index.ts';
 import { CONSENT_NOTICE_VERSION } from '../../src/modules/students/students.schemas.ts';
 import { createSvg, uploadImage } from '../papers/paperHelpers.ts';
@@ -30,21 +30,25 @@ export interface PopulatedDatabase {
 async function copyRows(
   server: TestServer,
 ): Promise<PopulatedDatabase['restoreRows']> {
-  const { $client } = server.dependencies.database;
-  const { rows } = await $client.query<{ name: string }>(
+  const { database } = server.dependencies;
+  const { rows } = await database.$client.query<{ name: string }>(
     `select tablename as name from pg_tables where schemaname = 'public'`,
   );
   const copies = rows.map(
     ({ name }) => `create table copies.${name} as table ${name}`,
   );
-  await $client.query(`create schema copies; ${copies.join(';')}`);
+  await database.$client.query(`create schema copies; ${copies.join(';')}`);
   const inserts = rows.map(
     ({ name }) =>
       `${name}_insert as (insert into ${name} overriding system value table copies.${name})`,
   );
+  const insertCopies = definePreparedQuery<[]>(
+    'insert_copies',
+    `with ${inserts.join(', ')} select`,
+  );
   return async () => {
     await server.deleteAllRows();
-    await $client.query(`with ${inserts.join(', ')} select`);
+    await insertCopies(database);
   };
 }
 
@@ -120,11 +124,11 @@ async function createAccountScenarios(
   { student }: ProctoredCandidate,
 ): Promise<Scenario[]> {
   const staff = await server.fixtures.createStaff();
-  const client = await server.signInStudent(
-    await server.fixtures.createStudent(),
-  );
+  const deletingStudent = await server.fixtures.createStudent();
+  const client = await server.signInStudent(deletingStudent);
   const { body: deletion } = await client.post('/deletion-requests', {
     password: FIXTURE_PASSWORD,
+    studentId: deletingStudent.id,
   });
   const { body: challenge } = await server.anonymousClient.post(
     '/auth/register',

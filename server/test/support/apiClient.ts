@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http';
 import supertest, { type Test } from 'supertest';
 import { API_PREFIX } from '../../src/http/openApi.ts';
 
@@ -23,6 +24,8 @@ export function createApiClient(
     return (path, body) =>
       supertest(origin + API_PREFIX)
         [method](path)
+        // Without an agent, each request opens a connection.
+        .agent(globalAgent)
         .set(headers)
         .send(body);
   }
