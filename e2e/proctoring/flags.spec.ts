@@ -1,32 +1,15 @@
 import { attempts } from '../../server/src/db/schema/index.ts';
+import {
+  endTrack,
+  listLiveTrackKinds,
+  recordOpenedTracks,
+} from '../support/mediaTracks.ts';
 import { clickButton } from '../support/pageSteps.ts';
 import { expect, leaveTab, test } from './proctoredTest.ts';
 
 /** Covers loading the detector, the rule's own duration and the upload. */
 const FLAG_POLL_OPTIONS = { timeout: 60_000 };
 const WITH_PHOTO = { fileKey: expect.stringMatching(/\.jpg$/) };
-
-/** Keeps every track that the page opens in `window.openedTracks`. */
-function recordOpenedTracks() {
-  window.openedTracks = [];
-  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(
-    navigator.mediaDevices,
-  );
-  navigator.mediaDevices.getUserMedia = async constraints => {
-    const stream = await getUserMedia(constraints);
-    window.openedTracks.push(...stream.getTracks());
-    return stream;
-  };
-}
-
-function listLiveTrackKinds(page) {
-  return page.evaluate(() =>
-    window.openedTracks
-      .filter(track => track.readyState === 'live')
-      .map(track => track.kind)
-      .sort(),
-  );
-}
 
 test('acceptance 9: warns at the third departure and submits at the fifth', async ({
   page,
@@ -131,17 +114,13 @@ test('logs a lost camera and restores it from the prompt', async ({
   startExam,
   listEvents,
 }) => {
-  await page.addInitScript(recordOpenedTracks);
+  await recordOpenedTracks(page);
   await startExam();
   await expect
     .poll(() => listEvents('snapshot'), FLAG_POLL_OPTIONS)
     .toHaveLength(1);
 
-  await page.evaluate(() => {
-    const track = window.openedTracks.findLast(({ kind }) => kind === 'video');
-    track.stop();
-    track.dispatchEvent(new Event('ended'));
-  });
+  await endTrack(page, 'video');
   await page.getByRole('button', { name: 'Turn camera on' }).click();
 
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -149,11 +128,29 @@ test('logs a lost camera and restores it from the prompt', async ({
   await expect.poll(() => listEvents('cameraLost')).toHaveLength(1);
 });
 
+test('restores a lost microphone from the prompt', async ({
+  page,
+  startExam,
+  listEvents,
+}) => {
+  await recordOpenedTracks(page);
+  await startExam();
+  await expect
+    .poll(() => listEvents('snapshot'), FLAG_POLL_OPTIONS)
+    .toHaveLength(1);
+
+  await endTrack(page, 'audio');
+  await page.getByRole('button', { name: 'Turn microphone on' }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(() => listLiveTrackKinds(page)).toEqual(['audio', 'video']);
+});
+
 test('releases the camera and the microphone at submit', async ({
   page,
   startExam,
 }) => {
-  await page.addInitScript(recordOpenedTracks);
+  await recordOpenedTracks(page);
   await startExam();
   await expect.poll(() => listLiveTrackKinds(page)).toEqual(['audio', 'video']);
 

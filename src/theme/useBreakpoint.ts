@@ -1,11 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { breakpoints } from './metrics';
 
+const MIN_ROW_WIDTH = 260;
 const MIN_PORTRAIT_TABLET_HEIGHT = 900;
 
 export interface Breakpoint {
   /** A small phone, or enlarged text: rows of controls need to stack or shrink. */
   isCompact: boolean;
+  /** Text so enlarged that a row fits little beside its label. */
+  hasLargeText: boolean;
   isMedium: boolean;
   isWide: boolean;
   /** A medium window with height to spare. */
@@ -18,6 +21,7 @@ export function useBreakpoint(): Breakpoint {
   const isWide = width >= breakpoints.wide;
   return {
     isCompact: width / fontScale < breakpoints.regular,
+    hasLargeText: width / fontScale < MIN_ROW_WIDTH,
     isMedium,
     isWide,
     isPortraitTablet:

@@ -219,6 +219,7 @@ describe('an existing attempt', () => {
     expect(
       await screen.findByText('Your exam is open on another device'),
     ).toBeOnTheScreen();
+    expect(screen.queryByText(/timer starts when/)).not.toBeOnTheScreen();
   });
 });
 

@@ -97,6 +97,20 @@ it('shows only the kinds of lost time that occurred', async () => {
   expect(screen.queryByText('Slow and wrong')).toBeNull();
 });
 
+it.each([
+  ['AB-', 1],
+  ['A--', 0],
+])(
+  'praises the pace only when most questions were answered: %s',
+  async (answers, expectedCount) => {
+    await openExamAnalysis(answers);
+
+    expect(screen.queryAllByText('You kept a steady pace')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
 it('says that it is too early to compare a mock without a cohort', async () => {
   const history = createStudentHistory();
 

@@ -8,11 +8,28 @@ import {
   captureFullPage,
   captureState,
   openPath,
+  overrideResponse,
   pressButton,
   pressControl,
   waitForText,
 } from '../browserSteps.ts';
+import { LONG_PROFILE } from '../longContent.ts';
 import type { Messages, Scenes, Step } from '../scene.ts';
+
+/** Simulated cohorts usually tie at the top, and a large tie replaces the podium. */
+const UNTIED_ENTRIES = [
+  { name: 'Meera N.', state: 'Kerala' },
+  { name: 'Venkatanarasimha C.', state: LONG_PROFILE.state },
+  { name: null, state: 'Uttar Pradesh' },
+  { name: 'Kabir M.', state: 'Punjab' },
+  { name: 'Tenzin B.', state: 'Sikkim' },
+].map((entry, index) => ({
+  ...entry,
+  position: index + 1,
+  rank: index + 1,
+  score: 15 - index,
+  isOwn: false,
+}));
 
 /** Downloads the certificate and opens the verification link that it contains. */
 function openCertificateLink(buttonName: string): Step {
@@ -68,11 +85,16 @@ export function createResultScenes({ questions, results }: Messages): Scenes {
     ],
     certificate: [
       signInDemoStudent,
+      openPath('/verify/unknown'),
+      waitForText(results.certificate.unknownTitle),
+      captureState('unknown'),
       openPath('/results/:examAttemptId'),
       openCertificateLink(results.certificate.share),
       captureState('genuine'),
-      openPath('/verify/unknown'),
-      captureState('unknown'),
+      overrideResponse('certificates/*', { status: 'superseded' }),
+      ({ page }) => page.reload(),
+      waitForText(results.certificate.supersededTitle),
+      captureState('superseded'),
     ],
     review: [
       signInDemoStudent,
@@ -92,6 +114,16 @@ export function createResultScenes({ questions, results }: Messages): Scenes {
     ],
     leaderboard: [
       signInDemoStudent,
+      openPath('/leaderboards/:publishedSessionId'),
+      captureState('india'),
+    ],
+    'leaderboard-podium': [
+      signInDemoStudent,
+      overrideResponse('sessions/*/leaderboard*', {
+        items: UNTIED_ENTRIES,
+        firstRankCount: 1,
+        nextCursor: null,
+      }),
       openPath('/leaderboards/:publishedSessionId'),
       captureState('india'),
     ],

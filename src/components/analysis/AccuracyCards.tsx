@@ -43,7 +43,7 @@ function AccuracyBar({
   );
 }
 
-/** The topics with the most questions come first, because their figures say the most. */
+/** The topics with the most questions come first, because their sample is largest. */
 export function TopicsCard({
   stats,
 }: {

@@ -6,8 +6,7 @@ import { createThemedStyles } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 import { AppText } from '../AppText';
 
-const MIN_BAR_HEIGHT = 2;
-const MAX_BAR_HEIGHT = 72;
+const OWN_LABEL_HEIGHT = 20;
 
 function countStudents(bins: Schemas['ScoreBin'][]): number {
   return bins.reduce((total, { count }) => total + count, 0);
@@ -33,10 +32,6 @@ export function DistributionChart({
       <View style={styles.bars}>
         {distribution.map(({ fromScore, toScore, count }) => {
           const isOwn = fromScore <= score && score < toScore;
-          const height =
-            count === 0
-              ? MIN_BAR_HEIGHT
-              : 2 * MIN_BAR_HEIGHT + (count / largestCount) * MAX_BAR_HEIGHT;
           return (
             <View key={fromScore} style={styles.column}>
               {isOwn && (
@@ -49,7 +44,19 @@ export function DistributionChart({
                   {t('results.comparison.you')}
                 </AppText>
               )}
-              <View style={[styles.bar, isOwn && styles.ownBar, { height }]} />
+              <View
+                style={[
+                  isOwn && styles.leaderLine,
+                  { flexGrow: largestCount - count },
+                ]}
+              />
+              <View
+                style={[
+                  styles.bar,
+                  isOwn && styles.ownBar,
+                  { flexGrow: count },
+                ]}
+              />
             </View>
           );
         })}
@@ -66,11 +73,13 @@ export function DistributionChart({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { flexGrow: 1, justifyContent: 'flex-end', gap: 4 },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
-  column: { flex: 1, alignItems: 'center', gap: 2 },
-  ownLabel: { width: 40 },
+  chart: { flexGrow: 1, gap: 4, paddingTop: OWN_LABEL_HEIGHT },
+  bars: { flexGrow: 1, height: 76, flexDirection: 'row', gap: 4 },
+  column: { flex: 1, alignItems: 'center' },
+  ownLabel: { position: 'absolute', top: -OWN_LABEL_HEIGHT, width: 40 },
+  leaderLine: { width: 2, backgroundColor: colors.barGradients.primary[1] },
   bar: {
+    height: 2,
     alignSelf: 'stretch',
     borderTopLeftRadius: 4,
     borderTopRightRadius: 4,

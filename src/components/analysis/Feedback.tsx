@@ -4,6 +4,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { Button } from '../Button';
 import { numberQuestions } from '../review/numberedQuestions';
@@ -37,7 +38,7 @@ export function Feedback({
         icon={Trophy}
         title={t('results.feedback.fullScoreTitle')}
         message={t('results.feedback.fullScore')}
-        isPraise
+        isPositive
       />
     );
   }
@@ -46,9 +47,11 @@ export function Feedback({
       {strength && (
         <FeedbackCard
           icon={Sparkles}
-          title={t('results.feedback.strengthTitle', strength)}
+          title={t('results.feedback.strengthTitle', {
+            name: translateExamText(strength.name),
+          })}
           message={t('results.feedback.strength', strength)}
-          isPraise
+          isPositive
         />
       )}
       {(summary !== 'mixed' || weakSections.length === 0) && (
@@ -56,7 +59,7 @@ export function Feedback({
           icon={Sprout}
           title={t(`results.feedback.${summary}Title`)}
           message={t(`results.feedback.${summary}`, { count })}
-          isPraise={weakSections.length > 0}
+          isPositive={weakSections.length > 0}
         >
           {weakSections.length === 0 && (
             <Button

@@ -10,8 +10,8 @@ interface FeedbackCardProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  /** Praise is green; advice is amber. */
-  isPraise?: boolean;
+  /** Green instead of amber. */
+  isPositive?: boolean;
   children?: ReactNode;
 }
 
@@ -19,14 +19,14 @@ export function FeedbackCard({
   icon,
   title,
   message,
-  isPraise = false,
+  isPositive = false,
   children,
 }: FeedbackCardProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const titleColor = isPraise ? 'success' : 'text';
+  const titleColor = isPositive ? 'success' : 'text';
   return (
-    <Card variant="accent" style={[styles.card, isPraise && styles.praise]}>
+    <Card variant="accent" style={[styles.card, isPositive && styles.positive]}>
       <View style={styles.header}>
         <Icon icon={icon} size={22} color={colors[titleColor]} />
         <AppText
@@ -46,7 +46,7 @@ export function FeedbackCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 10 },
-  praise: {
+  positive: {
     borderColor: colors.tones.success.background,
     backgroundColor: colors.tones.success.background,
   },

@@ -19,7 +19,7 @@ import { AppText } from '../AppText';
 import { Gradient } from '../Gradient';
 
 const BAR_HEIGHT = 10;
-const GOOD_FROM_RATIO = 0.7;
+const MIN_SUCCESS_RATIO = 0.7;
 
 const GROW_ANIMATION = createAnimationStyle({
   animationName: { from: { width: '0%' }, to: { width: '100%' } },
@@ -40,7 +40,7 @@ interface ScoreBarProps {
 }
 
 export function getMeasureTone(value: number, maximum: number): BarTone {
-  return calculateFillRatio(value, maximum) >= GOOD_FROM_RATIO
+  return calculateFillRatio(value, maximum) >= MIN_SUCCESS_RATIO
     ? 'success'
     : 'primary';
 }

@@ -72,7 +72,7 @@ export function ScoreHero({
           </AppText>
         </View>
       </View>
-      <RankTiles standing={stats} isOnHero />
+      <RankTiles result={stats} isOnHero />
     </HeroCard>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { createThemedStyles } from '../../theme';
 import { formatScore } from '../../utils/formatResult';
@@ -31,7 +32,7 @@ export function SectionsCard({
       {stats.sectionScores.map(({ name, score, maxScore, averageScore }) => (
         <ScoreBar
           key={name}
-          label={name}
+          label={translateExamText(name)}
           valueText={formatScore(score, maxScore)}
           value={score}
           maximum={maxScore}

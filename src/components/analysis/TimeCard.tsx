@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Timer from 'lucide-react-native/icons/timer';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../services/api';
 import { spacing, useTheme } from '../../theme';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
@@ -30,7 +30,7 @@ export function TimeCard({
   stats,
 }: {
   stats: Schemas['ResultStats'];
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -38,11 +38,21 @@ export function TimeCard({
   const foundTypes = FINDING_TYPES.filter(
     ({ field }) => findings[field].length > 0,
   );
+  const isMostlySkipped = stats.unattempted > stats.correct + stats.wrong;
+  if (foundTypes.length === 0 && isMostlySkipped) {
+    return null;
+  }
   return (
     <Card style={styles.card}>
       <CardHeader title={t('results.time.title')} />
       {foundTypes.length === 0 && (
-        <AppText color="secondaryText">{t('results.time.steady')}</AppText>
+        <ListRow
+          title={t('results.time.steadyTitle')}
+          subtitle={t('results.time.steady')}
+          leading={
+            <IconTile icon={Timer} size={40} {...colors.tones.success} />
+          }
+        />
       )}
       {foundTypes.map(({ name, field, icon, tone }) => (
         <View key={name}>

@@ -1,7 +1,9 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
+import { useBreakpoint } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
@@ -12,6 +14,35 @@ interface WeakSectionCardProps {
   section: Schemas['WeakSection'];
   isWeakest: boolean;
   onPractise: (questionIds: string[]) => void;
+}
+
+function TopicRow({
+  topic: { name, missedQuestionIds },
+  onPractise,
+}: Pick<WeakSectionCardProps, 'onPractise'> & {
+  topic: Schemas['WeakSection']['topics'][number];
+}): ReactElement {
+  const { t } = useTranslation();
+  const { hasLargeText } = useBreakpoint();
+  const button = (
+    <Button
+      label={t('results.feedback.practise')}
+      accessibilityLabel={t('results.feedback.practiseTopic', { name })}
+      variant="secondary"
+      size="small"
+      onPress={() => onPractise(missedQuestionIds)}
+    />
+  );
+  return (
+    <ListRow
+      title={name}
+      subtitle={t('results.feedback.topicMissed', {
+        count: missedQuestionIds.length,
+      })}
+      detail={hasLargeText && button}
+      trailing={!hasLargeText && button}
+    />
+  );
 }
 
 export function WeakSectionCard({
@@ -30,7 +61,7 @@ export function WeakSectionCard({
         isWeakest
           ? 'results.feedback.weakestTitle'
           : 'results.feedback.alsoWeakTitle',
-        { name },
+        { name: translateExamText(name) },
       )}
       message={
         easyMissedCount > 0
@@ -42,24 +73,7 @@ export function WeakSectionCard({
       {topics.length > 0 && (
         <ListCard>
           {topics.map(topic => (
-            <ListRow
-              key={topic.name}
-              title={topic.name}
-              subtitle={t('results.feedback.topicMissed', {
-                count: topic.missedQuestionIds.length,
-              })}
-              trailing={
-                <Button
-                  label={t('results.feedback.practise')}
-                  accessibilityLabel={t('results.feedback.practiseTopic', {
-                    name: topic.name,
-                  })}
-                  variant="secondary"
-                  size="small"
-                  onPress={() => onPractise(topic.missedQuestionIds)}
-                />
-              }
-            />
+            <TopicRow key={topic.name} topic={topic} onPractise={onPractise} />
           ))}
         </ListCard>
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../services/api';
-import { spacing } from '../../theme';
+import { spacing, useBreakpoint } from '../../theme';
 import { formatScore } from '../../utils/formatResult';
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
@@ -24,6 +24,7 @@ export function LeaderboardList({
   onEndReached,
 }: LeaderboardListProps): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useBreakpoint();
   const [topEntry] = items;
   if (!topEntry) {
     return (
@@ -34,13 +35,13 @@ export function LeaderboardList({
       />
     );
   }
-  const podiumEntries = selectPodiumEntries(items);
+  const podiumEntries = hasLargeText ? [] : selectPodiumEntries(items);
   const rows = items.slice(podiumEntries.length);
   const header =
     podiumEntries.length > 0 ? (
       <Podium entries={podiumEntries} maxScore={maxScore} />
     ) : (
-      firstRankCount > 0 && (
+      firstRankCount > 1 && (
         <JointFirstCard
           studentCount={firstRankCount}
           scoreText={formatScore(topEntry.score, maxScore)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useBreakpoint } from '../../theme';
 import { AppText } from '../AppText';
 import { EntryAvatar } from './EntryAvatar';
 import { describeEntry, type EntryProps } from './entryPresentation';
@@ -16,6 +16,7 @@ export function LeaderboardRow({
 }: LeaderboardRowProps): ReactElement {
   const { name, state, rank, score, accessibilityLabel } =
     describeEntry(entryProps);
+  const { hasLargeText } = useBreakpoint();
   const isPinned = pinnedSubtitle !== undefined;
   const subtitle = pinnedSubtitle ?? state;
   const color = isPinned ? 'onHero' : 'text';
@@ -37,7 +38,7 @@ export function LeaderboardRow({
       >
         {rank}
       </AppText>
-      <EntryAvatar entry={entryProps.entry} size={38} />
+      {!hasLargeText && <EntryAvatar entry={entryProps.entry} size={38} />}
       <View style={styles.text}>
         <AppText variant="label" color={color}>
           {name}
@@ -46,6 +47,7 @@ export function LeaderboardRow({
           <AppText
             variant="caption"
             color={isPinned ? 'onHeroSecondary' : 'secondaryText'}
+            maxFontSizeMultiplier={1.3}
           >
             {subtitle}
           </AppText>

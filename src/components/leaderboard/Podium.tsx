@@ -1,8 +1,8 @@
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Schemas } from '../../services/api';
-import { radius, spacing, useTheme } from '../../theme';
+import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Gradient } from '../Gradient';
 import { Icon } from '../Icon';
@@ -13,6 +13,7 @@ const STEP_HEIGHTS = { gold: 104, silver: 80, bronze: 66 };
 
 function PodiumStep({ entry, maxScore }: EntryProps): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
   const { name, state, rank, score, accessibilityLabel } = describeEntry({
     entry,
     maxScore,
@@ -35,7 +36,12 @@ function PodiumStep({ entry, maxScore }: EntryProps): ReactElement {
         {name}
       </AppText>
       {state ? (
-        <AppText variant="caption" color="secondaryText" align="center">
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          align="center"
+          numberOfLines={1}
+        >
           {state}
         </AppText>
       ) : null}
@@ -62,6 +68,7 @@ export function Podium({
   entries: Schemas['LeaderboardEntry'][];
   maxScore: number;
 }): ReactElement {
+  const styles = useStyles();
   const [first, second, third] = entries;
   return (
     <View style={styles.podium}>
@@ -79,12 +86,14 @@ export function Podium({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   podium: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
     gap: spacing.sm,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.medalRim.gold,
   },
   column: { flex: 1, maxWidth: 180 },
   avatar: { alignItems: 'center', gap: spacing.xs, marginBottom: 6 },
@@ -95,4 +104,4 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-});
+}));

@@ -29,11 +29,12 @@ export function BackgroundWarningDialog({
       title={t('proctoring.warning.title', { backgroundCount })}
       message={t('proctoring.warning.message', { count: remainingCount })}
       onClose={acknowledgeWarning}
-    >
-      <Button
-        label={t('proctoring.warning.action')}
-        onPress={acknowledgeWarning}
-      />
-    </Dialog>
+      footer={
+        <Button
+          label={t('proctoring.warning.action')}
+          onPress={acknowledgeWarning}
+        />
+      }
+    />
   );
 }

@@ -19,8 +19,8 @@ import { LevelMeter } from './LevelMeter';
 
 interface DeviceCheckPanelProps {
   deviceCheck: DeviceCheck;
-  /** The last row of the checklist. */
-  extraRow?: ReactNode;
+  /** The checklist's last row, or its first on a small phone, where the footer would hide the last. */
+  photoRow?: ReactNode;
   /** Shown under the checklist. */
   children: ReactNode;
 }
@@ -28,11 +28,11 @@ interface DeviceCheckPanelProps {
 /** The camera preview with the checklist under it, or beside it on a larger screen. */
 export function DeviceCheckPanel({
   deviceCheck,
-  extraRow,
+  photoRow,
   children,
 }: DeviceCheckPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { isMedium } = useBreakpoint();
+  const { isCompact, isMedium } = useBreakpoint();
   const isOnline = useIsOnline();
   const camera = useStore(deviceCheck.store, state => state.camera);
   const microphone = useStore(deviceCheck.store, state => state.microphone);
@@ -40,13 +40,12 @@ export function DeviceCheckPanel({
     <View style={[styles.stack, isMedium && styles.columns]}>
       {/* On a phone, an empty preview would push the way to fix it off the screen. */}
       {(isMedium || !isDeviceProblem(camera)) && (
-        <View style={isMedium && styles.column}>
-          <FramingPreview deviceCheck={deviceCheck} />
-        </View>
+        <FramingPreview deviceCheck={deviceCheck} />
       )}
       <View style={[styles.stack, isMedium && styles.column]}>
         <DeviceProblemCallout deviceCheck={deviceCheck} />
         <ListCard>
+          {isCompact && photoRow}
           <CheckRow
             icon={Camera}
             title={t('proctoring.camera')}
@@ -66,7 +65,7 @@ export function DeviceCheckPanel({
             title={t('proctoring.internet')}
             status={isOnline ? 'working' : 'offline'}
           />
-          {extraRow}
+          {!isCompact && photoRow}
         </ListCard>
         {children}
       </View>

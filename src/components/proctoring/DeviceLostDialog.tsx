@@ -49,6 +49,13 @@ export function DeviceLostDialog({
       title={t(`proctoring.deviceLost.${device}.title`)}
       message={t(`proctoring.deviceLost.${device}.message`)}
       onClose={dismissPrompt}
+      footer={
+        <Button
+          label={t('proctoring.deviceLost.dismiss')}
+          variant="text"
+          onPress={dismissPrompt}
+        />
+      }
     >
       <Button
         label={t(`proctoring.deviceLost.${device}.restore`)}
@@ -58,11 +65,6 @@ export function DeviceLostDialog({
       <OpenSettingsButton
         variant="secondary"
         onOpen={proctoring.excuseSettingsVisit}
-      />
-      <Button
-        label={t('proctoring.deviceLost.dismiss')}
-        variant="text"
-        onPress={dismissPrompt}
       />
     </Dialog>
   );

@@ -38,6 +38,7 @@ export function ExamEntry({
   if (runningAttemptId && !isTakeover && startMutation.isIdle) {
     return (
       <ResumeNotice
+        enrolment={enrolment}
         isBusy={holderQuery.isLoading}
         onResume={() => openPlayer(runningAttemptId)}
       />

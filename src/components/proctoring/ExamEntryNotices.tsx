@@ -10,6 +10,7 @@ import { translateExamText } from '../../i18n/examText';
 import type { RootNavigation } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
 import { formatDate, formatDateTime } from '../../utils/formatDate';
+import { getFirstName } from '../../utils/names';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { Screen } from '../Screen';
 
@@ -17,10 +18,13 @@ interface EnrolmentProps {
   enrolment: Schemas['Enrolment'];
 }
 
-function EntryNotice(props: EmptyStateProps): ReactElement {
+function EntryNotice({
+  enrolment,
+  ...emptyStateProps
+}: EnrolmentProps & EmptyStateProps): ReactElement {
   return (
-    <Screen>
-      <EmptyState headingLevel={1} {...props} />
+    <Screen title={translateExamText(enrolment.exam.title)}>
+      <EmptyState {...emptyStateProps} />
     </Screen>
   );
 }
@@ -32,7 +36,7 @@ export function NotEnrolledNotice(): ReactElement {
   return (
     <EmptyState
       icon={UserRound}
-      title={t('proctoring.notEnrolled.title', { name })}
+      title={t('proctoring.notEnrolled.title', { name: getFirstName(name) })}
       message={t('proctoring.notEnrolled.message')}
       action={{
         label: t('proctoring.closed.action'),
@@ -43,17 +47,18 @@ export function NotEnrolledNotice(): ReactElement {
 }
 
 export function WindowClosedNotice({
-  enrolment: { exam, session },
+  enrolment,
 }: EnrolmentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   return (
     <EntryNotice
+      enrolment={enrolment}
       icon={CalendarX}
       title={t('proctoring.closed.title')}
       message={t('proctoring.closed.message', {
-        exam: translateExamText(exam.title),
-        time: formatDateTime(session.windowEndsAt),
+        exam: translateExamText(enrolment.exam.title),
+        time: formatDateTime(enrolment.session.windowEndsAt),
       })}
       action={{
         label: t('proctoring.closed.action'),
@@ -64,20 +69,21 @@ export function WindowClosedNotice({
 }
 
 export function AlreadyAttemptedNotice({
-  enrolment: { status, session },
+  enrolment,
 }: EnrolmentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   return (
     <EntryNotice
+      enrolment={enrolment}
       icon={Check}
       badgeColor="green"
       title={t('proctoring.finished.title')}
       message={
-        status === 'resultPublished'
+        enrolment.status === 'resultPublished'
           ? t('proctoring.finished.publishedMessage')
           : t('proctoring.finished.message', {
-              date: formatDate(session.resultsAt),
+              date: formatDate(enrolment.session.resultsAt),
             })
       }
       action={{
@@ -90,15 +96,17 @@ export function AlreadyAttemptedNotice({
 
 /** Resuming needs no device check: a lost camera never stops a running exam. */
 export function ResumeNotice({
+  enrolment,
   isBusy,
   onResume,
-}: {
+}: EnrolmentProps & {
   isBusy: boolean;
   onResume: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   return (
     <EntryNotice
+      enrolment={enrolment}
       icon={Timer}
       title={t('proctoring.resume.title')}
       message={t('proctoring.resume.message')}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse } from 'react-native-svg';
 import { useStore } from 'zustand';
 import type { DeviceCheck } from '../../services/proctoring/deviceCheck';
-import { radius, spacing, useTheme } from '../../theme';
+import { radius, spacing, useBreakpoint, useTheme } from '../../theme';
 import { Badge } from '../Badge';
 import { CameraPreview } from './CameraPreview';
 
@@ -32,12 +32,13 @@ export function FramingPreview({
   deviceCheck: DeviceCheck;
 }): ReactElement {
   const { colors } = useTheme();
+  const { isMedium } = useBreakpoint();
   const isCapturing = useStore(deviceCheck.store, state => state.isCapturing);
   const faceCount = useStore(deviceCheck.store, state =>
     state.camera === 'working' ? state.faceCount : null,
   );
   return (
-    <View>
+    <View style={isMedium ? styles.besideChecklist : styles.aboveChecklist}>
       <CameraPreview isLive={isCapturing} style={styles.preview} />
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
@@ -61,7 +62,9 @@ export function FramingPreview({
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '100%', aspectRatio: 1.38, borderRadius: radius.hero },
+  aboveChecklist: { aspectRatio: 1.38 },
+  besideChecklist: { flex: 1, minHeight: 360, maxHeight: 420 },
+  preview: { position: 'absolute', inset: 0, borderRadius: radius.hero },
   hint: {
     position: 'absolute',
     left: spacing.md,

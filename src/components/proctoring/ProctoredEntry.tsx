@@ -38,7 +38,7 @@ export function ProctoredEntry(props: ExamEntryProps): ReactElement {
       {isMedium && <SessionSummaryCard enrolment={props.enrolment} />}
       <DeviceCheckPanel
         deviceCheck={deviceCheck}
-        extraRow={
+        photoRow={
           <ReferencePhotoRow
             deviceCheck={deviceCheck}
             isOpen={isPhotoOpen}

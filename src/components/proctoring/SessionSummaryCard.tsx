@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { spacing } from '../../theme';
+import { spacing, useBreakpoint } from '../../theme';
 import { formatDateTime } from '../../utils/formatDate';
 import { AppText } from '../AppText';
 import { ExamIcon } from '../ExamIcon';
@@ -15,19 +15,15 @@ export function SessionSummaryCard({
   enrolment: Schemas['Enrolment'];
 }): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useBreakpoint();
   return (
     <HeroCard style={styles.card}>
-      <ExamIcon examCode={exam.code} size={64} />
+      {!isCompact && <ExamIcon examCode={exam.code} size={56} />}
       <View style={styles.text}>
-        <AppText
-          variant="subtitle"
-          color="onHero"
-          align="center"
-          headingLevel={2}
-        >
+        <AppText variant="subtitle" color="onHero" headingLevel={2}>
           {translateExamText(exam.title)}
         </AppText>
-        <AppText color="onHeroSecondary" align="center">
+        <AppText color="onHeroSecondary">
           {t('common.classLevel', { classLevel: session.classLevel })} ·{' '}
           {formatDateTime(session.startsAt)}
         </AppText>
@@ -37,6 +33,6 @@ export function SessionSummaryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: spacing.xl },
-  text: { gap: spacing.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1 },
 });

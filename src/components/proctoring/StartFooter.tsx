@@ -16,6 +16,7 @@ import { hasErrorCode, type Schemas } from '../../services/api';
 import { getEntryTimes } from '../../services/proctoring/examEntry';
 import { spacing } from '../../theme';
 import { formatCountdown, formatDuration } from '../../utils/formatDuration';
+import { getFirstName } from '../../utils/names';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Callout } from '../Callout';
@@ -23,6 +24,8 @@ import { ConfirmDialog } from '../ConfirmDialog';
 
 /** The font's digits vary in width, which would shift the centred line every second. */
 const CHARACTER_WIDTH = 10;
+/** The footer does not scroll, so it must leave room for the checklist. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
 
 export interface ExamEntryProps {
   enrolment: Schemas['Enrolment'];
@@ -60,9 +63,12 @@ function WindowCountdown({
       aria-label={`${label} ${countdown}`}
       style={styles.countdown}
     >
-      <AppText align="center">{label}</AppText>
+      <AppText align="center" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
+        {label}
+      </AppText>
       <AppText
         variant="label"
+        maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
         style={!isDaysAway && { minWidth: countdown.length * CHARACTER_WIDTH }}
       >
         {countdown}
@@ -97,7 +103,9 @@ export function StartFooter({
   const confirmation = isTakeover
     ? {
         icon: MonitorSmartphone,
-        title: t('proctoring.takeover.confirmTitle', { name }),
+        title: t('proctoring.takeover.confirmTitle', {
+          name: getFirstName(name),
+        }),
         message: t('proctoring.takeover.confirmMessage'),
         confirmLabel: t('proctoring.takeover.confirm'),
       }

@@ -21,13 +21,15 @@ export function UnproctoredEntry(props: ExamEntryProps): ReactElement {
     <ExamEntryLayout {...props}>
       <SessionSummaryCard enrolment={props.enrolment} />
       <ListCard>
-        <ListRow
-          icon={Timer}
-          title={t('proctoring.preExam.duration', {
-            count: props.enrolment.session.durationMinutes,
-          })}
-          subtitle={t('proctoring.preExam.durationHint')}
-        />
+        {!props.isTakeover && (
+          <ListRow
+            icon={Timer}
+            title={t('proctoring.preExam.duration', {
+              count: props.enrolment.session.durationMinutes,
+            })}
+            subtitle={t('proctoring.preExam.durationHint')}
+          />
+        )}
         <ListRow
           icon={PencilLine}
           title={t('proctoring.preExam.singleAttempt')}

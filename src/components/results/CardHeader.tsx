@@ -39,7 +39,12 @@ export function CardHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
   action: {
     minWidth: sizes.touchTarget,

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { createThemedStyles, radius, spacing, type Tone } from '../../theme';
+import { createThemedStyles, spacing, useTheme, type Tone } from '../../theme';
 import { formatDateTime, formatFullDate } from '../../utils/formatDate';
 import { formatPercent } from '../../utils/formatNumber';
 import { formatPercentile, formatScore } from '../../utils/formatResult';
@@ -18,7 +18,7 @@ import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ExamIcon } from '../ExamIcon';
-import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
 import { StatRow } from '../StatRow';
 import { RankTiles } from './RankTiles';
 
@@ -42,6 +42,7 @@ const STATUS_ICONS = {
 
 function ResultDetails({ result }: { result: ResultSummary }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const { status } = result;
@@ -50,7 +51,11 @@ function ResultDetails({ result }: { result: ResultSummary }): ReactElement {
     return (
       <>
         <View style={styles.note}>
-          <Icon icon={STATUS_ICONS[status]} size={24} />
+          <IconTile
+            icon={STATUS_ICONS[status]}
+            isRound
+            {...colors.tones[STATUS_TONES[status]]}
+          />
           <AppText color="secondaryText" align="center">
             {t(`results.list.notes.${status}`, {
               date: result.resultsAt && formatDateTime(result.resultsAt),
@@ -86,7 +91,7 @@ function ResultDetails({ result }: { result: ResultSummary }): ReactElement {
           },
         ]}
       />
-      <RankTiles standing={result} />
+      <RankTiles result={result} />
       <Button
         label={t('results.list.seeAnalysis')}
         accessibilityLabel={t('results.list.seeAnalysisOf', {
@@ -140,9 +145,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.mutedSurface,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
+import { useBreakpoint } from '../../theme';
 import { formatShortDate } from '../../utils/formatDate';
 import { formatScore } from '../../utils/formatResult';
 import { AppText } from '../AppText';
@@ -14,11 +15,14 @@ export function MockResultRow({
   result: Schemas['ResultSummary'];
 }): ReactElement {
   const navigation = useNavigation();
+  const { hasLargeText } = useBreakpoint();
   return (
     <ListRow
       title={translateExamText(result.title)}
       subtitle={`${translateExamText(result.examTitle)} · ${formatShortDate(result.takenAt)}`}
-      leading={<ExamIcon examCode={result.examCode} size={40} />}
+      leading={
+        !hasLargeText && <ExamIcon examCode={result.examCode} size={40} />
+      }
       trailing={
         <AppText variant="label">
           {formatScore(result.score ?? 0, result.maxScore ?? 0)}

@@ -11,8 +11,8 @@ const PLOT_TOP = 28;
 const PLOT_BOTTOM = 84;
 const BASELINE = 106;
 const GRID_LINES = [PLOT_TOP, (PLOT_TOP + BASELINE) / 2, BASELINE];
-const SIDE_MARGIN = 18;
-const LABEL_WIDTH = 52;
+const SIDE_MARGIN = 24;
+const LABEL_WIDTH = 62;
 /** The least range of the vertical axis, so that a small change does not look like a large one. */
 const MIN_PERCENT_RANGE = 30;
 

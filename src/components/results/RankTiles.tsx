@@ -7,10 +7,10 @@ import { formatNumber } from '../../utils/formatNumber';
 import { AppText } from '../AppText';
 
 const MIN_TILE_WIDTH = 76;
-/** From this rank the figure needs the smaller type. */
-const LONG_RANK = 10_000;
+/** Five digits need the smaller type. */
+const MIN_FIVE_DIGIT_RANK = 10_000;
 
-type Standing = Pick<
+type RankedResult = Pick<
   Schemas['ResultSummary'],
   | 'kind'
   | 'rankNational'
@@ -22,41 +22,42 @@ type Standing = Pick<
 >;
 
 interface RankTilesProps {
-  standing: Standing;
+  result: RankedResult;
   isOnHero?: boolean;
 }
 
 /** The ranks that a result has, each with the size of its cohort. */
 export function RankTiles({
-  standing,
+  result,
   isOnHero = false,
 }: RankTilesProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
-  if (standing.rankNational === null) {
+  if (result.rankNational === null) {
     return null;
   }
-  const figureVariant = standing.rankNational < LONG_RANK ? 'figure' : 'button';
+  const figureVariant =
+    result.rankNational < MIN_FIVE_DIGIT_RANK ? 'figure' : 'button';
   const ranks = [
     {
       scope: t(
-        standing.kind === 'mock'
+        result.kind === 'mock'
           ? 'results.ranks.mock'
           : 'results.ranks.national',
       ),
-      rank: standing.rankNational,
-      total: standing.cohortSizeNational,
+      rank: result.rankNational,
+      total: result.cohortSizeNational,
     },
     {
       scope: t('results.ranks.state'),
-      rank: standing.rankState,
-      total: standing.cohortSizeState,
+      rank: result.rankState,
+      total: result.cohortSizeState,
     },
     {
       scope: t('results.ranks.class'),
-      rank: standing.rankClass,
-      total: standing.cohortSizeClass,
+      rank: result.rankClass,
+      total: result.cohortSizeClass,
     },
   ].flatMap(({ scope, rank, total }) =>
     rank && total

@@ -14,6 +14,7 @@ import { ChipGroup } from '../ChipGroup';
 import { EmptyState } from '../EmptyState';
 import { KeyboardShortcuts } from '../player/KeyboardShortcuts';
 import { SwipeView } from '../questions/SwipeView';
+import { CardHeader } from '../results/CardHeader';
 import { Screen } from '../Screen';
 import { TitleBar } from '../TitleBar';
 import { numberQuestions, type NumberedQuestion } from './numberedQuestions';
@@ -48,7 +49,7 @@ export function QuestionReview({
 }: QuestionReviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide } = useBreakpoint();
+  const { hasLargeText, isMedium, isWide } = useBreakpoint();
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const [questionId, setQuestionId] = useState(initialQuestionId);
   const allQuestions = numberQuestions(stats);
@@ -60,8 +61,8 @@ export function QuestionReview({
   const question = questions[index];
   const isLast = index === questions.length - 1;
 
-  const moveBy = (step: number): void =>
-    setQuestionId((questions[index + step] ?? question)?.id);
+  const moveSelection = (offset: number): void =>
+    setQuestionId((questions[index + offset] ?? question)?.id);
 
   function selectFilter(nextFilter: ReviewFilter): void {
     setFilter(nextFilter);
@@ -124,15 +125,15 @@ export function QuestionReview({
       <Button
         label={t('common.previous')}
         variant="secondary"
-        icon={ChevronLeft}
+        icon={hasLargeText ? undefined : ChevronLeft}
         isDisabled={index === 0}
-        onPress={() => moveBy(-1)}
+        onPress={() => moveSelection(-1)}
         style={styles.button}
       />
       <Button
         label={t(isLast ? 'common.done' : 'common.next')}
-        trailingIcon={isLast ? undefined : ChevronRight}
-        onPress={isLast ? navigation.goBack : () => moveBy(1)}
+        trailingIcon={isLast || hasLargeText ? undefined : ChevronRight}
+        onPress={isLast ? navigation.goBack : () => moveSelection(1)}
         style={styles.button}
       />
     </View>
@@ -146,16 +147,20 @@ export function QuestionReview({
       contentKey={question.id}
     >
       <KeyboardShortcuts
-        actions={{ ArrowLeft: () => moveBy(-1), ArrowRight: () => moveBy(1) }}
+        actions={{
+          ArrowLeft: () => moveSelection(-1),
+          ArrowRight: () => moveSelection(1),
+        }}
       />
-      <View style={styles.columns}>
-        <View style={styles.question}>
-          <SwipeView onSwipe={moveBy}>
+      <View style={[styles.content, isWide && styles.columns]}>
+        <View style={isWide ? styles.mainColumn : styles.content}>
+          <SwipeView onSwipe={moveSelection}>
             <ReviewedQuestion stats={stats} question={question} />
           </SwipeView>
         </View>
-        {isWide && (
-          <Card style={styles.grid}>
+        {isMedium && (
+          <Card style={isWide && styles.sideColumn}>
+            <CardHeader title={t('results.review.title')} />
             <OutcomeGrid
               questions={questions}
               currentQuestionId={question.id}
@@ -175,7 +180,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   button: { flex: 1, maxWidth: 200 },
-  columns: { flexGrow: 1, flexDirection: 'row', gap: spacing.xl },
-  question: { flex: 1 },
-  grid: { width: 260, alignSelf: 'flex-start' },
+  content: { flexGrow: 1, gap: spacing.xl },
+  columns: { flexDirection: 'row' },
+  mainColumn: { flex: 1 },
+  sideColumn: { width: 260, alignSelf: 'flex-start' },
 });

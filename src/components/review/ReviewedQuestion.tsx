@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { formatDuration } from '../../utils/formatDuration';
 import { formatPercent, formatSignedNumber } from '../../utils/formatNumber';
@@ -33,7 +34,7 @@ export function ReviewedQuestion({
         }),
   ];
   const details = [
-    question.section,
+    translateExamText(question.section),
     question.topic,
     t('results.review.marks', { marks: formatSignedNumber(question.marks) }),
   ];

@@ -79,7 +79,7 @@ export const proctoring = {
     title: 'Your exam is open on another device',
     message: 'You can move it here. The timer keeps running.',
     action: 'Continue here',
-    confirmTitle: "Move {{name}}'s exam here?",
+    confirmTitle: 'Move {{name}}’s exam here?',
     confirmMessage:
       'It will stop on the other device, and the exam team will see the change. Answers that were sent come with you.',
     confirm: 'Yes, move it here',

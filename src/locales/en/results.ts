@@ -142,8 +142,8 @@ export const results = {
       title: 'Easy ones you missed',
       advice: 'Most students got these right. You can too.',
     },
-    steady:
-      'You kept a steady pace: no wrong answer came from rushing or getting stuck.',
+    steadyTitle: 'You kept a steady pace',
+    steady: 'No wrong answer came from rushing or getting stuck.',
   },
   review: {
     title: 'Question review',
@@ -176,7 +176,7 @@ export const results = {
     correctShare: '{{share}} got this right',
     ownTime: 'You took {{duration}}',
     comparedTime: 'You took {{duration}}, average {{average}}',
-    marks: 'Marks: {{marks}}',
+    marks: 'Marks:\u00A0{{marks}}',
   },
   certificate: {
     awards: {
@@ -196,9 +196,7 @@ export const results = {
       'Scan the QR code again, or check the address for a typing mistake.',
     fields: {
       student: 'Student’s initials',
-      exam: 'Exam',
       class: 'Class',
-      award: 'Award',
     },
   },
   leaderboard: {

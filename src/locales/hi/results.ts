@@ -97,11 +97,11 @@ export const results: typeof en = {
     mixed_one: 'आप बस एक प्रश्न में चूके। अब उसे हल करके देखें।',
     mixed_other:
       'आप {{count}} प्रश्नों में चूके, और कोई खंड कमज़ोर नहीं रहा। अब उन्हें हल करके देखें।',
-    strengthTitle: '{{name}} में आप मज़बूत हैं',
+    strengthTitle: 'आपकी ताकत: {{name}}',
     strength:
       'इसके {{questionCount}} में से {{correct}} प्रश्न आपने सही किए। ऐसे ही लगे रहें!',
-    weakestTitle: 'अब {{name}} पर मेहनत करें',
-    alsoWeakTitle: 'उसके बाद {{name}}',
+    weakestTitle: 'अब इस पर मेहनत करें: {{name}}',
+    alsoWeakTitle: 'उसके बाद: {{name}}',
     missed: 'यहाँ आप {{count}} प्रश्नों में चूके।',
     easyMarks_one:
       'इनमें से एक को ज़्यादातर छात्रों ने सही किया, इसलिए उसके अंक पाना आसान है।',
@@ -139,7 +139,8 @@ export const results: typeof en = {
       title: 'आसान प्रश्न जिनमें आप चूके',
       advice: 'ज़्यादातर छात्रों ने ये सही किए। आप भी कर सकते हैं।',
     },
-    steady: 'आपकी रफ़्तार सही रही: जल्दबाज़ी या अटकने से कोई जवाब गलत नहीं हुआ।',
+    steadyTitle: 'आपकी रफ़्तार सही रही',
+    steady: 'जल्दबाज़ी या अटकने से कोई जवाब गलत नहीं हुआ।',
   },
   review: {
     title: 'प्रश्नों की समीक्षा',
@@ -172,7 +173,7 @@ export const results: typeof en = {
     correctShare: '{{share}} ने इसे सही किया',
     ownTime: 'आपका समय {{duration}}',
     comparedTime: 'आपका समय {{duration}}, औसत {{average}}',
-    marks: 'अंक: {{marks}}',
+    marks: 'अंक:\u00A0{{marks}}',
   },
   certificate: {
     awards: { merit: 'मेरिट प्रमाणपत्र', participation: 'भागीदारी प्रमाणपत्र' },
@@ -188,9 +189,7 @@ export const results: typeof en = {
     unknown: 'QR कोड फिर से स्कैन करें, या देखें कि पता सही लिखा है।',
     fields: {
       student: 'नाम के पहले अक्षर',
-      exam: 'परीक्षा',
       class: 'कक्षा',
-      award: 'सम्मान',
     },
   },
   leaderboard: {

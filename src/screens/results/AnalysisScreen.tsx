@@ -18,13 +18,14 @@ import { Columns } from '../../components/Columns';
 import { IconButton } from '../../components/IconButton';
 import { ResultGate } from '../../components/results/ResultGate';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { useShareCertificate } from '../../hooks/queries/useCertificate';
 import { useMistakeSets } from '../../hooks/queries/useMistakes';
 import { useResultStats } from '../../hooks/queries/useResults';
 import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
+import { useBreakpoint } from '../../theme';
 
 interface AnalysisProps {
   stats: Schemas['ResultStats'];
@@ -33,14 +34,21 @@ interface AnalysisProps {
 
 function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
   const { t } = useTranslation();
-  const sharing = useShareCertificate(stats);
+  const shareMutation = useShareCertificate(stats);
   const hasAnswers = stats.findings.summary !== 'blank';
+  const { isMedium } = useBreakpoint();
+  // The counts and the skills each go into whichever column is shorter.
+  const hasChart = stats.averageScore !== null;
+  const areSkillsInFirstColumn =
+    isMedium && stats.findings.weakSections.length < 2;
+  const countsCard = <AnswerCountsCard stats={stats} />;
+  const skillsCard = hasAnswers && <SkillsCard stats={stats} />;
   // Stores this result's mistakes on the device, for a student who next opens them offline.
   useMistakeSets();
 
   function shareCertificate(): void {
-    if (!sharing.isPending) {
-      sharing.mutate();
+    if (!shareMutation.isPending) {
+      shareMutation.mutate();
     }
   }
 
@@ -52,7 +60,7 @@ function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
           <IconButton
             icon={Share2}
             label={t('results.certificate.share')}
-            isDisabled={sharing.isPending}
+            isDisabled={shareMutation.isPending}
             onPress={shareCertificate}
           />
         )
@@ -63,14 +71,15 @@ function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
       <Columns>
         <>
           <ScoreHero stats={stats} />
-          <AnswerCountsCard stats={stats} />
+          {hasChart && countsCard}
         </>
         <>
+          {!hasChart && countsCard}
           <ComparisonCard stats={stats} />
           {stats.award && (
             <CertificateCard
               award={stats.award}
-              isBusy={sharing.isPending}
+              isBusy={shareMutation.isPending}
               onPress={shareCertificate}
             />
           )}
@@ -78,13 +87,14 @@ function Analysis({ stats, onRefresh }: AnalysisProps): ReactElement {
         <>
           <SectionsCard stats={stats} />
           <Feedback stats={stats} />
+          {areSkillsInFirstColumn && skillsCard}
         </>
         <>
           <ReviewCard stats={stats} />
           {hasAnswers && <TimeCard stats={stats} />}
+          {hasAnswers && <TopicsCard stats={stats} />}
+          {!areSkillsInFirstColumn && skillsCard}
         </>
-        {hasAnswers && <TopicsCard stats={stats} />}
-        {hasAnswers && <SkillsCard stats={stats} />}
       </Columns>
     </Screen>
   );
@@ -102,6 +112,8 @@ export function AnalysisScreen({
         <Skeleton height={140} />
       </>
       <Skeleton height={392} />
+      <ListSkeleton />
+      <ListSkeleton />
     </Columns>
   );
   return (

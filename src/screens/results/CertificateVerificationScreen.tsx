@@ -5,12 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
-import { ListCard } from '../../components/ListCard';
+import { Medal } from '../../components/illustrations/Medal';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
+import { StatRow } from '../../components/StatRow';
 import { useCertificateVerification } from '../../hooks/queries/useCertificate';
 import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
@@ -24,14 +27,8 @@ function Verification({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { status } = certificate;
+  const { status, award } = certificate;
   const isValid = status === 'valid';
-  const fields = [
-    ['student', certificate.initials],
-    ['exam', translateExamText(certificate.examTitle)],
-    ['class', certificate.classLevel],
-    ['award', t(`results.certificate.awards.${certificate.award}`)],
-  ] as const;
   return (
     <>
       <View style={styles.status}>
@@ -49,16 +46,32 @@ function Verification({
           {t(`results.certificate.${status}`)}
         </AppText>
       </View>
-      <ListCard>
-        {fields.map(([name, value]) => (
-          <View key={name} accessible style={styles.field}>
-            <AppText variant="caption" color="secondaryText">
-              {t(`results.certificate.fields.${name}`)}
-            </AppText>
-            <AppText variant="button">{value}</AppText>
-          </View>
-        ))}
-      </ListCard>
+      <Card>
+        <View style={styles.award}>
+          {isValid && (
+            <Medal size={72} metal={award === 'merit' ? 'gold' : 'silver'} />
+          )}
+          <AppText variant="button" align="center" headingLevel={3}>
+            {t(`results.certificate.awards.${award}`)}
+          </AppText>
+          <AppText variant="lead" align="center">
+            {translateExamText(certificate.examTitle)}
+          </AppText>
+        </View>
+        <Divider />
+        <StatRow
+          stats={[
+            {
+              value: certificate.initials,
+              label: t('results.certificate.fields.student'),
+            },
+            {
+              value: String(certificate.classLevel),
+              label: t('results.certificate.fields.class'),
+            },
+          ]}
+        />
+      </Card>
     </>
   );
 }
@@ -93,5 +106,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.lg,
   },
-  field: { gap: 2, paddingVertical: spacing.md },
+  award: { alignItems: 'center', gap: spacing.xs },
 });
