@@ -34,11 +34,11 @@ function getDayPeriod(hour: number): string {
   return i18n.t(hour < 20 ? 'dates.periods.evening' : 'dates.periods.night');
 }
 
-/** "17 Jan" */
+/** "17 Jan", with a no-break space. */
 export function formatShortDate(instant: Instant): string {
   const date = shiftToIst(instant);
   const months = i18n.t('dates.months', { returnObjects: true });
-  return `${date.getUTCDate()} ${months[date.getUTCMonth()]}`;
+  return `${date.getUTCDate()}\u00A0${months[date.getUTCMonth()]}`;
 }
 
 /** "Sun 17 Jan" */

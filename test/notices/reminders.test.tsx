@@ -50,12 +50,12 @@ it('reminds each child by name, a day and 15 minutes before the exam', async () 
     '2027-01-24T04:15',
   ]);
   expect(notifier.reminders).toMatchObject([
-    { title: 'Kabir, your exam starts at 3:00 pm IST' },
+    { title: 'Kabir, your exam starts at 3:00\u00A0pm IST' },
     {
       title: 'Ananya has an exam tomorrow',
-      body: 'Mathematics Olympiad starts on Sun 24 Jan, 10:00 am IST. Charge the phone tonight.',
+      body: 'Mathematics Olympiad starts on Sun 24\u00A0Jan, 10:00\u00A0am IST. Charge the phone tonight.',
     },
-    { title: 'Ananya, your exam starts at 10:00 am IST' },
+    { title: 'Ananya, your exam starts at 10:00\u00A0am IST' },
   ]);
 });
 

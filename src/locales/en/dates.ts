@@ -14,7 +14,7 @@ export const dates = {
     'Dec',
   ],
   weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
-  time: '{{time}} {{period}}',
+  time: '{{time}}\u00A0{{period}}',
   periods: {
     afterMidnight: 'am',
     morning: 'am',

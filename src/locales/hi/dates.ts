@@ -16,7 +16,7 @@ export const dates: typeof en = {
     'दिसंबर',
   ],
   weekdays: ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'],
-  time: '{{period}} {{time}}',
+  time: '{{period}}\u00A0{{time}}',
   periods: {
     afterMidnight: 'रात',
     morning: 'सुबह',
