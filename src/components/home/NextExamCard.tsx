@@ -16,7 +16,6 @@ import { formatDateTime } from '../../utils/formatDate';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { HeroCard } from '../HeroCard';
-import { Icon } from '../Icon';
 import { CountdownTiles } from './CountdownTiles';
 
 const COUNTDOWN_MIN_WIDTH = 196;
