@@ -2,7 +2,7 @@ import { clickButton, getButton } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
 import { signIn, signOut } from './accountSteps.ts';
 
-test.beforeEach(async ({ page, server: { fixtures } }) => {
+test.beforeEach(async ({ page, server: { fixtures }, signInStudent }) => {
   const student = await fixtures.createStudent();
   await fixtures.createStudent({
     accountId: student.accountId,
@@ -14,8 +14,8 @@ test.beforeEach(async ({ page, server: { fixtures } }) => {
     studentId: student.id,
     sessionId: session.id,
   });
+  await signInStudent(student);
   await page.goto('/');
-  await signIn(page, student.identifier);
   await expect(page.getByText('Science Olympiad').first()).toBeVisible();
 });
 

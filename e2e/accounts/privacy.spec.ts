@@ -21,9 +21,8 @@ test('acceptance 12: signs the student out and leaves a pending deletion request
   await confirmDeletion(page);
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  const { body } = await (
-    await server.signInStaff()
-  ).get('/admin/deletion-requests');
+  const administrator = await server.signInStaff();
+  const { body } = await administrator.get('/admin/deletion-requests');
   expect(body.items).toMatchObject([
     { status: 'pending', students: [{ name: 'Ananya Rao' }] },
   ]);

@@ -58,12 +58,15 @@ export async function subscribeBrowser(
       subscribe: async () => ({ ...subscription, toJSON: () => subscription }),
     });
   }, pushService.createSubscription());
-  const session = await context.newCDPSession(page);
+  const devToolsSession = await context.newCDPSession(page);
   let registrationId = '';
-  session.on('ServiceWorker.workerRegistrationUpdated', ({ registrations }) => {
-    registrationId = registrations[0]?.registrationId ?? registrationId;
-  });
-  await session.send('ServiceWorker.enable');
+  devToolsSession.on(
+    'ServiceWorker.workerRegistrationUpdated',
+    ({ registrations }) => {
+      registrationId = registrations[0]?.registrationId ?? registrationId;
+    },
+  );
+  await devToolsSession.send('ServiceWorker.enable');
 
   const startedWorker = context.waitForEvent('serviceworker');
   await page.goto('/');
@@ -79,7 +82,7 @@ export async function subscribeBrowser(
       expect(pushService.messages).not.toEqual([]);
       const data = pushService.messages.shift()?.payload ?? '';
       const push = await worker.evaluateHandle(observeNextPush);
-      await session.send('ServiceWorker.deliverPushMessage', {
+      await devToolsSession.send('ServiceWorker.deliverPushMessage', {
         origin,
         registrationId,
         data,
