@@ -176,6 +176,31 @@ test('a question is dragged into another section', async ({ page, server }) => {
   await expect(outline).toHaveText(['1Three', '2One', '3Two']);
 });
 
+test('a link to a deleted question opens the first one', async ({
+  page,
+  server,
+}) => {
+  const paper = await server.fixtures.createPaper({
+    sections: [{ questions: [{ text: 'One' }] }],
+  });
+
+  await page.goto(`/admin/papers/${paper.id}?question=${randomUUID()}`);
+
+  await expect(getTextbox(page, 'Question')).toHaveValue('One');
+});
+
+test('deleting the only question leaves an empty paper', async ({
+  page,
+  server,
+}) => {
+  await openPaper(page, server, { sections: [{ questions: 1 }] });
+
+  await chooseMenuItem(page, 'More question actions', 'Delete question');
+  await submitDialog(page, 'Delete question');
+
+  await expect(page.getByText('No questions yet')).toBeVisible();
+});
+
 test('section marks change the total', async ({ page, server }) => {
   await openPaper(page, server);
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -42,7 +42,7 @@ function SyllabusTabs({ exam }: { exam: Schemas['Exam'] }): ReactElement {
                 <Tabs.Tab
                   key={level}
                   value={String(level)}
-                  px="sm"
+                  px={10}
                   rightSection={
                     !syllabi.some(
                       syllabus => syllabus.classLevel === level,

@@ -44,7 +44,7 @@ export function SaveBar({
       <Group gap="xs" justify="flex-end">
         {hasUnsavedChanges() && (
           <>
-            <Text size="xs" c="dimmed" mr="auto">
+            <Text size="xs" c="dimmed" mr="auto" visibleFrom="xs">
               Unsaved changes
             </Text>
             <Button variant="default" onClick={discardChanges}>

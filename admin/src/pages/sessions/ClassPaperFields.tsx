@@ -98,7 +98,7 @@ export function ClassPaperFields({
             {isSelected && (
               <PaperSelect
                 aria-label={`Paper for Class ${classLevel}`}
-                flex="1 1 9rem"
+                flex="1 1 13rem"
                 papers={papers.filter(paper => paper.classLevel === classLevel)}
                 {...form.getInputProps(
                   `classes.${classLevels.indexOf(classLevel)}.paperId`,

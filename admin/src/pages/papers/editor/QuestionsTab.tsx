@@ -64,9 +64,8 @@ function SelectedQuestion({
       />
     );
   }
-  const [firstQuestion] = paper.questions;
-  return firstQuestion ? (
-    <Navigate to={`?question=${firstQuestion.id}`} replace />
+  return paper.questions.length > 0 ? (
+    <Navigate to="." replace />
   ) : (
     <EmptyPaper paper={paper} />
   );
@@ -74,10 +73,14 @@ function SelectedQuestion({
 
 export function QuestionsTab({ paper }: { paper: Paper }): ReactElement {
   const [searchParams] = useSearchParams();
-  const selectedId =
-    searchParams.get('question') ?? searchParams.get('newIn') ?? undefined;
+  const urlId = searchParams.get('question') ?? searchParams.get('newIn');
+  const selectedId = urlId ?? paper.questions[0]?.id;
   return (
     <div className={classes.container}>
+      {/* The default selection is stored in the URL, so that reordering never replaces the open question. */}
+      {selectedId && urlId === null && (
+        <Navigate to={`?question=${selectedId}`} replace />
+      )}
       <div className={classes.layout}>
         <QuestionOutline paper={paper} selectedId={selectedId} />
         <SelectedQuestion

@@ -74,7 +74,7 @@ function listColumns({ formulas, table }: ImportPreview): Column<Row>[] {
       render: ({ question }) =>
         question && (
           <CellText
-            primary={question.section}
+            primary={question.section || '–'}
             secondary={
               question.imageCount > 0 &&
               formatCount(question.imageCount, 'image')
