@@ -33,7 +33,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
-    createProject('android', ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
+    createProject('android', ['<rootDir>/test/acceptance.test.tsx']),
   ],
   // On two cores the default is one process, whose heap grows with every test file.
   maxWorkers: '100%',
