@@ -3,7 +3,12 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { pressButton, runTimers, SYNC_INTERVAL_MS } from '../appSteps';
+import {
+  pressButton,
+  pressControl,
+  runTimers,
+  SYNC_INTERVAL_MS,
+} from '../appSteps';
 import {
   answerQuestions,
   chooseOption,
@@ -115,4 +120,14 @@ it('shows a failed local write in place of the promise that answers are safe', a
     await screen.findByText(/could not save your answers/),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/your answers are safe/)).toBeNull();
+});
+
+it('lists every question of a long paper when the palette opens in the middle', async () => {
+  await startMock({ sections: [{ questions: 20 }, { questions: 20 }] });
+  await pressButton('All questions');
+  await pressControl('button', 'Question 25, Not visited');
+
+  await pressControl('button', 'All questions');
+
+  expect(screen.getAllByLabelText(/^Question \d+,/)).toHaveLength(40);
 });

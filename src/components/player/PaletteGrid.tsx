@@ -1,26 +1,18 @@
-import type { TFunction } from 'i18next';
-import {
-  memo,
-  startTransition,
-  useEffect,
-  useState,
-  type ReactElement,
-} from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useRuntime } from '../../hooks/useRuntime';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { radius, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { useSelectionRef } from '../SelectionScrollView';
-import { Touchable } from '../Touchable';
-import { selectQuestionStatus } from './questionStatus';
-import { StatusShape } from './StatusShape';
+import { CELL_SIZE, MemoizedPaletteCell } from './PaletteCell';
 
-const CELL_SIZE = sizes.touchTarget;
-const MIN_GAP = 10;
-const BATCH_CELL_COUNT = 10;
+const MIN_COLUMN_WIDTH = CELL_SIZE + 10;
+const ROW_HEIGHT = CELL_SIZE + spacing.md;
+/** The first render has this many cells on each side of the current question. */
+const INITIAL_RADIUS = 5;
 
 interface PaletteGridProps {
   onSelect: (index: number) => void;
@@ -32,49 +24,6 @@ interface PaletteEntry {
   questionId: string;
   index: number;
 }
-
-interface PaletteCellProps
-  extends PaletteEntry, Pick<PaletteGridProps, 'onSelect'> {
-  /** A prop, because mounting `useTranslation` in each of 200 cells is slow. */
-  t: TFunction;
-}
-
-/** Subscribes to its own question, so that an answer re-renders one cell. */
-function PaletteCell({
-  questionId,
-  index,
-  onSelect,
-  t,
-}: PaletteCellProps): ReactElement {
-  const status = useAttempt(state => selectQuestionStatus(state, questionId));
-  const isCurrent = useAttempt(state => state.currentIndex === index);
-  const selectionRef = useSelectionRef(isCurrent);
-  return (
-    <Touchable
-      ref={selectionRef}
-      aria-label={t('attempt.palette.cell', {
-        number: index + 1,
-        status: t(`attempt.palette.statuses.${status}`),
-      })}
-      aria-current={isCurrent ? 'step' : undefined}
-      accessibilityState={{ selected: isCurrent }}
-      onPress={() => onSelect(index)}
-      style={styles.cell}
-    >
-      <StatusShape status={status} size={CELL_SIZE} isCurrent={isCurrent}>
-        <AppText
-          variant="label"
-          color={status === 'notVisited' ? 'text' : 'onSolid'}
-          maxFontSizeMultiplier={1.4}
-        >
-          {index + 1}
-        </AppText>
-      </StatusShape>
-    </Touchable>
-  );
-}
-
-const MemoizedPaletteCell = memo(PaletteCell);
 
 function groupBySection(
   questions: Schemas['Question'][],
@@ -88,59 +37,88 @@ function groupBySection(
   return [...entriesBySection];
 }
 
-/** Returns the gap with which a full row of cells spans `width`. */
-function calculateColumnGap(width: number): number {
-  const columnCount = Math.floor((width + MIN_GAP) / (CELL_SIZE + MIN_GAP));
-  return columnCount > 1
-    ? Math.floor((width - columnCount * CELL_SIZE) / (columnCount - 1))
-    : MIN_GAP;
-}
-
-/** Grows by a batch in each background render, so that a long paper's palette opens as fast as a short one's. */
-function useRenderedCellCount(questionCount: number): number {
-  const [cellCount, setCellCount] = useState(BATCH_CELL_COUNT);
+/** Grows in background renders, so that a long paper's palette opens as fast as a short one's. */
+function useRenderedRange(questionCount: number): {
+  firstIndex: number;
+  lastIndex: number;
+} {
+  const { attemptStore } = useRuntime();
+  const [centerIndex] = useState(() => attemptStore.getState().currentIndex);
+  const [radius, setRadius] = useState(INITIAL_RADIUS);
+  const firstIndex = centerIndex - radius;
+  const lastIndex = centerIndex + radius;
+  const isComplete = firstIndex <= 0 && lastIndex >= questionCount - 1;
   useEffect(() => {
-    if (cellCount < questionCount) {
-      startTransition(() => setCellCount(cellCount + BATCH_CELL_COUNT));
+    if (!isComplete) {
+      startTransition(() => setRadius(radius * 2));
     }
-  }, [cellCount, questionCount]);
-  return cellCount;
+  }, [isComplete, radius]);
+  return { firstIndex, lastIndex };
 }
 
+/** Each section has its final size from the start, so that no cell moves under a finger as others render. */
 export function PaletteGrid({
   onSelect,
   isHorizontal = false,
 }: PaletteGridProps): ReactElement {
   const { t } = useTranslation();
   const questions = useAttempt(state => state.questions);
-  const cellCount = useRenderedCellCount(questions.length);
-  const [columnGap, setColumnGap] = useState(MIN_GAP);
+  const { firstIndex, lastIndex } = useRenderedRange(questions.length);
+  const sheetContentWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const [width, setWidth] = useState(sheetContentWidth);
+  // A full row spans the width.
+  const gapCount = Math.max(
+    1,
+    Math.floor((width - CELL_SIZE) / MIN_COLUMN_WIDTH),
+  );
+  const columnCount = gapCount + 1;
+  const columnWidth = Math.floor((width - CELL_SIZE) / gapCount);
+
+  function renderCell(
+    entry: PaletteEntry,
+    indexInSection: number,
+  ): ReactElement | null {
+    if (entry.index < firstIndex || entry.index > lastIndex) {
+      return null;
+    }
+    return (
+      <MemoizedPaletteCell
+        key={entry.questionId}
+        {...entry}
+        left={(indexInSection % columnCount) * columnWidth}
+        top={Math.floor(indexInSection / columnCount) * ROW_HEIGHT}
+        onSelect={onSelect}
+        t={t}
+      />
+    );
+  }
+
+  function renderSection([section, entries]: [
+    string,
+    PaletteEntry[],
+  ]): ReactElement {
+    const rowCount = Math.ceil(entries.length / columnCount);
+    const usedColumnCount = Math.min(entries.length, columnCount);
+    const size = {
+      width: (usedColumnCount - 1) * columnWidth + CELL_SIZE,
+      height: (rowCount - 1) * ROW_HEIGHT + CELL_SIZE,
+    };
+    return (
+      <View key={section} style={styles.section}>
+        <AppText variant="label" headingLevel={3}>
+          {translateExamText(section)}
+        </AppText>
+        <View style={size}>{entries.map(renderCell)}</View>
+      </View>
+    );
+  }
+
   return (
     <View
-      onLayout={event =>
-        setColumnGap(calculateColumnGap(event.nativeEvent.layout.width))
-      }
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[styles.sections, isHorizontal && styles.horizontalSections]}
     >
-      {groupBySection(questions.slice(0, cellCount)).map(
-        ([section, entries]) => (
-          <View key={section} style={styles.section}>
-            <AppText variant="label" headingLevel={3}>
-              {translateExamText(section)}
-            </AppText>
-            <View style={[styles.cells, { columnGap }]}>
-              {entries.map(entry => (
-                <MemoizedPaletteCell
-                  key={entry.questionId}
-                  {...entry}
-                  onSelect={onSelect}
-                  t={t}
-                />
-              ))}
-            </View>
-          </View>
-        ),
-      )}
+      {groupBySection(questions).map(renderSection)}
     </View>
   );
 }
@@ -153,6 +131,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.xxl,
   },
   section: { maxWidth: '100%', gap: spacing.md },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { borderRadius: radius.control },
 });
