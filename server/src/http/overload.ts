@@ -7,6 +7,9 @@ export type Priority = 'low' | 'normal' | 'high';
 
 type EnqueueTask = <Result>(runTask: () => Promise<Result>) => Promise<Result>;
 
+/** Below the app's request timeout of 15 s, so that no task runs for an abandoned request. */
+export const MAX_QUEUE_WAIT_MS = 10_000;
+
 const MAX_WAITING_QUERY_COUNTS = { low: 200, normal: 600, high: 2000 };
 const RETRY_AFTER_SECONDS = { low: 15, normal: 5, high: 2 };
 

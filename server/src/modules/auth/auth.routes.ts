@@ -1,4 +1,5 @@
 import { UnauthorizedError } from '../../http/errors.ts';
+import { createBoundedQueue, MAX_QUEUE_WAIT_MS } from '../../http/overload.ts';
 import { defineRoute } from '../../http/route.ts';
 import { signInResultSchema, type SignInResult } from './account.schemas.ts';
 import { loadAccount } from './account.service.ts';
@@ -34,6 +35,14 @@ import {
   rotateRefreshCookie,
   type ResponseContext,
 } from './sessionTokens.ts';
+
+/** A sign-in makes a dozen queries, so a burst waits here and not ahead of answer saves in the database pool. */
+const enqueueSignIn = createBoundedQueue({
+  name: 'sign-in',
+  concurrency: 3,
+  maxPendingCount: 1000,
+  maxWaitMs: MAX_QUEUE_WAIT_MS,
+});
 
 async function buildSignInResult(
   context: ResponseContext & { body: SessionOptions },
@@ -91,8 +100,10 @@ export const authRoutes = [
     access: 'public',
     body: loginBodySchema,
     response: signInResultSchema,
-    handle: async context =>
-      buildSignInResult(context, await signIn(context, context.body)),
+    handle: context =>
+      enqueueSignIn(async () =>
+        buildSignInResult(context, await signIn(context, context.body)),
+      ),
   }),
   defineRoute({
     operationId: 'requestPasswordReset',

@@ -1,10 +1,8 @@
 import { Piscina } from 'piscina';
-import { createBoundedQueue } from '../../http/overload.ts';
+import { createBoundedQueue, MAX_QUEUE_WAIT_MS } from '../../http/overload.ts';
 
 const THREAD_COUNT = 2;
 const MAX_PENDING_HASH_COUNT = 400;
-/** Below the app's request timeout of 15 s, so that no hash is calculated for an abandoned request. */
-const MAX_QUEUE_WAIT_MS = 10_000;
 const THREAD_IDLE_TIMEOUT_MS = 300_000;
 /** Makes a burst of sign-ins yield the CPU to answer saves. On macOS, a nice value would apply to the whole process. */
 const LOW_PRIORITY_NICE_INCREMENT = process.platform === 'linux' ? 10 : 0;
