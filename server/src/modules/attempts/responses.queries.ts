@@ -1,10 +1,10 @@
 import { definePreparedQuery } from '../../db/database.ts';
-import { ACTIVE_STUDENT_ID_SQL } from '../students/activeStudent.ts';
+import { buildActiveStudentIdSql } from '../students/activeStudent.ts';
 import type { SyncState } from './attempts.schemas.ts';
 
-/** The rows of the JSON array of responses in `parameter`. */
-function buildIncomingSql(parameter: string): string {
-  return `json_to_recordset(${parameter}) as incoming(
+/** The rows of the JSON array of responses in `jsonSql`. */
+function buildIncomingSql(jsonSql: string): string {
+  return `json_to_recordset(${jsonSql}) as incoming(
     "questionId" uuid, "chosenIndex" smallint, "markedForReview" boolean, "timeSpentSec" integer, "updatedAt" timestamptz
   )`;
 }
@@ -26,34 +26,42 @@ function buildUpsertSql(attemptIdSql: string, sourceSql: string): string {
 
 type Batch = [attemptId: string, responsesJson: string];
 
+/** The statement repeats it as a `limit`, which keeps the planner's estimate far below the cost at which JIT compilation starts. */
+export const MAX_SAVES_PER_STATEMENT = 32;
+
 /**
- * Authorizes, validates and stores an ordinary save: from the device that holds the attempt, sent and stamped before the deadline.
- * For any other it stores nothing and returns no row. Updating `last_seen_at` locks the attempt against a concurrent submit.
+ * Authorizes, validates and stores a JSON array of `OrdinarySave`, at most one for each attempt, and returns a row for each save that it stored.
+ * Its lock blocks a concurrent submit. It skips a locked attempt, so that no save waits for another student's transaction.
  */
-export const saveBeforeDeadline = definePreparedQuery<
-  [
-    accountSessionId: string,
-    studentId: string | null,
-    ...Batch,
-    deviceId: string,
-    now: string,
-    latestInstant: string,
-  ],
-  Pick<SyncState, 'deadline' | 'status'>
+export const storeOrdinarySaves = definePreparedQuery<
+  [savesJson: string],
+  Pick<SyncState, 'deadline' | 'status'> & { attemptId: string }
 >(
-  'save_before_deadline',
-  `with attempt as (
-    update attempts set last_seen_at = $6
-    where id = $3 and device_id = $5 and deadline > $7
-      -- Not "= 'inProgress'": the planner would scan that partial index, which its statistics believe to be empty.
-      and status not in ('submitted', 'autoSubmitted')
-      and student_id = (${ACTIVE_STUDENT_ID_SQL})
-      and not exists (select from ${buildIncomingSql('$4')} where ${IS_INVALID_SQL})
-    returning id, deadline, status
-  ), saved as (
-    ${buildUpsertSql('attempt.id', `attempt, ${buildIncomingSql('$4')}`)}
+  'store_ordinary_saves',
+  `with save as (
+    select * from json_to_recordset($1) as save(
+      "accountSessionId" uuid, "studentId" uuid, "attemptId" uuid, "deviceId" text, responses json,
+      "receivedAt" timestamptz, "latestInstant" timestamptz
+    )
+    limit ${MAX_SAVES_PER_STATEMENT}
+  ), accepted as (
+    select "attemptId", save.responses, "receivedAt", deadline, status
+    from save, lateral (
+      select deadline, status from attempts
+      where id = "attemptId" and device_id = "deviceId" and deadline > "latestInstant"
+        -- Not "= 'inProgress'": the planner would scan that partial index, which its statistics believe to be empty.
+        and status not in ('submitted', 'autoSubmitted')
+        and student_id = (${buildActiveStudentIdSql('save."accountSessionId"', 'save."studentId"')})
+        and not exists (select from ${buildIncomingSql('save.responses')} where ${IS_INVALID_SQL})
+      for no key update skip locked
+    ) as attempt
+  ), seen as (
+    update attempts set last_seen_at = (select max("receivedAt") from accepted)
+    where id = any(array(select "attemptId" from accepted))
+  ), stored as (
+    ${buildUpsertSql('"attemptId"', `accepted, ${buildIncomingSql('accepted.responses')}`)}
   )
-  select deadline, status from attempt`,
+  select "attemptId", deadline, status from accepted`,
 );
 
 export const selectInvalidResponses = definePreparedQuery<

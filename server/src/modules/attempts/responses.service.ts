@@ -16,8 +16,8 @@ import type {
 import { getAttempt } from './attempts.service.ts';
 import { findReplacedAt, isHeldByDevice } from './devices.ts';
 import { areResultsPublished, recordLateUpload } from './lateUpload.ts';
+import { storeOrdinarySave } from './ordinarySaves.ts';
 import {
-  saveBeforeDeadline,
   selectAnswerChanges,
   selectInvalidResponses,
   upsertResponses,
@@ -25,14 +25,14 @@ import {
 import { scoreAttempts } from './scoring.ts';
 
 /** One upsert cannot change a row twice, so only the newest response to each question is kept. */
-function serializeNewestResponses(responses: ResponseInput[]): string {
+function keepNewestResponses(responses: ResponseInput[]): ResponseInput[] {
   const oldestFirst = responses.toSorted(
     (first, second) => first.updatedAt.getTime() - second.updatedAt.getTime(),
   );
   const newestByQuestionId = new Map(
     oldestFirst.map(response => [response.questionId, response]),
   );
-  return JSON.stringify([...newestByQuestionId.values()]);
+  return [...newestByQuestionId.values()];
 }
 
 async function assertResponsesMatchPaper(
@@ -126,9 +126,13 @@ export async function storeResponses(
     return;
   }
   await assertResponsesMatchPaper(transaction, attempt, responses);
-  const responsesJson = serializeNewestResponses(
-    await filterCountedResponses(transaction, attempt, input, now),
+  const countedResponses = await filterCountedResponses(
+    transaction,
+    attempt,
+    input,
+    now,
   );
+  const responsesJson = JSON.stringify(keepNewestResponses(countedResponses));
   const isLate =
     attempt.finalizedAt !== null ||
     (attempt.kind === 'exam' && now >= calculateGraceEnd(attempt.deadline));
@@ -161,20 +165,14 @@ export async function saveResponses(
   now: Date,
 ): Promise<SyncState> {
   const { deviceId, responses } = input;
-  const latestInstant = max([
-    now,
-    ...responses.map(({ updatedAt }) => updatedAt),
-  ]);
-  const [saved] = await saveBeforeDeadline(
-    database,
-    requestedStudent.accountSessionId,
-    requestedStudent.studentId,
+  const saved = await storeOrdinarySave(database, {
+    ...requestedStudent,
     attemptId,
-    serializeNewestResponses(responses),
     deviceId,
-    now.toISOString(),
-    latestInstant.toISOString(),
-  );
+    responses: keepNewestResponses(responses),
+    receivedAt: now,
+    latestInstant: max([now, ...responses.map(({ updatedAt }) => updatedAt)]),
+  });
   if (saved) {
     return { ...saved, serverTime: now, deviceId, finalized: false };
   }

@@ -15,22 +15,34 @@ export interface RequestedStudent {
   studentId: string | null;
 }
 
-/** Selects student $2 of the account of session $1, or the account's first student when $2 is null. */
-const ACTIVE_STUDENT_SQL = `
-  select id, account_id as "accountId", name, class_level as "classLevel", school, city, state,
-    deletion_request_id is not null as "isDeletionPending"
-  from students
-  where account_id = (select account_id from account_sessions where id = $1) and ($2::uuid is null or id = $2)
-  order by sequence_number
-  limit 1`;
+/** Takes the fields of a `RequestedStudent` as SQL expressions. */
+function buildActiveStudentSql(
+  sessionIdSql: string,
+  studentIdSql: string,
+): string {
+  return `select id, account_id as "accountId", name, class_level as "classLevel", school, city, state,
+      deletion_request_id is not null as "isDeletionPending"
+    from students
+    where account_id = (select account_id from account_sessions where id = ${sessionIdSql})
+      and (${studentIdSql}::uuid is null or id = ${studentIdSql})
+    order by sequence_number
+    limit 1`;
+}
 
 /** Lets a busy route authorize the student in its own statement. It selects no row where `loadActiveStudent` throws. */
-export const ACTIVE_STUDENT_ID_SQL = `select id from (${ACTIVE_STUDENT_SQL}) as student where not "isDeletionPending"`;
+export function buildActiveStudentIdSql(
+  sessionIdSql: string,
+  studentIdSql: string,
+): string {
+  return `select id from (${buildActiveStudentSql(sessionIdSql, studentIdSql)}) as student where not "isDeletionPending"`;
+}
+
+export const ACTIVE_STUDENT_ID_SQL = buildActiveStudentIdSql('$1', '$2');
 
 const selectActiveStudent = definePreparedQuery<
   [accountSessionId: string, studentId: string | null],
   ActiveStudent & { isDeletionPending: boolean }
->('select_active_student', ACTIVE_STUDENT_SQL);
+>('select_active_student', buildActiveStudentSql('$1', '$2'));
 
 export async function loadActiveStudent(
   database: Database,
