@@ -212,6 +212,34 @@ it('applies a correction made before the first publication to version 1', async 
   });
 });
 
+describe('a previewed correction before the first publication', () => {
+  async function previewKeyB() {
+    const cohort = await sitExam(server, 1, { Asha: 'A', Bala: 'B' });
+    await cohort.correctKey(0, { acceptedIndexes: [1] });
+    await server.runJobs();
+    return cohort;
+  }
+
+  it('changes the scores in the review queue', async () => {
+    const { administrator, session } = await previewKeyB();
+
+    const { body } = await administrator.get(
+      `/admin/proctoring/sessions/${session.id}/queue?status=unflagged`,
+    );
+
+    expect(body.items).toMatchObject([
+      { studentName: 'Bala', score: 1 },
+      { studentName: 'Asha', score: 0 },
+    ]);
+  });
+
+  it('shows the student no score', async () => {
+    const { client, attemptId } = (await previewKeyB()).candidates.Bala;
+
+    expect((await client.get(`/attempts/${attemptId}`)).body.score).toBeNull();
+  });
+});
+
 it('refuses an option that the question does not have', async () => {
   const { administrator, session, paper } = await publishRankedCohort(server);
 

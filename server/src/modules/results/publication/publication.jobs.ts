@@ -15,6 +15,7 @@ import {
   republishResults,
   type SessionPaper,
 } from './publication.service.ts';
+import { rescoreUnpublishedAttempts } from './rescoreAttempts.ts';
 
 async function findWaitingSession(
   database: Database,
@@ -109,18 +110,20 @@ export async function calculateDueResults(
     if (!sessionPaper) {
       return;
     }
-    const isCalculated = await runTransaction(database, transaction =>
-      calculateSession(transaction, sessionPaper, now),
-    ).catch((error: unknown) => {
-      // One failing session must not delay the others.
-      logger.error(
-        { err: error, sessionId: sessionPaper.sessionId },
-        'result calculation failed',
+    const { sessionId } = sessionPaper;
+    try {
+      const isCalculated = await runTransaction(database, transaction =>
+        calculateSession(transaction, sessionPaper, now),
       );
-      return false;
-    });
-    if (!isCalculated) {
-      skippedSessionIds.push(sessionPaper.sessionId);
+      if (isCalculated) {
+        await rescoreUnpublishedAttempts(database, sessionId);
+      } else {
+        skippedSessionIds.push(sessionId);
+      }
+    } catch (error) {
+      // One failing session must not delay the others.
+      logger.error({ err: error, sessionId }, 'result calculation failed');
+      skippedSessionIds.push(sessionId);
     }
   }
 }
