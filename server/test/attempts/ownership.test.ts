@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { FIXTURE_PASSWORD } from '../../dev/fixtures.ts';
 import { startExamAttempt } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
@@ -71,11 +72,13 @@ describe.each([
   );
 });
 
-it.each([
+const ATTEMPT_REQUESTS = [
   ['start', owner => owner.startAttempt()],
   ['save', owner => owner.saveResponses([owner.createResponse(0, 1)])],
   ['submit', owner => owner.submitAttempt()],
-])(
+];
+
+it.each(ATTEMPT_REQUESTS)(
   "refuses a %s that names another account's student in X-Student-Id",
   async (_name, createRequest) => {
     const owner = await startExamAttempt(server);
@@ -89,6 +92,25 @@ it.each([
     expect(response).toMatchObject({
       status: 403,
       body: { code: 'student_not_owned' },
+    });
+  },
+);
+
+it.each(ATTEMPT_REQUESTS)(
+  "refuses a %s while the student's deletion is pending",
+  async (_name, createRequest) => {
+    const owner = await startExamAttempt(server);
+    server.clock.setTime('2027-01-17T05:30:00Z');
+    await owner.client
+      .post('/deletion-requests', {
+        password: FIXTURE_PASSWORD,
+        studentId: owner.student.id,
+      })
+      .expect(201);
+
+    expect(await createRequest(owner)).toMatchObject({
+      status: 403,
+      body: { code: 'deletion_pending' },
     });
   },
 );

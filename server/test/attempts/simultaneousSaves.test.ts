@@ -82,6 +82,32 @@ it("refuses a stranger's save to an attempt whose owner saves at the same time",
   expect(await owner.getStoredAnswers()).toEqual([1, null]);
 });
 
+it("stores the owner's save when a stranger's later save names the same attempt", async () => {
+  const [owner, stranger] = await startCandidates(2);
+
+  await Promise.allSettled([
+    owner.saveDirectly([owner.createResponse(0, 1)]),
+    stranger.saveDirectly([stranger.createResponse(1, 3)], owner.attemptId),
+  ]);
+
+  expect(await owner.getStoredAnswers()).toEqual([1, null]);
+});
+
+it('answers 401 only to the save whose session has ended', async () => {
+  const [signedOut, signedIn] = await startCandidates(2);
+  await signedOut.client.post('/auth/logout-all').expect(204);
+
+  const outcomes = await Promise.allSettled([
+    signedOut.saveDirectly([signedOut.createResponse(0, 1)]),
+    signedIn.saveDirectly([signedIn.createResponse(0, 1)]),
+  ]);
+
+  expect(outcomes).toMatchObject([
+    { reason: { status: 401 } },
+    { status: 'fulfilled' },
+  ]);
+});
+
 it('merges two simultaneous saves of one attempt', async () => {
   const [{ saveDirectly, createResponse, getStoredAnswers }] =
     await startCandidates(1);

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { describe, expect, it } from 'vitest';
 import { FIXTURE_PASSWORD } from '../../dev/fixtures.ts';
+import { startProctoredCandidate } from '../proctoring/proctoringHelpers.ts';
 import { createAuthHelpers } from '../support/authHelpers.ts';
 import { startExamAttempt } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
@@ -121,5 +123,22 @@ describe('after "sign out everywhere" during an exam', () => {
     const candidate = await createSignedOutCandidate();
 
     expect(await candidate.submitAttempt()).toMatchObject(unauthenticated);
+  });
+
+  it.each([
+    [
+      'a proctor event',
+      candidate => candidate.sendEvents([{ type: 'noFace' }]),
+    ],
+    ['a snapshot', (candidate, eventId) => candidate.uploadFile(eventId)],
+  ])('cannot upload %s', async (_name, createRequest) => {
+    const candidate = await startProctoredCandidate(server);
+    const eventId = randomUUID();
+    await candidate.sendEvents([{ id: eventId, type: 'snapshot' }]).expect(200);
+    await candidate.client.post('/auth/logout-all').expect(204);
+
+    expect(await createRequest(candidate, eventId)).toMatchObject(
+      unauthenticated,
+    );
   });
 });

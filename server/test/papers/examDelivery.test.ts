@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { paperSchema } from '../../src/modules/papers/papers.schemas.ts';
 import { createExamCandidate, startExamAttempt } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
@@ -55,7 +55,6 @@ describe('an exam paper', () => {
   it('is built once for a burst of requests', async () => {
     const { client, attemptId } = await startExamAttempt(server);
     const parsePaper = vi.spyOn(paperSchema, 'parse');
-    onTestFinished(() => parsePaper.mockRestore());
 
     await Promise.all(
       Array.from({ length: 30 }, () =>
