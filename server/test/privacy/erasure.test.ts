@@ -213,6 +213,15 @@ describe('a completed student deletion', () => {
     expect(await findStoredValues(personalValues)).toEqual([]);
   });
 
+  it('erases the flags that a reviewer saw on a published attempt', async () => {
+    await candidate.sendEvents([{ type: 'multipleFaces' }]).expect(200);
+    await createStudentHistory();
+
+    await completeDeletion(await requestDeletion(candidate.student.id));
+
+    expect(await findStoredValues(['multipleFaces'])).toEqual([]);
+  });
+
   it("keeps the account, the sibling and the sibling's photo", async () => {
     const sibling = await startCandidate(server, exam, {
       accountId: candidate.student.accountId,
