@@ -34,12 +34,7 @@ function createActionColumn(
     kind: 'actions',
     render: candidate =>
       candidate.status !== 'absent' && (
-        <Button
-          variant="default"
-          size="xs"
-
-          onClick={() => onSelect(candidate)}
-        >
+        <Button variant="default" size="xs" onClick={() => onSelect(candidate)}>
           {candidate.status === 'submitted' ? 'Reopen…' : 'Extra time…'}
         </Button>
       ),
@@ -99,7 +94,6 @@ export function CandidateTable({
         label="Candidates"
         query={candidatesQuery}
         paging={paging}
-
         columns={
           session.phase === 'published'
             ? columns

@@ -9,9 +9,9 @@ import { QueryView } from '../../components/QueryView';
 import { StatCard, StatGrid } from '../../components/StatCard';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDateTime } from '../../utils/formatDate';
+import { PendingTasksCard } from './PendingTasksCard';
 import { ReadinessGrid } from './ReadinessGrid';
 import { isFullyReady } from './readinessSteps';
-import { PendingTasksCard } from './PendingTasksCard';
 
 function NoExams(): ReactElement {
   return (

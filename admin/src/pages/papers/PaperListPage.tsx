@@ -157,7 +157,6 @@ export function PaperListPage(): ReactElement {
         query={papersQuery}
         paging={paging}
         columns={COLUMNS}
-
         getRowKey={paper => paper.id}
         getRowLink={paper => `/papers/${paper.id}`}
         toolbar={toolbar}

@@ -144,7 +144,6 @@ export function RankTable({ versionId }: { versionId: string }): ReactElement {
       label="Ranks"
       query={ranksQuery}
       paging={paging}
-
       columns={COLUMNS}
       getRowKey={result => result.attemptId}
       toolbar={

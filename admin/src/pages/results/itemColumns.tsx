@@ -139,12 +139,7 @@ export function listItemColumns(
       header: 'Actions',
       kind: 'actions',
       render: item => (
-        <Button
-          variant="default"
-          size="xs"
-
-          onClick={() => onCorrect(item)}
-        >
+        <Button variant="default" size="xs" onClick={() => onCorrect(item)}>
           Correct key…
         </Button>
       ),
