@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -9,10 +9,12 @@ import {
   runTimers,
   SYNC_INTERVAL_MS,
 } from '../appSteps';
+import { buildImage } from '../fakeServer/paperFixtures';
 import {
   answerQuestions,
   chooseOption,
   getStoredChoices,
+  openMockInstructions,
   startMock,
 } from './playerSteps';
 
@@ -68,6 +70,38 @@ it.each([
     ).toBeOnTheScreen();
   },
 );
+
+it('leaves the next question unanswered when a press on an option ends after the move', async () => {
+  await startMock();
+  const option = screen.getByRole('radio', { name: 'D. 14' });
+  await pressButton('Next');
+
+  await act(async () => fireEvent.press(option));
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+it('reloads an image that failed before its question was opened', async () => {
+  const { server } = await openMockInstructions({
+    sections: [{ questions: [{}, { image: buildImage() }] }],
+  });
+  const restoreRoute = server.refuseRoute(
+    'GET /papers/{id}/images/{imageId}',
+    404,
+    'not_found',
+  );
+  await pressButton('Start test');
+  await screen.findByText('The picture did not load', {
+    includeHiddenElements: true,
+  });
+  restoreRoute();
+
+  await pressButton('Next');
+
+  expect(
+    await screen.findByRole('img', { name: 'A triangle' }),
+  ).toBeOnTheScreen();
+});
 
 it('clears an answer on the server too', async () => {
   const app = await startMock();

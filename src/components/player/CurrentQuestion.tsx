@@ -1,5 +1,6 @@
 import {
   memo,
+  useCallback,
   useDeferredValue,
   useEffect,
   useRef,
@@ -13,7 +14,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { retryFailedImages } from '../../hooks/queries/useImageUri';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useRuntime } from '../../hooks/useRuntime';
 import type { Schemas } from '../../services/api';
 import { spacing } from '../../theme';
 import { formatSignedNumber } from '../../utils/formatNumber';
@@ -63,7 +66,17 @@ function AnswerableQuestion({
   const chosenIndex = useAttempt(
     state => state.responses[question.id]?.chosenIndex ?? null,
   );
-  const chooseOption = useAttempt(state => state.chooseOption);
+  const { attemptStore } = useRuntime();
+  const chooseOption = useCallback(
+    (optionIndex: number) => {
+      const state = attemptStore.getState();
+      // A press can end after a move has hidden `question`, and the store answers the current one.
+      if (state.questions[state.currentIndex]?.id === question.id) {
+        state.chooseOption(optionIndex);
+      }
+    },
+    [attemptStore, question.id],
+  );
   return (
     <QuestionView
       question={question}
@@ -91,10 +104,13 @@ export function CurrentQuestion({
   const currentIndex = useAttempt(state => state.currentIndex);
   const deferredIndex = useDeferredValue(currentIndex);
   const moveBy = useMoveBy();
+  const { queryClient } = useRuntime();
   const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [currentIndex]);
+    // Revealing a question mounts nothing, so its failed images would not reload.
+    retryFailedImages(queryClient);
+  }, [currentIndex, queryClient]);
 
   const section = questions[currentIndex]?.section;
   if (section === undefined) {
@@ -112,7 +128,12 @@ export function CurrentQuestion({
       return null;
     }
     return (
-      <View key={question.id} style={!isCurrent && styles.hidden}>
+      <View
+        key={question.id}
+        // Fabric would flatten the visible view, and reparent its children on every move.
+        collapsable={false}
+        style={!isCurrent && styles.hidden}
+      >
         <MemoizedAnswerableQuestion paper={paper} question={question} />
       </View>
     );
