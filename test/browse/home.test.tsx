@@ -73,6 +73,20 @@ it("suggests only the other exams of the student's class", async () => {
   ).toHaveTextContent(/^Science Olympiad/);
 });
 
+it.each(['enrolled', 'submitted'])(
+  'requests no suggestions on the day of an exam with status %s',
+  async status => {
+    const app = await openHome([{ startsAt: '2027-01-17T04:30:00Z', status }]);
+
+    await screen.findByText('Mathematics Olympiad');
+    await runTimers(1000);
+
+    expect(app.server.requests.map(({ route }) => route)).not.toContain(
+      'GET /exams',
+    );
+  },
+);
+
 it('leads to the catalogue when every enrolment is finished', async () => {
   await openHome([{ startsAt: '2027-01-16T04:30:00Z', status: 'submitted' }]);
 

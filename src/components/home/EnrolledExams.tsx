@@ -42,10 +42,10 @@ export function EnrolledExams({
     ...laterEnrolments,
     ...finishedEnrolments.slice(0, MAX_FINISHED_ROW_COUNT),
   ];
-  const isExamDay =
-    nextEnrolment !== undefined &&
-    countCalendarDays(nowMs, nextEnrolment.session.startsAt) <= 0;
-  // Suggestions would add a request per candidate to the peak load of an exam day.
+  const isExamDay = enrolments.some(
+    ({ session }) => countCalendarDays(nowMs, session.startsAt) === 0,
+  );
+  // Suggestions would add a request per candidate to the load peaks at start and submit.
   const suggestionCount = isExamDay
     ? 0
     : MIN_ROW_COUNT - listedEnrolments.length;
