@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../services/api';
 import { spacing, useTheme } from '../../theme';
 import { formatFullDate } from '../../utils/formatDate';
@@ -12,27 +12,13 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { ListCard } from '../ListCard';
+import { ReceiptRow } from '../ReceiptRow';
 
 const STATUS_APPEARANCES = {
   pending: { icon: Hourglass, tone: 'warning' },
   completed: { icon: CircleCheck, tone: 'success' },
   withdrawn: { icon: Undo2, tone: 'info' },
 } as const;
-
-function ReceiptRow({
-  label,
-  value,
-}: {
-  label: string;
-  value: string;
-}): ReactElement {
-  return (
-    <View accessible style={styles.row}>
-      <AppText variant="label">{label}</AppText>
-      <AppText>{value}</AppText>
-    </View>
-  );
-}
 
 export function DeletionReceipt({
   receipt,
@@ -81,13 +67,5 @@ export function DeletionReceipt({
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', paddingVertical: spacing.xl },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingVertical: spacing.lg,
-  },
   code: { alignItems: 'center', gap: spacing.xs },
 });

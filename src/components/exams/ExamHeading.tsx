@@ -52,7 +52,7 @@ export function ExamHeading({ exam, session }: ExamHeadingProps): ReactElement {
           </AppText>
         </View>
       </View>
-      <AppText color="secondaryText">{description} </AppText>
+      <AppText color="secondaryText">{description}</AppText>
     </>
   );
 }

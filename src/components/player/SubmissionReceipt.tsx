@@ -1,29 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { LocalAttempt } from '../../services/attempts/types';
-import { spacing } from '../../theme';
 import { formatTimestamp } from '../../utils/formatDate';
 import { formatDuration } from '../../utils/formatDuration';
-import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
+import { ReceiptRow } from '../ReceiptRow';
 import { useAnswerCounts } from './questionStatus';
 import type { SubmissionStatus } from './SubmissionHeadline';
-
-function ReceiptRow({
-  label,
-  value,
-}: {
-  label: string;
-  value: string;
-}): ReactElement {
-  return (
-    <View accessible style={styles.row}>
-      <AppText color="secondaryText">{label}</AppText>
-      <AppText variant="label">{value}</AppText>
-    </View>
-  );
-}
 
 interface SubmissionReceiptProps {
   attempt: LocalAttempt;
@@ -68,14 +51,3 @@ export function SubmissionReceipt({
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-});

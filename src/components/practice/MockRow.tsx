@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
 import { sizes, spacing, useBreakpoint } from '../../theme';
@@ -11,9 +11,6 @@ import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
-
-/** At 100% text size. In a narrower window the button moves under the title. */
-const MIN_ROW_WINDOW_WIDTH = 240;
 
 type ScoredAttempt = Schemas['AttemptSummary'] & { score: number };
 
@@ -68,8 +65,7 @@ function PastScores({ mock, attempts }: MockRowProps): ReactElement | null {
 export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width < MIN_ROW_WINDOW_WIDTH * fontScale;
+  const { hasLargeText } = useBreakpoint();
   const unfinishedAttempt = attempts.find(
     ({ finalizedAt }) => finalizedAt === null,
   );
@@ -101,8 +97,8 @@ export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
           count: mock.questionCount,
           minutes: mock.durationMinutes,
         })}
-        trailing={!isStacked && button}
-        detail={isStacked && button}
+        trailing={!hasLargeText && button}
+        detail={hasLargeText && button}
       />
       <PastScores mock={mock} attempts={attempts} />
     </View>
