@@ -68,6 +68,11 @@
   gap: 0.25rem;
 }
 
+/* Mantine's `overflow: hidden` would clip a button's edges and focus ring. */
+.alertMessage {
+  overflow: visible;
+}
+
 /* Mantine's border is under 3:1 on a card. */
 .choice:not(:checked, :disabled, [data-error], [data-indeterminate]) {
   border-color: var(--mantine-color-gray-5);

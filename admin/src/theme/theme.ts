@@ -42,7 +42,9 @@ export const theme = createTheme({
   spacing: { xs: rem(8), sm: rem(12), md: rem(16), lg: rem(24), xl: rem(32) },
   shadows: { xs: '0 1px 3px rgba(26, 26, 46, 0.06)' },
   components: {
-    Alert: { classNames: { body: classes.alertBody } },
+    Alert: {
+      classNames: { body: classes.alertBody, message: classes.alertMessage },
+    },
     Anchor: { defaultProps: { underline: 'always', inherit: true } },
     Badge: {
       defaultProps: { variant: 'light', color: 'gray', size: 'lg' },

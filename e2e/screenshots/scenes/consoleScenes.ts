@@ -61,7 +61,7 @@ export const consoleScenes: Scenes = {
     captureState('drawer'),
     pressButton('Kavita Menon'),
     waitForText('Sign out'),
-    captureState('account-menu'),
+    captureFullPage('account-menu'),
     openPath('/admin/exams'),
     waitForText('Mathematics Olympiad'),
     expireSession,

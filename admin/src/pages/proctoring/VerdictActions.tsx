@@ -79,7 +79,7 @@ export function VerdictActions({
       <Text size="xs" c="dimmed" flex="1 1 10rem">
         Flags never change a score by themselves.
       </Text>
-      <Group gap="xs">
+      <Group gap="xs" w={{ base: '100%', xs: 'auto' }}>
         <Button
           variant="default"
           c="red"

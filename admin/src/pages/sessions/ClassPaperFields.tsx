@@ -88,7 +88,7 @@ export function ClassPaperFields({
           session => session.classLevel === classLevel,
         );
         return (
-          <Group key={classLevel} mih={36} gap="0 0.5rem">
+          <Group key={classLevel} mih={36} gap="0.25rem 0.5rem">
             <Checkbox
               label={`Class ${classLevel}`}
               w={100}

@@ -15,7 +15,7 @@ export function PaperSelect({
   return (
     <NativeSelect {...selectProps}>
       <option value={NO_PAPER}>
-        {papers.length > 0 ? 'Choose later' : 'No exam paper yet: choose later'}
+        {papers.length > 0 ? 'Choose later' : 'No exam paper yet'}
       </option>
       {papers.map(({ id, title, publishedAt }) => (
         <option key={id} value={id}>
