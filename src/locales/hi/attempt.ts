@@ -29,7 +29,7 @@ export const attempt: typeof en = {
     timeLeft: 'बचा समय {{countdown}}',
     timeWarning_one: '{{count}} मिनट से कम समय बचा है',
     timeWarning_other: '{{count}} मिनट से कम समय बचा है',
-    answeredCount: '{{answeredCount}} हल किए',
+    answeredCount: 'हल किए: {{answeredCount}}',
     progress: 'हल किए गए प्रश्न',
     marksCorrect_one: '{{marks}} अंक',
     marksCorrect_other: '{{marks}} अंक',
@@ -72,7 +72,7 @@ export const attempt: typeof en = {
     unanswered_one: '{{count}} प्रश्न का जवाब बाकी है।',
     unanswered_other: '{{count}} प्रश्नों के जवाब बाकी हैं।',
     allAnswered: 'आपने सभी प्रश्नों के जवाब दे दिए हैं।',
-    isFinal: 'इसके बाद आप जवाब बदल नहीं पाएँगे।',
+    isFinal: 'जमा करने के बाद जवाब नहीं बदलेंगे।',
     counts: { answered: 'हल किए', unanswered: 'बाकी', marked: 'निशान वाले' },
   },
   leave: {
@@ -82,7 +82,7 @@ export const attempt: typeof en = {
     confirm: 'बाहर जाएँ',
   },
   takenOver: {
-    title: 'आपकी परीक्षा दूसरे डिवाइस पर जारी है',
+    title: 'परीक्षा दूसरे डिवाइस पर जारी है',
     message: 'डिवाइस बदलने से पहले यहाँ दिए गए जवाब भी गिने जाएँगे।',
     continueHere: 'इसी डिवाइस पर जारी रखें',
   },

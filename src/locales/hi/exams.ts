@@ -51,7 +51,7 @@ export const exams: typeof en = {
     status: 'आपका नामांकन हो गया है',
     seeResults: 'मेरे नतीजे देखें',
     withdraw: 'नाम वापस लें',
-    withdrawTitle: 'इस परीक्षा से नाम वापस लें?',
+    withdrawTitle: 'परीक्षा से नाम वापस लें?',
     withdrawMessage: 'नामांकन बंद होने के बाद आप दोबारा नामांकन नहीं कर सकेंगे।',
     confirmWithdrawal: 'हाँ, नाम वापस लें',
     stayEnrolled: 'नामांकन रहने दें',
