@@ -72,7 +72,7 @@ export const attempt: typeof en = {
     unanswered_one: '{{count}} प्रश्न का जवाब बाकी है।',
     unanswered_other: '{{count}} प्रश्नों के जवाब बाकी हैं।',
     allAnswered: 'आपने सभी प्रश्नों के जवाब दे दिए हैं।',
-    isFinal: 'जमा करने के बाद जवाब नहीं बदलेंगे।',
+    isFinal: 'जमा करने के बाद आप जवाब बदल नहीं पाएँगे।',
     counts: { answered: 'हल किए', unanswered: 'बाकी', marked: 'निशान वाले' },
   },
   leave: {
