@@ -61,7 +61,7 @@ export const consoleScenes: Scenes = {
     captureState('drawer'),
     pressButton('Kavita Menon'),
     waitForText('Sign out'),
-    captureFullPage('account-menu'),
+    captureState('account-menu'),
     openPath('/admin/exams'),
     waitForText('Mathematics Olympiad'),
     expireSession,

@@ -22,7 +22,7 @@ export function SkipRowsBar({
       {skippableCount > 0 && (
         <Checkbox
           label={`Leave out ${formatCount(skippableCount, 'row')} with a problem`}
-          w={{ base: '100%', xs: 'auto' }}
+          mr={{ base: 'auto', xs: 0 }}
           checked={isSkipping}
           onChange={event => onChange(event.currentTarget.checked)}
         />
