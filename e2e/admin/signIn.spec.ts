@@ -113,6 +113,17 @@ test('signing out closes the console', async ({ page, signInStaff }) => {
   await expect(getPageTitle(page)).toHaveText('Sign in');
 });
 
+test('a phone signs out through the drawer', async ({ page, signInStaff }) => {
+  await signInStaff();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/admin/staff');
+
+  await clickButton(page, 'Open the menu');
+  await chooseMenuItem(page, 'Kavita Menon Administrator', 'Sign out');
+
+  await expect(getPageTitle(page)).toHaveText('Sign in');
+});
+
 test('an expired session loses no typed text', async ({
   page,
   server,
