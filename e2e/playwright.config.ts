@@ -11,7 +11,8 @@ export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'results'),
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // One more than two cores, because the device tests wait for real timers.
+  workers: 3,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -22,6 +23,8 @@ export default defineConfig({
     locale: 'en-IN',
     // Not IST, so that a time formatted in the device's zone fails its test.
     timezoneId: 'UTC',
+    // Animations are slow in software rendering. The student's whole path keeps them.
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -4,6 +4,8 @@ import { answerQuestions } from './player/playerSteps.ts';
 import { clickButton } from './support/pageSteps.ts';
 import { expect, test } from './support/test.ts';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 /** An open exam of 4 questions with a mock, already submitted by students who scored 4, 3 and 1. */
 async function createOpenExam(server) {
   const exam = await server.fixtures.createScheduledExam({

@@ -36,7 +36,12 @@ export function createLaunchOptions(
 ): LaunchOptions {
   return {
     executablePath: findChromium(EXECUTABLE_NAMES),
-    args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
+    args: [
+      ...CHROMIUM_ARGUMENTS,
+      // Each window would load the address bar's two popups. This list replaces Playwright's own.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,LensOverlay,MediaRouter,OptimizationHints,PaintHolding,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose',
+      ...extraArguments,
+    ],
   };
 }
 

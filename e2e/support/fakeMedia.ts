@@ -4,10 +4,11 @@ import sharp from 'sharp';
 
 export const QUIET_ROOM_DBFS = -42;
 
-/** Chromium's fake camera repeats a single JPEG whose name ends in .mjpeg. */
-const CAMERA_FILE_NAME = 'camera.mjpeg';
+const CAMERA_FILE_NAME = 'camera.y4m';
 const MICROPHONE_FILE_NAME = 'microphone.wav';
 const FRAME_SIZE = { width: 640, height: 480 };
+/** Drawing a faster video in software would take most of a test's CPU time. */
+const FRAMES_PER_SECOND = 4;
 const SAMPLE_RATE = 48_000;
 const TONE_HZ = 440;
 
@@ -28,6 +29,32 @@ function drawFace(centerX: number, skinColor: string): string {
     </g>`;
 }
 
+/** The weights of red, green and blue in each plane of a YUV 4:2:0 frame. */
+const YUV_PLANES = [
+  { scale: 1, offset: 16, weights: [0.257, 0.504, 0.098] },
+  { scale: 0.5, offset: 128, weights: [-0.148, -0.291, 0.439] },
+  { scale: 0.5, offset: 128, weights: [0.439, -0.368, -0.071] },
+];
+
+async function renderPlane(
+  svg: string,
+  { scale, offset, weights }: (typeof YUV_PLANES)[number],
+): Promise<Uint8Array> {
+  const rgb = await sharp(Buffer.from(svg))
+    .resize(FRAME_SIZE.width * scale)
+    .flatten({ background: '#c9cedd' })
+    .raw()
+    .toBuffer();
+  return new Uint8Array(rgb.length / 3).map((_, pixelIndex) =>
+    weights.reduce(
+      (sum, weight, channel) =>
+        sum + weight * rgb.readUInt8(pixelIndex * 3 + channel),
+      offset,
+    ),
+  );
+}
+
+/** Writes a video of one frame. Chromium loops it. */
 async function writeCameraFrame(
   filePath: string,
   faceCount: number,
@@ -39,10 +66,10 @@ async function writeCameraFrame(
     ),
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${FRAME_SIZE.width}" height="${FRAME_SIZE.height}">${faces.join('')}</svg>`;
-  await sharp(Buffer.from(svg))
-    .flatten({ background: '#c9cedd' })
-    .jpeg()
-    .toFile(filePath);
+  await writeFile(filePath, [
+    `YUV4MPEG2 W${FRAME_SIZE.width} H${FRAME_SIZE.height} F${FRAMES_PER_SECOND}:1 Ip C420\nFRAME\n`,
+    ...(await Promise.all(YUV_PLANES.map(plane => renderPlane(svg, plane)))),
+  ]);
 }
 
 /** Writes one second of a sine tone with the given RMS level, as 16-bit mono WAV. Chromium loops it. */
