@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { enrolCandidate } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 import { createResponses, getStats, sitExam } from './cohort.ts';
@@ -156,5 +156,92 @@ it('has no pending change once the restored answers are republished', async () =
     correctionCount: 0,
     verdictCount: 0,
     restoredAttemptCount: 0,
+  });
+});
+
+describe('a clearance from an outdated view that replaces a complete one', () => {
+  /** The reviewer opens the attempt between its two late uploads. The administrator's clearance covers both. */
+  async function publishAndClear() {
+    const cohort = await sitWithLateUpload('AB-', '-A-');
+    const reviewer = await server.signInStaff('reviewer');
+    const reviewPath = `/admin/proctoring/attempts/${cohort.candidate.attemptId}`;
+    await reviewer.get(reviewPath).expect(200);
+    server.clock.setTime('2027-01-19T04:30:00Z');
+    await cohort.candidate
+      .saveResponses(
+        createResponses(cohort.paper, '--A', new Date('2027-01-17T04:50:00Z')),
+      )
+      .expect(200);
+    await cohort.publishResults();
+    await cohort.saveVerdict('Late', 'cleared');
+
+    async function clearFromOutdatedView() {
+      await reviewer
+        .put(`${reviewPath}/verdict`, { verdict: 'cleared', reason: 'Seen' })
+        .expect(200);
+    }
+
+    return { ...cohort, clearFromOutdatedView };
+  }
+
+  it('withholds the merit that an earlier preview granted', async () => {
+    const cohort = await publishAndClear();
+    await cohort.correctKey(0, { rule: 'dropped' });
+    await server.runJobs();
+
+    await cohort.clearFromOutdatedView();
+    await cohort.republishResults();
+
+    expect(await getStats(cohort.candidate)).toMatchObject({
+      isUnderReview: true,
+      award: 'participation',
+    });
+  });
+
+  it('is a pending change once the merit is published', async () => {
+    const cohort = await publishAndClear();
+    await cohort.republishResults();
+
+    await cohort.clearFromOutdatedView();
+
+    expect((await cohort.getSessionResults()).pendingChanges).toMatchObject({
+      verdictCount: 1,
+    });
+  });
+});
+
+describe('the review after a correction of a published key', () => {
+  async function correctPublishedKey() {
+    const cohort = await sitWithLateUpload('AB-', '-AA');
+    await cohort.publishResults();
+    await cohort.correctKey(0, { acceptedIndexes: [1] });
+    await server.runJobs();
+    const getReview = async () =>
+      (
+        await cohort.administrator.get(
+          `/admin/proctoring/attempts/${cohort.candidate.attemptId}`,
+        )
+      ).body;
+    return { ...cohort, getReview };
+  }
+
+  it('gives both scores from the published key', async () => {
+    const cohort = await correctPublishedKey();
+
+    expect(await cohort.getReview()).toMatchObject({
+      score: 3,
+      lateUpload: { earlierScore: 1 },
+    });
+  });
+
+  it('gives both scores from the corrected key after the republication', async () => {
+    const cohort = await correctPublishedKey();
+
+    await cohort.republishResults();
+
+    expect(await cohort.getReview()).toMatchObject({
+      score: 2,
+      lateUpload: { earlierScore: 0 },
+    });
   });
 });

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, queryRows, type Database } from '../../db/database.ts';
 import {
   attempts,
@@ -7,6 +7,10 @@ import {
   papers,
   responses,
 } from '../../db/schema/index.ts';
+import {
+  buildLatestMarkingsSql,
+  buildVersionMarkingsSql,
+} from '../results/markings.ts';
 import { scoreAttempts } from './scoring.ts';
 
 /** FOR SHARE waits for a publication in progress, and blocks the next one until the transaction commits. */
@@ -43,25 +47,34 @@ export async function recordLateUpload(
     .where(eq(attempts.id, attemptId));
 }
 
-/** The score that the row of `attempts` in scope would have without its late changes. */
-export const earlierScoreSql = sql<number>`(
-  select coalesce(sum(coalesce(
-    marking.option_marks[1 + case when earlier_answers.attempt_id is null then responses.chosen_index else earlier_answers.chosen_index end],
-    marking.blank_marks
-  )), 0)
-  from question_markings as marking
-  left join responses on responses.attempt_id = attempts.id and responses.question_id = marking.question_id
-  left join earlier_answers on earlier_answers.attempt_id = attempts.id and earlier_answers.question_id = marking.question_id
-  where marking.paper_id = attempts.paper_id
-)`;
+/** The score that the row of `attempts` in scope would have without its late changes. `markingsSql` selects its paper's `Marking` rows. */
+export function buildEarlierScoreSql(markingsSql: SQL): SQL {
+  return sql`(
+    select coalesce(sum(coalesce(
+      "optionMarks"[1 + case when earlier_answers.attempt_id is null then responses.chosen_index else earlier_answers.chosen_index end],
+      "blankMarks"
+    )), 0)
+    from (${markingsSql}) as marking
+    left join responses on responses.attempt_id = attempts.id and responses.question_id = marking."questionId"
+    left join earlier_answers on earlier_answers.attempt_id = attempts.id and earlier_answers.question_id = marking."questionId"
+  )`;
+}
 
+/** Uses the key of the attempt's stored score: the published one, or the latest before the first publication. */
 export async function calculateEarlierScore(
   database: Database,
   attemptId: string,
 ): Promise<number> {
   const rows = await queryRows<{ score: number }>(
     database,
-    sql`select ${earlierScoreSql} as score from attempts where id = ${attemptId}`,
+    sql`
+      select case when published.version_id is null
+        then ${buildEarlierScoreSql(buildLatestMarkingsSql(sql`attempts.paper_id`))}
+        else ${buildEarlierScoreSql(buildVersionMarkingsSql(sql`published.version_id`))}
+      end as score
+      from attempts
+      left join published_results as published on published.attempt_id = attempts.id
+      where attempts.id = ${attemptId}`,
   );
   return getFirstRow(rows).score;
 }

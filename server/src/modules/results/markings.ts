@@ -28,6 +28,16 @@ export function buildLatestMarkingsSql(paperId: string | SQL): SQL {
     where marking.paper_id = ${paperId}`;
 }
 
+/** Selects a `Marking` per question, as a result version applied it. */
+export function buildVersionMarkingsSql(versionId: string | SQL): SQL {
+  return sql`
+    select question_id as "questionId", rule, accepted_indexes as "acceptedIndexes",
+      max_marks as "maxMarks", blank_marks as "blankMarks", option_marks as "optionMarks",
+      correction_reason as "correctionReason"
+    from question_results
+    where question_results.version_id = ${versionId}`;
+}
+
 export function loadLatestMarkings(
   database: Database,
   paperId: string,

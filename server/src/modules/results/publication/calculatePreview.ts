@@ -49,15 +49,6 @@ export function buildPreviewCondition(sessionId: string): SQL | undefined {
   );
 }
 
-export async function deletePreview(
-  transaction: Database,
-  sessionId: string,
-): Promise<void> {
-  await transaction
-    .delete(resultVersions)
-    .where(buildPreviewCondition(sessionId));
-}
-
 /** Scores and ranks the session into an unpublished version, which replaces the earlier preview. */
 export async function calculatePreview(
   transaction: Database,
@@ -65,7 +56,9 @@ export async function calculatePreview(
   paperId: string,
   now: Date,
 ): Promise<ResultVersionRow> {
-  await deletePreview(transaction, sessionId);
+  await transaction
+    .delete(resultVersions)
+    .where(buildPreviewCondition(sessionId));
   const publishedCount = await transaction.$count(
     resultVersions,
     eq(resultVersions.sessionId, sessionId),

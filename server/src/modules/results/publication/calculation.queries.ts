@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, queryRows, type Database } from '../../../db/database.ts';
 import type { ResultVersionRow } from '../../../db/schema/index.ts';
-import { earlierScoreSql } from '../../attempts/lateUpload.ts';
+import { buildEarlierScoreSql } from '../../attempts/lateUpload.ts';
 import { hasUnseenLateUploadSql } from '../../proctoring/review.queries.ts';
 import { buildLatestMarkingsSql, type Marking } from '../markings.ts';
 
@@ -74,7 +74,7 @@ export async function scorePaperAttempts(
     sql`
       select attempts.id as attempt_id, enrolments.state, enrolments.school_key,
         verdict is not distinct from 'disqualified' as is_disqualified,
-        case when ${hasUnseenLateUploadSql} then ${earlierScoreSql} end as unreviewed_earlier_score,
+        case when ${hasUnseenLateUploadSql} then ${buildEarlierScoreSql(sql`select * from markings`)} end as unreviewed_earlier_score,
         case when late_upload_at is not null then (
           select jsonb_object_agg(question_id, responses.chosen_index)
           from earlier_answers

@@ -1,7 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Database } from '../../../db/database.ts';
+import { buildEarlierScoreSql } from '../../attempts/lateUpload.ts';
 import { hasUnseenLateUploadSql } from '../../proctoring/review.queries.ts';
-import { buildLatestMarkingsSql } from '../markings.ts';
+import {
+  buildLatestMarkingsSql,
+  buildVersionMarkingsSql,
+} from '../markings.ts';
 import type {
   PendingChanges,
   PendingRepublication,
@@ -13,6 +17,19 @@ const NO_CHANGES: PendingChanges = {
   restoredAttemptCount: 0,
 };
 
+/** For the row of `result_versions` in scope: the clearances that accept a raised score which it withholds, or no longer accept one. */
+const changedClearanceCountSql = sql`(
+  select count(*)
+  from attempt_results
+  join review_verdicts using (attempt_id)
+  join attempts on attempts.id = attempt_id
+  where version_id = result_versions.id and late_answers is not null and verdict = 'cleared' and not is_disqualified
+    and is_under_review <> (
+      ${hasUnseenLateUploadSql}
+      and attempt_results.score > ${buildEarlierScoreSql(buildVersionMarkingsSql(sql`result_versions.id`))}
+    )
+)`;
+
 /** Compares each selected version with the present keys, verdicts and late answers. It reads only those rows, not the cohort. */
 function selectChanges(
   database: Database,
@@ -21,16 +38,15 @@ function selectChanges(
   return queryRows<PendingRepublication>(
     database,
     sql`
-      with changed_verdicts as materialized (
+      with changed_disqualifications as materialized (
         select version_id, count(*)
         from review_verdicts
-        join attempts on attempts.id = review_verdicts.attempt_id
-        join attempt_results on attempt_results.attempt_id = attempts.id
-        where is_disqualified <> (verdict = 'disqualified') or (is_under_review and not ${hasUnseenLateUploadSql})
+        join attempt_results using (attempt_id)
+        where is_disqualified <> (verdict = 'disqualified')
         group by version_id
       )
       select papers.session_id as "sessionId", exams.title as "examTitle", papers.class_level as "classLevel",
-        coalesce(changed_verdicts.count, 0) as "verdictCount",
+        coalesce(changed_disqualifications.count, 0) + ${changedClearanceCountSql} as "verdictCount",
         (
           select count(*)
           from (${buildLatestMarkingsSql(sql`papers.id`)}) as latest
@@ -50,7 +66,7 @@ function selectChanges(
       from result_versions
       join papers on papers.session_id = result_versions.session_id
       join exams on exams.id = papers.exam_id
-      left join changed_verdicts on changed_verdicts.version_id = result_versions.id
+      left join changed_disqualifications on changed_disqualifications.version_id = result_versions.id
       where ${versionFilter}
       order by exams.display_order, papers.class_level`,
   );

@@ -8,7 +8,7 @@ import {
 import { resultRequests } from '../../../db/schema/index.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { loadStaffExamSession } from '../../exams/sessions.queries.ts';
-import { calculatePreview, deletePreview } from './calculatePreview.ts';
+import { calculatePreview } from './calculatePreview.ts';
 import {
   isPublicationDue,
   publishResults,
@@ -67,10 +67,6 @@ async function calculateSession(
     .delete(resultRequests)
     .where(eq(resultRequests.sessionId, sessionId))
     .returning();
-  if (requests.some(({ kind }) => kind === 'preview')) {
-    // The stored preview predates that request, so a republication must not reuse it.
-    await deletePreview(transaction, sessionId);
-  }
   const republication = requests.find(({ kind }) => kind === 'republication');
   if (republication) {
     await republishResults(

@@ -3,7 +3,6 @@ import type { Database } from '../../../db/database.ts';
 import {
   enrolments,
   examSessions,
-  resultRequests,
   resultVersions,
   type ResultVersionRow,
 } from '../../../db/schema/index.ts';
@@ -14,11 +13,8 @@ import type { StaffExamSession } from '../../exams/sessions.schemas.ts';
 import { announceResults } from '../../notices/automaticNotices.ts';
 import { buildPreviewCondition, calculatePreview } from './calculatePreview.ts';
 import { copyScoresToAttempts } from './calculation.queries.ts';
-import {
-  countPendingChanges,
-  hasChanges,
-  hasChangesSinceVersion,
-} from './pendingChanges.ts';
+import { countPendingChanges, hasChanges } from './pendingChanges.ts';
+import { isPreviewStale } from './previewStaleness.ts';
 
 export interface SessionPaper {
   sessionId: string;
@@ -118,30 +114,17 @@ export async function publishResults(
     .where(eq(examSessions.id, sessionId));
 }
 
-/**
- * The preview of a locked, published session, unless a key, a verdict or an answer has changed since its calculation began.
- * Every key correction requests a preview under the session's lock, even one that changes only the reason.
- */
-async function findCurrentPreview(
+async function findReusablePreview(
   transaction: Database,
-  sessionId: string,
+  session: StaffExamSession,
 ): Promise<ResultVersionRow | undefined> {
   const [preview] = await transaction
     .select()
     .from(resultVersions)
-    .where(buildPreviewCondition(sessionId));
-  const previewRequestCount = await transaction.$count(
-    resultRequests,
-    and(
-      eq(resultRequests.sessionId, sessionId),
-      eq(resultRequests.kind, 'preview'),
-    ),
-  );
-  const isCurrent =
-    preview &&
-    previewRequestCount === 0 &&
-    !(await hasChangesSinceVersion(transaction, preview.id));
-  return isCurrent ? preview : undefined;
+    .where(buildPreviewCondition(session.id));
+  return preview && !(await isPreviewStale(transaction, session, preview))
+    ? preview
+    : undefined;
 }
 
 /** It does nothing when the changes were published or undone after the request. */
@@ -152,12 +135,12 @@ export async function republishResults(
   reason: string | null,
 ): Promise<void> {
   const { sessionId, paperId } = sessionPaper;
-  await lockExamSession(transaction, sessionId, actor.now);
+  const session = await lockExamSession(transaction, sessionId, actor.now);
   if (!hasChanges(await countPendingChanges(transaction, sessionId))) {
     return;
   }
   const preview =
-    (await findCurrentPreview(transaction, sessionId)) ??
+    (await findReusablePreview(transaction, session)) ??
     (await calculatePreview(transaction, sessionId, paperId, actor.now));
   await publishPreview(transaction, actor, sessionPaper, preview, reason);
 }

@@ -1,7 +1,5 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
 import {
-  getFirstRow,
-  queryRows,
   runReadOnlyTransaction,
   type Database,
   type PooledDatabase,
@@ -19,10 +17,8 @@ import {
 import { NotFoundError } from '../../../http/errors.ts';
 import { loadStaffExamSession } from '../../exams/sessions.queries.ts';
 import type { StaffExamSession } from '../../exams/sessions.schemas.ts';
-import {
-  countPendingChanges,
-  hasChangesSinceVersion,
-} from '../publication/pendingChanges.ts';
+import { countPendingChanges } from '../publication/pendingChanges.ts';
+import { isPreviewStale } from '../publication/previewStaleness.ts';
 import { isPublicationDue } from '../publication/publication.service.ts';
 import type {
   ResultVersion,
@@ -110,35 +106,6 @@ async function getActivity(
   return requests.length > 0 ? 'previewing' : 'idle';
 }
 
-/** Before publication, attempts can still close, reopen and receive late answers. */
-async function haveAttemptsChanged(
-  database: Database,
-  session: StaffExamSession,
-  preview: ResultVersion,
-): Promise<boolean> {
-  const rows = await queryRows<{ hasChanged: boolean }>(
-    database,
-    sql`
-      select count(*) <> ${preview.candidateCount + preview.disqualifiedCount}
-        or count(*) filter (where greatest(finalized_at, late_upload_at) > ${preview.calculatedAt}) > 0 as "hasChanged"
-      from attempts
-      where paper_id = ${session.paper?.id} and status <> 'inProgress'`,
-  );
-  return getFirstRow(rows).hasChanged;
-}
-
-async function isStale(
-  database: Database,
-  session: StaffExamSession,
-  preview: ResultVersion,
-): Promise<boolean> {
-  return (
-    (await hasChangesSinceVersion(database, preview.id)) ||
-    (!session.resultsPublishedAt &&
-      (await haveAttemptsChanged(database, session, preview)))
-  );
-}
-
 /** One snapshot, so that `activity` is never `idle` beside the versions from before the calculation. */
 export function loadSessionResults(
   database: PooledDatabase,
@@ -155,7 +122,8 @@ export function loadSessionResults(
       versions: versions.filter(({ publishedAt }) => publishedAt),
       preview,
       isPreviewStale:
-        preview !== null && (await isStale(transaction, session, preview)),
+        preview !== null &&
+        (await isPreviewStale(transaction, session, preview)),
       pendingChanges: await countPendingChanges(transaction, sessionId),
       corrections: await listCorrections(transaction, sessionId),
     };
