@@ -2,7 +2,7 @@ import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import {
   ACTIVE_STUDENT_ID_SQL,
-  loadActiveStudent,
+  requireStudentRow,
   type RequestedStudent,
 } from '../students/activeStudent.ts';
 import type {
@@ -88,18 +88,16 @@ export async function lockAttempt(
   requestedStudent: RequestedStudent,
   attemptId: string,
 ): Promise<StoredAttempt> {
-  const [attempt] = await selectAttemptForUpdate(
+  const rows = await selectAttemptForUpdate(
     transaction,
     requestedStudent.accountSessionId,
     requestedStudent.studentId,
     attemptId,
   );
-  if (!attempt) {
-    // Throws when the student, and not the attempt, is the cause.
-    await loadActiveStudent(transaction, requestedStudent);
-    throw new NotFoundError('attempt', attemptId);
-  }
-  return attempt;
+  return requireStudentRow(transaction, requestedStudent, rows, {
+    name: 'attempt',
+    id: attemptId,
+  });
 }
 
 export async function loadAttempt(

@@ -1,9 +1,8 @@
 import { definePreparedQuery, type Database } from '../../db/database.ts';
-import { NotFoundError } from '../../http/errors.ts';
 import type { Schedule } from '../exams/schedule.ts';
 import {
   ACTIVE_STUDENT_ID_SQL,
-  loadActiveStudent,
+  requireStudentRow,
   type RequestedStudent,
 } from '../students/activeStudent.ts';
 import type { Attempt } from './attempts.schemas.ts';
@@ -51,16 +50,14 @@ export async function loadExamEntry(
   requestedStudent: RequestedStudent,
   enrolmentId: string,
 ): Promise<ExamEntry> {
-  const [entry] = await selectExamEntry(
+  const rows = await selectExamEntry(
     database,
     requestedStudent.accountSessionId,
     requestedStudent.studentId,
     enrolmentId,
   );
-  if (!entry) {
-    // Throws when the student, and not the enrolment, is the cause.
-    await loadActiveStudent(database, requestedStudent);
-    throw new NotFoundError('enrolmentId', enrolmentId);
-  }
-  return entry;
+  return requireStudentRow(database, requestedStudent, rows, {
+    name: 'enrolmentId',
+    id: enrolmentId,
+  });
 }

@@ -9,7 +9,7 @@ import { papers } from '../../db/schema/index.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import {
   ACTIVE_STUDENT_ID_SQL,
-  loadActiveStudent,
+  requireStudentRow,
   type ActiveStudent,
   type RequestedStudent,
 } from '../students/activeStudent.ts';
@@ -100,18 +100,16 @@ export async function authorizeAttemptPaper(
   requestedStudent: RequestedStudent,
   attemptId: string,
 ): Promise<PaperVersion> {
-  const [paper] = await selectAttemptPaper(
+  const rows = await selectAttemptPaper(
     database,
     requestedStudent.accountSessionId,
     requestedStudent.studentId,
     attemptId,
   );
-  if (!paper) {
-    // Throws when the student, and not the attempt, is the cause.
-    await loadActiveStudent(database, requestedStudent);
-    throw new NotFoundError('attempt', attemptId);
-  }
-  return paper;
+  return requireStudentRow(database, requestedStudent, rows, {
+    name: 'attempt',
+    id: attemptId,
+  });
 }
 
 /** The image must belong to the paper, so that a practice paper's URL cannot serve an exam's image. */

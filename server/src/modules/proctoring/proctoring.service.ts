@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database.ts';
-import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import { ConflictError } from '../../http/errors.ts';
 import {
-  loadActiveStudent,
+  requireStudentRow,
   type RequestedStudent,
 } from '../students/activeStudent.ts';
 import {
@@ -17,7 +17,7 @@ export async function saveProctorEvents(
   { attemptId, deviceId, events }: ProctorEventBatch,
   now: Date,
 ): Promise<{ backgroundCount: number }> {
-  const [result] = await insertProctorEvents(
+  const rows = await insertProctorEvents(
     database,
     requestedStudent.accountSessionId,
     requestedStudent.studentId,
@@ -26,11 +26,10 @@ export async function saveProctorEvents(
     JSON.stringify(events),
     now,
   );
-  if (!result) {
-    // Throws when the student, and not the attempt, is the cause.
-    await loadActiveStudent(database, requestedStudent);
-    throw new NotFoundError('attempt', attemptId);
-  }
+  const result = await requireStudentRow(database, requestedStudent, rows, {
+    name: 'attempt',
+    id: attemptId,
+  });
   if (!result.isProctored) {
     throw new ConflictError(
       'attempt_not_proctored',

@@ -9,7 +9,7 @@ import {
   ValidationError,
 } from '../../http/errors.ts';
 import {
-  loadActiveStudent,
+  requireStudentRow,
   type RequestedStudent,
 } from '../students/activeStudent.ts';
 import { reserveSnapshotFile } from './proctoring.queries.ts';
@@ -34,7 +34,7 @@ export async function saveSnapshot(
     ]);
   }
   const retentionCutoff = subDays(now, config.SNAPSHOT_RETENTION_DAYS);
-  const [reservation] = await reserveSnapshotFile(
+  const rows = await reserveSnapshotFile(
     database,
     requestedStudent.accountSessionId,
     requestedStudent.studentId,
@@ -42,11 +42,12 @@ export async function saveSnapshot(
     SNAPSHOT_KEY_PREFIX,
     retentionCutoff,
   );
-  if (!reservation) {
-    // Throws when the student, and not the event, is the cause.
-    await loadActiveStudent(database, requestedStudent);
-    throw new NotFoundError('proctor event', eventId);
-  }
+  const reservation = await requireStudentRow(
+    database,
+    requestedStudent,
+    rows,
+    { name: 'proctor event', id: eventId },
+  );
   const { fileKey, isRepeat, isExpired, maxFileCount } = reservation;
   if (isExpired) {
     throw new ConflictError(

@@ -1,6 +1,6 @@
 import { definePreparedQuery, type Database } from '../../db/database.ts';
 import type { StudentRow } from '../../db/schema/index.ts';
-import { ForbiddenError } from '../../http/errors.ts';
+import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
 import { loadSessionAccountId } from '../auth/accountSessions.ts';
 
 /** The student on whose behalf a request is made. */
@@ -70,4 +70,18 @@ export async function loadActiveStudent(
     );
   }
   return student;
+}
+
+/** Returns the row of a statement that uses `ACTIVE_STUDENT_ID_SQL`. Without one, throws the student's error if the student is the cause, and otherwise 404. */
+export async function requireStudentRow<Row>(
+  database: Database,
+  requestedStudent: RequestedStudent,
+  [row]: Row[],
+  resource: { name: string; id: string },
+): Promise<Row> {
+  if (row === undefined) {
+    await loadActiveStudent(database, requestedStudent);
+    throw new NotFoundError(resource.name, resource.id);
+  }
+  return row;
 }
