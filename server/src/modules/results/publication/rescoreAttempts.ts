@@ -32,7 +32,8 @@ async function rescoreBatch(
   transaction: Database,
   attemptIds: string[],
 ): Promise<void> {
-  // A published score changes only when the results are republished.
+  // A published score changes only when the results are republished. The check holds the session's lock until the commit.
+  // It must precede the attempts' locks: a publication locks in that order, and the opposite one would deadlock.
   if (await areResultsPublished(transaction, getFirstRow(attemptIds))) {
     return;
   }
