@@ -8,9 +8,10 @@ import { resizeWindow } from './captureVariants.ts';
 import { signInStaff } from './dataSteps.ts';
 import { LONG_PAPER, LONG_PROFILE } from './longContent.ts';
 import { combineSteps, getPathParam, type Step } from './scene.ts';
+import { LONG_NAME_IDENTIFIER } from './sceneData.ts';
 
 const ATTEMPT_REVIEW_PATH = 'admin/proctoring/attempts/*';
-const REVIEW_INSTANT = '2027-01-05T04:30:00Z';
+const PAST_INSTANT = '2027-01-05T04:30:00Z';
 
 export function openConsole(path: string): Step {
   return combineSteps(signInStaff(), openPath(`/admin/${path}`));
@@ -21,6 +22,34 @@ export const openDrawer = combineSteps(
   pressButton('Open the menu'),
   ({ page }) => page.getByRole('dialog').waitFor(),
 );
+
+/** The drawer has its own account menu, which mounts closed whenever the window becomes narrow. */
+export const reopenAccountMenuOnResize: Step = ({ page }) =>
+  page.evaluate(() =>
+    new MutationObserver(() =>
+      document
+        .querySelector<HTMLElement>('[role=dialog] [aria-expanded=false]')
+        ?.click(),
+    ).observe(document.body, { childList: true, subtree: true }),
+  );
+
+/** `openPath` waits for a landmark, which the start-up loader precedes. */
+export const openStartupLoader: Step = async ({ page }) => {
+  await page.goto('/admin/');
+  await page.getByRole('progressbar').waitFor();
+};
+
+export const waitForAlert: Step = ({ page }) =>
+  page.getByRole('alert').first().waitFor();
+
+/** Cancels the notification's auto-close timeout, as a pointer over it does. */
+export const holdNotification: Step = async ({ page }) => {
+  await page.getByRole('alert').dispatchEvent('mouseover');
+};
+
+/** Waits for the handlers in progress, which would throw once the page closes. */
+export const removeOverrides: Step = ({ page }) =>
+  page.unrouteAll({ behavior: 'wait' });
 
 export const expireSession: Step = ({ page }) => page.context().clearCookies();
 
@@ -60,6 +89,8 @@ export function chooseQuestionFile(...lines: string[]): Step {
       buffer: Buffer.from(lines.join('\n')),
     });
 }
+
+export const chooseOversizedFile = chooseQuestionFile('A'.repeat(6_000_000));
 
 /** Sets `:draftId`. The first question has an image without a description, which prevents publishing. */
 export const createLongDraft: Step = async context => {
@@ -141,7 +172,7 @@ export const overrideReviewWithLateUpload = overrideResponse(
     snapshotCount: 0,
     events: [],
     lateUpload: {
-      receivedAt: REVIEW_INSTANT,
+      receivedAt: PAST_INSTANT,
       changedAnswerCount: 4,
       earlierScore: 29,
     },
@@ -157,6 +188,63 @@ export const overrideReviewWithVerdict = overrideResponse(ATTEMPT_REVIEW_PATH, {
     verdict: 'disqualified',
     reason: 'A second person answered.',
     reviewerName: 'Deepa Nair',
-    reviewedAt: REVIEW_INSTANT,
+    reviewedAt: PAST_INSTANT,
   },
 });
+
+export const overrideClosedDeletionRequests = overrideResponse(
+  'admin/deletion-requests*',
+  {
+    items: ['account', 'student'].map(scope => ({
+      id: scope,
+      scope,
+      status: 'completed',
+      requestedAt: '2026-12-20T04:30:00Z',
+      dueAt: '2027-01-19T04:30:00Z',
+      closedAt: PAST_INSTANT,
+      identifier: null,
+      students: [],
+    })),
+  },
+);
+
+export const overrideStaffStatuses = overrideResponse('admin/staff', {
+  items: [
+    {
+      name: LONG_PROFILE.guardianName,
+      email: LONG_NAME_IDENTIFIER,
+      status: 'active',
+    },
+    { name: 'Arun Das', email: 'arun@padak.test', status: 'invited' },
+    {
+      name: 'Farah Khan',
+      email: 'farah@padak.test',
+      status: 'invited',
+      invitationExpiresAt: PAST_INSTANT,
+    },
+    { name: 'Meera Iyer', email: 'meera@padak.test', status: 'deactivated' },
+  ].map(member => ({
+    id: member.email,
+    role: 'reviewer',
+    invitationExpiresAt: null,
+    createdAt: PAST_INSTANT,
+    ...member,
+  })),
+});
+
+/** Replaces the syllabi with those of Class 7 and 8. */
+export const overrideSyllabiWithoutFirstClass = overrideResponse(
+  'admin/exams/*/syllabi',
+  {
+    items: [7, 8].map(classLevel => ({
+      classLevel,
+      sections: [{ name: 'Space', topics: ['Planets'] }],
+    })),
+  },
+);
+
+export const openDroppedQuestion: Step = ({ page }) =>
+  page
+    .getByRole('row', { name: 'Dropped' })
+    .getByRole('button', { name: 'Correct key…' })
+    .click();

@@ -4,13 +4,25 @@ import type { Filters, Language, Width } from '../filters.ts';
 import type { Messages, Scenes, Step } from '../scene.ts';
 import { createAuthScenes } from './authScenes.ts';
 import { createBrowseScenes } from './browseScenes.ts';
-import { consoleScenes } from './consoleScenes.ts';
+import { consolePaperScenes } from './consolePaperScenes.ts';
+import { consolePeopleScenes } from './consolePeopleScenes.ts';
+import { consoleResultScenes } from './consoleResultScenes.ts';
+import { consoleSessionScenes } from './consoleSessionScenes.ts';
+import { consoleShellScenes } from './consoleShellScenes.ts';
 import { createExamScenes } from './examScenes.ts';
 import { createQueryStateScenes } from './queryStateScenes.ts';
 import { createResultScenes } from './resultScenes.ts';
 import { createSettingsScenes } from './settingsScenes.ts';
 
 const MESSAGES_BY_LANGUAGE = { en, hi };
+
+const CONSOLE_SCENES: Scenes = {
+  ...consoleShellScenes,
+  ...consolePaperScenes,
+  ...consoleSessionScenes,
+  ...consoleResultScenes,
+  ...consolePeopleScenes,
+};
 
 export interface Scene {
   name: string;
@@ -50,7 +62,7 @@ function expandScenes(
 export function listScenes({ sceneName, languages }: Filters): Scene[] {
   return [
     ...expandScenes(createAppScenes(hi), 'hi', 390),
-    ...expandScenes(consoleScenes, 'en', 1280),
+    ...expandScenes(CONSOLE_SCENES, 'en', 1280),
     ...expandScenes(createAppScenes(en), 'en', 390),
   ].filter(
     ({ name, language }) =>
