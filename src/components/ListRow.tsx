@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, useTheme } from '../theme';
+import { sizes, spacing, useBreakpoint, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,6 +14,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron of a row with `onPress`. */
   trailing?: ReactNode;
+  /** A control before `trailing`. With large text it moves under the subtitle. */
+  accessory?: ReactNode;
   /** Shown under the subtitle. */
   detail?: ReactNode;
   onPress?: () => void;
@@ -27,12 +29,14 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  accessory,
   detail,
   onPress,
   isDestructive = false,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { hasLargeText } = useBreakpoint();
   const titleColor = isDestructive ? 'error' : 'text';
   const content = (
     <>
@@ -48,7 +52,11 @@ export function ListRow({
           </AppText>
         ) : null}
         {detail ? <View style={styles.detail}>{detail}</View> : null}
+        {hasLargeText && accessory ? (
+          <View style={styles.detail}>{accessory}</View>
+        ) : null}
       </View>
+      {!hasLargeText && accessory}
       {trailing}
     </>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { useBreakpoint } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
@@ -23,24 +22,21 @@ function TopicRow({
   topic: Schemas['WeakSection']['topics'][number];
 }): ReactElement {
   const { t } = useTranslation();
-  const { hasLargeText } = useBreakpoint();
-  const button = (
-    <Button
-      label={t('results.feedback.practise')}
-      accessibilityLabel={t('results.feedback.practiseTopic', { name })}
-      variant="secondary"
-      size="small"
-      onPress={() => onPractise(missedQuestionIds)}
-    />
-  );
   return (
     <ListRow
       title={name}
       subtitle={t('results.feedback.topicMissed', {
         count: missedQuestionIds.length,
       })}
-      detail={hasLargeText && button}
-      trailing={!hasLargeText && button}
+      accessory={
+        <Button
+          label={t('results.feedback.practise')}
+          accessibilityLabel={t('results.feedback.practiseTopic', { name })}
+          variant="secondary"
+          size="small"
+          onPress={() => onPractise(missedQuestionIds)}
+        />
+      }
     />
   );
 }

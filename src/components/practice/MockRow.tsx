@@ -65,7 +65,6 @@ function PastScores({ mock, attempts }: MockRowProps): ReactElement | null {
 export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasLargeText } = useBreakpoint();
   const unfinishedAttempt = attempts.find(
     ({ finalizedAt }) => finalizedAt === null,
   );
@@ -81,14 +80,6 @@ export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
         onPress: () => navigation.navigate('MockStart', { paperId: mock.id }),
       };
   const title = translateExamText(mock.title);
-  const button = (
-    <Button
-      {...action}
-      accessibilityLabel={`${action.label}: ${title}`}
-      size="small"
-      variant={isRetry ? 'secondary' : 'primary'}
-    />
-  );
   return (
     <View>
       <ListRow
@@ -97,8 +88,14 @@ export function MockRow({ mock, attempts }: MockRowProps): ReactElement {
           count: mock.questionCount,
           minutes: mock.durationMinutes,
         })}
-        trailing={!hasLargeText && button}
-        detail={hasLargeText && button}
+        accessory={
+          <Button
+            {...action}
+            accessibilityLabel={`${action.label}: ${title}`}
+            size="small"
+            variant={isRetry ? 'secondary' : 'primary'}
+          />
+        }
       />
       <PastScores mock={mock} attempts={attempts} />
     </View>

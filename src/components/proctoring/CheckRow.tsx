@@ -4,13 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { DeviceStatus } from '../../services/proctoring/deviceCheck';
-import { useBreakpoint, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { ListRow, type ListRowProps } from '../ListRow';
 
 interface CheckRowProps extends Pick<ListRowProps, 'title' | 'icon'> {
   status: DeviceStatus | 'offline';
-  /** Shown before the status mark, or under a title in large text. */
+  /** Shown before the status mark. */
   children?: ReactNode;
 }
 
@@ -22,7 +22,6 @@ export function CheckRow({
 }: CheckRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { hasLargeText } = useBreakpoint();
   const statusText = t(`proctoring.status.${status}`);
   const hasProblem = status !== 'working' && status !== 'checking';
   return (
@@ -30,22 +29,19 @@ export function CheckRow({
       title={title}
       subtitle={hasProblem ? statusText : undefined}
       icon={icon}
-      detail={hasLargeText && children}
+      accessory={children}
       trailing={
-        <>
-          {!hasLargeText && children}
-          <View accessible role="img" aria-label={`${title}: ${statusText}`}>
-            {status === 'checking' && (
-              <ActivityIndicator aria-hidden color={colors.secondaryText} />
-            )}
-            {status === 'working' && (
-              <Icon icon={CircleCheck} size={22} color={colors.success} />
-            )}
-            {hasProblem && (
-              <Icon icon={CircleAlert} size={22} color={colors.error} />
-            )}
-          </View>
-        </>
+        <View accessible role="img" aria-label={`${title}: ${statusText}`}>
+          {status === 'checking' && (
+            <ActivityIndicator aria-hidden color={colors.secondaryText} />
+          )}
+          {status === 'working' && (
+            <Icon icon={CircleCheck} size={22} color={colors.success} />
+          )}
+          {hasProblem && (
+            <Icon icon={CircleAlert} size={22} color={colors.error} />
+          )}
+        </View>
       }
     />
   );
