@@ -39,7 +39,7 @@ it('acceptance 1: shows the empty Home after sign-up with a Class 4 profile', as
   const app = await renderApp();
 
   await pressButton('Create an account');
-  await typeText('Mobile number or e-mail', '98765 43210');
+  await typeText('Mobile number or email', '98765 43210');
   await typeText('Password', 'mango-season');
   await pressButton('Send code');
   await typeText('6-digit code', FAKE_CODE);

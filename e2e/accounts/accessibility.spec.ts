@@ -18,7 +18,7 @@ test('finds no accessibility violation at sign-in', async ({ page }) => {
 
 test('finds no accessibility violation at code entry', async ({ page }) => {
   await page.goto('/sign-up');
-  await fillField(page, 'Mobile number or e-mail', '98765 43210');
+  await fillField(page, 'Mobile number or email', '98765 43210');
   await fillField(page, 'Password', 'mango-season');
   await clickButton(page, 'Send code');
 

@@ -29,7 +29,7 @@ export async function signIn(
   identifier: string,
   password = FIXTURE_PASSWORD,
 ): Promise<void> {
-  await fillField(page, 'Mobile number or e-mail', identifier);
+  await fillField(page, 'Mobile number or email', identifier);
   await fillField(page, 'Password', password);
   await clickButton(page, 'Sign in');
 }
@@ -54,7 +54,7 @@ export async function signUp(
   waitForCode: (recipient: string) => Promise<string>,
 ): Promise<void> {
   await clickButton(page, 'Create an account');
-  await fillField(page, 'Mobile number or e-mail', '98765 43210');
+  await fillField(page, 'Mobile number or email', '98765 43210');
   await fillField(page, 'Password', 'mango-season');
   await clickButton(page, 'Send code');
   await fillField(page, '6-digit code', await waitForCode('+919876543210'));

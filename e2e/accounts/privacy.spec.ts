@@ -35,7 +35,7 @@ test('starts a deletion on the public page and shows its completion on another d
 }) => {
   const { identifier } = await server.fixtures.createStudent();
   await page.goto('/delete-data');
-  await fillField(page, 'Mobile number or e-mail', identifier);
+  await fillField(page, 'Mobile number or email', identifier);
   await confirmDeletion(page);
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
   const receiptCode = await page

@@ -23,7 +23,7 @@ test('resets a forgotten password with an e-mailed code', async ({
 }) => {
   const { identifier } = await server.fixtures.createStudent();
   await page.goto('/');
-  await fillField(page, 'Mobile number or e-mail', identifier);
+  await fillField(page, 'Mobile number or email', identifier);
 
   await clickButton(page, 'Forgot password?');
   await clickButton(page, 'Send code');

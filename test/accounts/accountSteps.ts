@@ -52,7 +52,7 @@ export async function signIn(
   identifier = IDENTIFIER,
   password = FIXTURE_PASSWORD,
 ): Promise<void> {
-  await typeText('Mobile number or e-mail', identifier);
+  await typeText('Mobile number or email', identifier);
   await typeText('Password', password);
   await pressControl('button', 'Sign in');
 }

@@ -158,9 +158,9 @@ describe('account', () => {
 
   it('changes the identifier with a code', async () => {
     await renderApp(family);
-    await openSetting('Mobile number or e-mail');
+    await openSetting('Mobile number or email');
 
-    await typeText('New mobile number or e-mail', '9876543210');
+    await typeText('New mobile number or email', '9876543210');
     await typeText('Password', FIXTURE_PASSWORD);
     await pressButton('Send code');
     await typeText('6-digit code', FAKE_CODE);

@@ -25,7 +25,7 @@ function renderSignedOut() {
 
 async function startSignUp(identifier) {
   await pressButton('Create an account');
-  await typeText('Mobile number or e-mail', identifier);
+  await typeText('Mobile number or email', identifier);
   await typeText('Password', 'mango-season');
   await pressButton('Send code');
 }
@@ -49,7 +49,7 @@ describe('sign-in', () => {
     await signIn('12345', '');
 
     expect(
-      screen.getByText('Enter a 10-digit mobile number or an e-mail address.'),
+      screen.getByText('Enter a 10-digit mobile number or an email address.'),
     ).toBeOnTheScreen();
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
   });
@@ -79,7 +79,7 @@ describe('sign-in', () => {
 
     await renderApp({ server });
 
-    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
   });
 
   it('switches to Hindi', async () => {
@@ -135,7 +135,7 @@ describe('sign-up code', () => {
 
 it('resets a forgotten password and signs in', async () => {
   const app = await renderSignedOut();
-  await typeText('Mobile number or e-mail', IDENTIFIER);
+  await typeText('Mobile number or email', IDENTIFIER);
 
   await pressButton('Forgot password?');
   await pressButton('Send code');

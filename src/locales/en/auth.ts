@@ -1,7 +1,7 @@
 export const auth = {
   tagline: 'Olympiad exams for Class 1 to 10',
-  identifier: 'Mobile number or e-mail',
-  email: 'E-mail',
+  identifier: 'Mobile number or email',
+  email: 'Email',
   password: 'Password',
   newPassword: 'New password',
   passwordHint: 'At least 8 characters',
@@ -40,7 +40,7 @@ export const auth = {
       'Your answers are safe on this device. Sign in to send them, or close this and sign in after the test.',
   },
   invalid: {
-    identifier: 'Enter a 10-digit mobile number or an e-mail address.',
+    identifier: 'Enter a 10-digit mobile number or an email address.',
     password: 'Enter your password.',
     shortPassword: 'Use at least 8 characters.',
     longPassword: 'Use at most 128 characters.',

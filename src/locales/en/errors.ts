@@ -29,7 +29,7 @@ export const errors = {
     window_not_open: 'This exam has not opened yet.',
     account_exists:
       'You already have an account. Sign in, or reset your password.',
-    account_not_found: 'You have no account with this number or e-mail yet.',
+    account_not_found: 'You have no account with this number or email yet.',
     age_out_of_range: 'Check the year. A student must be 3 to 20 years old.',
     challenge_expired: 'This took too long. Go back and start again.',
     class_locked:
@@ -42,7 +42,7 @@ export const errors = {
       'We could not send the code. Check what you typed and try again.',
     exam_in_progress:
       'An exam is running on this account. Try again when it is over.',
-    identifier_taken: 'Another account already uses this number or e-mail.',
+    identifier_taken: 'Another account already uses this number or email.',
     identifier_unchanged: 'You already sign in with this one.',
     invalid_credentials:
       'These details do not match an account. Check them and try again.',
@@ -50,7 +50,7 @@ export const errors = {
     rate_limited: 'Too many tries. Please wait a while and try again.',
     resend_too_soon:
       'We have just sent a code. Wait 30 seconds to get another.',
-    sms_unavailable: 'We cannot send an SMS. Please use an e-mail address.',
+    sms_unavailable: 'We cannot send an SMS. Please use an email address.',
     student_limit_reached: 'An account can have up to five children.',
     unknown_receipt: 'No request has this code. Check it and try again.',
     wrong_code: 'This code is not right. Check it and try again.',

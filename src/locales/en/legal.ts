@@ -1,12 +1,12 @@
 export const legal = {
   contact: 'Write to us',
-  noMailApp: 'No e-mail app was found on this device.',
+  noMailApp: 'No email app was found on this device.',
   privacy: {
     intro:
       'Padak keeps only what it needs to run fair exams. It shows no advertisements and sells no data.',
     stored: {
       title: 'What we keep, and why',
-      text: "Your mobile number or e-mail, to sign you in. Each child's name, class, date of birth, school, city, state and guardian's name, for papers, ranks and certificates. Answers and results. The model of each device used in a test, and a random number that tells your devices apart.",
+      text: "Your mobile number or email, to sign you in. Each child's name, class, date of birth, school, city, state and guardian's name, for papers, ranks and certificates. Answers and results. The model of each device used in a test, and a random number that tells your devices apart.",
     },
     proctoring: {
       title: 'What proctoring records',
@@ -22,7 +22,7 @@ export const legal = {
     },
     providers: {
       title: 'Other companies',
-      text: "An SMS or e-mail provider delivers your codes. Google, Apple or your browser's maker delivers notifications. The phone app counts faces with Google's ML Kit, which may send Google usage statistics, but no pictures.",
+      text: "An SMS or email provider delivers your codes. Google, Apple or your browser's maker delivers notifications. The phone app counts faces with Google's ML Kit, which may send Google usage statistics, but no pictures.",
     },
     security: {
       title: 'How it is protected',

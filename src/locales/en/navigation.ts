@@ -31,7 +31,7 @@ export const navigation = {
     EditProfile: 'Edit profile',
     AddStudent: 'Add a child',
     ChangePassword: 'Change password',
-    ChangeIdentifier: 'Change number or e-mail',
+    ChangeIdentifier: 'Change number or email',
     RequestDeletion: 'Request data deletion',
     DeleteData: 'Delete your data',
     DeletionStatus: 'Deletion status',

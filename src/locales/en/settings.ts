@@ -25,11 +25,11 @@ export const settings = {
     changed: 'Your password is changed.',
   },
   identifier: {
-    changeEmail: 'Change e-mail',
+    changeEmail: 'Change email',
     intro:
       'You now sign in with {{identifier}}. We will send a code to the new one.',
-    newIdentifier: 'New mobile number or e-mail',
-    newEmail: 'New e-mail',
+    newIdentifier: 'New mobile number or email',
+    newEmail: 'New email',
     changed: 'From now on, sign in with {{identifier}}.',
   },
   signOut: {
