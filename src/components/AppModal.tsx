@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme';
 import { useReducedMotion } from './animation';
+import { Backdrop } from './Backdrop';
 import { KeyboardAvoidingView } from './KeyboardContainers';
 import {
   createModalQueue,
@@ -41,7 +41,6 @@ export function AppModal({
   position,
   children,
 }: AppModalProps): ReactElement {
-  const styles = useStyles();
   const { isPresentable, markPresented, markHidden } = useModalQueue(isVisible);
   const [nestedQueue] = useState(createModalQueue);
   const window = useWindowDimensions();
@@ -67,15 +66,8 @@ export function AppModal({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropOpacity={0.55}
-      customBackdrop={
-        // A responder and not a Pressable, so that it never takes keyboard focus.
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
-          style={styles.backdrop}
-        />
-      }
+      backdropOpacity={1}
+      customBackdrop={<Backdrop onPress={onClose} />}
       deviceWidth={window.width}
       deviceHeight={height}
       useNativeDriverForBackdrop={Platform.OS !== 'web'}
@@ -92,10 +84,9 @@ export function AppModal({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center' },
-}));
+});

@@ -7,6 +7,10 @@ import {
   type RefCallback,
 } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { spacing } from '../theme';
+
+/** Room for a ring around the selected item. */
+const SELECTION_MARGIN = spacing.xs;
 
 const SelectionContext = createContext<RefCallback<View> | undefined>(
   undefined,
@@ -41,7 +45,10 @@ export function SelectionScrollView({
       (x, y, width, height) => {
         const [start, end] = horizontal ? [x, x + width] : [y, y + height];
         const { offset, length } = viewportRef.current;
-        if (length > 0 && (start < offset || end > offset + length)) {
+        const isClipped =
+          start - SELECTION_MARGIN < offset ||
+          end + SELECTION_MARGIN > offset + length;
+        if (length > 0 && isClipped) {
           scrollViewRef.current?.scrollTo({
             [horizontal ? 'x' : 'y']: Math.max(0, (start + end - length) / 2),
             animated: false,

@@ -1,110 +1,24 @@
-import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  contentWidths,
-  createThemedStyles,
-  radius,
-  spacing,
-  useBreakpoint,
-} from '../theme';
+import type { ReactElement } from 'react';
+import { useBreakpoint } from '../theme';
 import { AppModal, type ModalControls } from './AppModal';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import { SelectionScrollView } from './SelectionScrollView';
-
-interface SheetProps extends ModalControls {
-  title: string;
-  children: ReactNode;
-  footer?: ReactNode;
-  /** False when the content is a list that scrolls itself. */
-  isScrollable?: boolean;
-}
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 /** A bottom sheet on a phone, and a centred panel on a larger screen. */
 export function Sheet({
-  title,
-  children,
-  footer,
-  isScrollable = true,
-  ...controls
-}: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
+  isVisible,
+  onHidden,
+  ...panelProps
+}: ModalControls & SheetPanelProps): ReactElement {
   const { isMedium } = useBreakpoint();
-  const { bottom } = useSafeAreaInsets();
   return (
     <AppModal
-      label={title}
+      label={panelProps.title}
       position={isMedium ? 'center' : 'bottom'}
-      {...controls}
+      isVisible={isVisible}
+      onClose={panelProps.onClose}
+      onHidden={onHidden}
     >
-      <View
-        onAccessibilityEscape={controls.onClose}
-        style={[
-          styles.sheet,
-          isMedium ? styles.panel : { paddingBottom: bottom + spacing.lg },
-        ]}
-      >
-        <View style={styles.header}>
-          <AppText variant="heading" headingLevel={2} style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            onPress={controls.onClose}
-          />
-        </View>
-        {isScrollable ? (
-          <SelectionScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </SelectionScrollView>
-        ) : (
-          <View style={[styles.content, styles.listContent]}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+      <SheetPanel {...panelProps} />
     </AppModal>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  sheet: {
-    width: '100%',
-    maxHeight: '86%',
-    borderTopLeftRadius: radius.hero,
-    borderTopRightRadius: radius.hero,
-    backgroundColor: colors.surface,
-  },
-  panel: {
-    maxWidth: contentWidths.form,
-    padding: spacing.sm,
-    paddingBottom: spacing.xl,
-    borderRadius: radius.hero,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-  },
-  title: { flex: 1 },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
-  listContent: { flexShrink: 1 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-  },
-}));

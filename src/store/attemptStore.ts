@@ -56,10 +56,12 @@ export interface AttemptState extends OpenAttemptState {
   startExam(start: ExamStart): Promise<LocalAttempt>;
   startMock(paperId: string): Promise<LocalAttempt>;
   openAttempt(attemptId: string): AttemptHandle;
-  chooseOption(optionIndex: number): void;
+  /** Ignores a `questionId` that is no longer current, because a press can end after a move. */
+  chooseOption(optionIndex: number, questionId?: string): void;
   clearAnswer(): void;
   toggleMarkForReview(): void;
   goToQuestion(index: number): void;
+  moveBy(step: number): void;
   submitAttempt(reason: SubmitReason): void;
   enqueueProctorEvent(
     event: ProctorEvent & { attemptId: string },
@@ -117,6 +119,10 @@ export function createAttemptStore({
 
     function getRunningAttempt(): LocalAttempt | null {
       return get().phase === 'playing' ? get().attempt : null;
+    }
+
+    function getCurrentQuestionId(): string | undefined {
+      return get().questions[get().currentIndex]?.id;
     }
 
     function isOverdue({ deadline }: LocalAttempt): boolean {
@@ -250,12 +256,17 @@ export function createAttemptStore({
       startExam: start => loader.startExam(getStudentId(), start),
       startMock: paperId => loader.startMock(getStudentId(), paperId),
       openAttempt: attemptId => opener.openAttempt(getKey(attemptId)),
-      chooseOption: chosenIndex => saveCurrentResponse({ chosenIndex }),
+
+      chooseOption(chosenIndex, questionId = getCurrentQuestionId()) {
+        if (questionId === getCurrentQuestionId()) {
+          saveCurrentResponse({ chosenIndex });
+        }
+      },
+
       clearAnswer: () => saveCurrentResponse({ chosenIndex: null }),
 
       toggleMarkForReview() {
-        const { questions, currentIndex, responses } = get();
-        const response = responses[questions[currentIndex]?.id ?? ''];
+        const response = get().responses[getCurrentQuestionId() ?? ''];
         saveCurrentResponse({ markedForReview: !response?.markedForReview });
       },
 
@@ -272,6 +283,8 @@ export function createAttemptStore({
           });
         }
       },
+
+      moveBy: step => get().goToQuestion(get().currentIndex + step),
 
       submitAttempt(reason) {
         const attempt = getRunningAttempt();

@@ -7,6 +7,7 @@ declare module 'react-native' {
     'aria-describedby'?: string;
     'aria-invalid'?: boolean;
     'aria-level'?: number;
+    inert?: boolean;
   }
 
   interface PressableStateCallbackType {

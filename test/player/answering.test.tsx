@@ -40,6 +40,14 @@ it('shows each of the five statuses in the palette', async () => {
   ]);
 });
 
+it('hides the question from screen readers while the palette is open', async () => {
+  await startMock();
+
+  await pressButton('All questions');
+
+  expect(screen.queryAllByRole('radio')).toEqual([]);
+});
+
 it('opens the question chosen in the palette', async () => {
   await startMock();
   await pressButton('All questions');

@@ -40,6 +40,16 @@ it('stays in an exam when the back button is pressed', async () => {
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
+it('closes only the palette when the back button is pressed over it', async () => {
+  await startMock();
+  await pressButton('All questions');
+
+  await pressHardwareBack();
+
+  expect(screen.queryByRole('heading', { name: 'All questions' })).toBeNull();
+  expect(screen.queryByText('Leave this test?')).toBeNull();
+});
+
 it('stays in an exam when a link is opened', async () => {
   await startExam();
   const [, handleUrl] = Linking.addEventListener.mock.lastCall;

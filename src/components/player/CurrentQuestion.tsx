@@ -24,7 +24,6 @@ import { Badge } from '../Badge';
 import { QuestionHeading } from '../questions/QuestionHeading';
 import { QuestionView } from '../questions/QuestionView';
 import { SwipeView } from '../questions/SwipeView';
-import { useMoveBy } from './useMoveBy';
 
 function MarksBadges({
   marksCorrect,
@@ -66,16 +65,10 @@ function AnswerableQuestion({
   const chosenIndex = useAttempt(
     state => state.responses[question.id]?.chosenIndex ?? null,
   );
-  const { attemptStore } = useRuntime();
-  const chooseOption = useCallback(
-    (optionIndex: number) => {
-      const state = attemptStore.getState();
-      // A press can end after a move has hidden `question`, and the store answers the current one.
-      if (state.questions[state.currentIndex]?.id === question.id) {
-        state.chooseOption(optionIndex);
-      }
-    },
-    [attemptStore, question.id],
+  const chooseOption = useAttempt(state => state.chooseOption);
+  const answerQuestion = useCallback(
+    (optionIndex: number) => chooseOption(optionIndex, question.id),
+    [chooseOption, question.id],
   );
   return (
     <QuestionView
@@ -83,7 +76,7 @@ function AnswerableQuestion({
       formulas={paper.formulas}
       classLevel={paper.classLevel}
       chosenIndex={chosenIndex}
-      onChoose={chooseOption}
+      onChoose={answerQuestion}
     />
   );
 }
@@ -95,7 +88,7 @@ interface CurrentQuestionProps {
   contentStyle: StyleProp<ViewStyle>;
 }
 
-/** A background render prepares both adjacent questions, so that Next and Previous only reveal one. */
+/** Questions mount in background renders. Both adjacent ones are ready, so that Next and Previous only reveal one. */
 export function CurrentQuestion({
   paper,
   contentStyle,
@@ -103,7 +96,7 @@ export function CurrentQuestion({
   const questions = useAttempt(state => state.questions);
   const currentIndex = useAttempt(state => state.currentIndex);
   const deferredIndex = useDeferredValue(currentIndex);
-  const moveBy = useMoveBy();
+  const moveBy = useAttempt(state => state.moveBy);
   const { queryClient } = useRuntime();
   const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
@@ -123,8 +116,7 @@ export function CurrentQuestion({
     question: Schemas['Question'],
     index: number,
   ): ReactElement | null {
-    const isCurrent = index === currentIndex;
-    if (!isCurrent && Math.abs(index - deferredIndex) > 1) {
+    if (Math.abs(index - deferredIndex) > 1) {
       return null;
     }
     return (
@@ -132,7 +124,7 @@ export function CurrentQuestion({
         key={question.id}
         // Fabric would flatten the visible view, and reparent its children on every move.
         collapsable={false}
-        style={!isCurrent && styles.hidden}
+        style={index !== currentIndex && styles.hidden}
       >
         <MemoizedAnswerableQuestion paper={paper} question={question} />
       </View>

@@ -9,7 +9,7 @@ export function KeyboardShortcuts({
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const action = actions[event.code];
     const hasModifier = event.altKey || event.ctrlKey || event.metaKey;
-    const isDialogOpen = document.querySelector('[aria-modal]') !== null;
+    const isDialogOpen = document.querySelector('[aria-modal="true"]') !== null;
     if (action && !hasModifier && !event.repeat && !isDialogOpen) {
       event.preventDefault();
       action();

@@ -16,6 +16,7 @@ interface PaletteCellProps {
   index: number;
   left: number;
   top: number;
+  isScrollTarget: boolean;
   onSelect: (index: number) => void;
   /** A prop, because mounting `useTranslation` in each of 200 cells is slow. */
   t: TFunction;
@@ -27,12 +28,13 @@ function PaletteCell({
   index,
   left,
   top,
+  isScrollTarget,
   onSelect,
   t,
 }: PaletteCellProps): ReactElement {
   const status = useAttempt(state => selectQuestionStatus(state, questionId));
   const isCurrent = useAttempt(state => state.currentIndex === index);
-  const selectionRef = useSelectionRef(isCurrent);
+  const selectionRef = useSelectionRef(isScrollTarget);
   return (
     <Touchable
       ref={selectionRef}

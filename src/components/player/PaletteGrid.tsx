@@ -1,23 +1,25 @@
-import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useRuntime } from '../../hooks/useRuntime';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
+import type { AttemptState } from '../../store/attemptStore';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { CELL_SIZE, MemoizedPaletteCell } from './PaletteCell';
+import { useDeferredAttempt } from './useDeferredAttempt';
 
 const MIN_COLUMN_WIDTH = CELL_SIZE + 10;
 const ROW_HEIGHT = CELL_SIZE + spacing.md;
-/** The first render has this many cells on each side of the current question. */
-const INITIAL_RADIUS = 5;
+/** Cells this near the current question are always mounted. A visible grid adds the others in a background render. */
+const MOUNTED_RADIUS = 12;
 
 interface PaletteGridProps {
   onSelect: (index: number) => void;
   /** Sets short sections side by side. */
   isHorizontal?: boolean;
+  isVisible?: boolean;
 }
 
 interface PaletteEntry {
@@ -37,33 +39,20 @@ function groupBySection(
   return [...entriesBySection];
 }
 
-/** Grows in background renders, so that a long paper's palette opens as fast as a short one's. */
-function useRenderedRange(questionCount: number): {
-  firstIndex: number;
-  lastIndex: number;
-} {
-  const { attemptStore } = useRuntime();
-  const [centerIndex] = useState(() => attemptStore.getState().currentIndex);
-  const [radius, setRadius] = useState(INITIAL_RADIUS);
-  const firstIndex = centerIndex - radius;
-  const lastIndex = centerIndex + radius;
-  const isComplete = firstIndex <= 0 && lastIndex >= questionCount - 1;
-  useEffect(() => {
-    if (!isComplete) {
-      startTransition(() => setRadius(radius * 2));
-    }
-  }, [isComplete, radius]);
-  return { firstIndex, lastIndex };
+function selectCurrentIndex(state: AttemptState): number {
+  return state.currentIndex;
 }
 
 /** Each section has its final size from the start, so that no cell moves under a finger as others render. */
 export function PaletteGrid({
   onSelect,
   isHorizontal = false,
+  isVisible = true,
 }: PaletteGridProps): ReactElement {
   const { t } = useTranslation();
   const questions = useAttempt(state => state.questions);
-  const { firstIndex, lastIndex } = useRenderedRange(questions.length);
+  const currentIndex = useDeferredAttempt(selectCurrentIndex);
+  const hasAllCells = useDeferredValue(isVisible, false);
   const sheetContentWidth = useWindowDimensions().width - 2 * spacing.lg;
   const [width, setWidth] = useState(sheetContentWidth);
   // A full row spans the width.
@@ -78,7 +67,7 @@ export function PaletteGrid({
     entry: PaletteEntry,
     indexInSection: number,
   ): ReactElement | null {
-    if (entry.index < firstIndex || entry.index > lastIndex) {
+    if (!hasAllCells && Math.abs(entry.index - currentIndex) > MOUNTED_RADIUS) {
       return null;
     }
     return (
@@ -87,6 +76,7 @@ export function PaletteGrid({
         {...entry}
         left={(indexInSection % columnCount) * columnWidth}
         top={Math.floor(indexInSection / columnCount) * ROW_HEIGHT}
+        isScrollTarget={isVisible && entry.index === currentIndex}
         onSelect={onSelect}
         t={t}
       />

@@ -9,78 +9,43 @@ import { SelectionScrollView } from '../SelectionScrollView';
 import { PaletteGrid } from './PaletteGrid';
 import { PaletteLegend } from './PaletteLegend';
 
-/** The palette of a wide window, beside the question. */
+interface PalettePanelProps {
+  position: 'side' | 'bottom';
+  hasCamera?: boolean;
+}
+
+/** The palette of a window with room for it, beside or under the question. */
 export function PalettePanel({
-  hasCamera,
-}: {
-  hasCamera: boolean;
-}): ReactElement {
+  position,
+  hasCamera = false,
+}: PalettePanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const goToQuestion = useAttempt(state => state.goToQuestion);
+  const isHorizontal = position === 'bottom';
   return (
     <View
       role="navigation"
       aria-label={t('attempt.palette.title')}
-      style={styles.panel}
+      style={[styles.panel, styles[position]]}
     >
       <View style={styles.summary}>
         {hasCamera && <CameraPreview style={styles.camera} />}
-        <PaletteLegend />
+        <PaletteLegend isHorizontal={isHorizontal} />
         <Divider />
       </View>
       <SelectionScrollView contentContainerStyle={styles.grid}>
-        <PaletteGrid onSelect={goToQuestion} />
-      </SelectionScrollView>
-    </View>
-  );
-}
-
-/** The palette of a portrait tablet, under the question. */
-export function PaletteDock(): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const goToQuestion = useAttempt(state => state.goToQuestion);
-  return (
-    <View
-      role="navigation"
-      aria-label={t('attempt.palette.title')}
-      style={styles.dock}
-    >
-      <View style={styles.dockLegend}>
-        <PaletteLegend isHorizontal />
-        <Divider />
-      </View>
-      <SelectionScrollView contentContainerStyle={styles.grid}>
-        <PaletteGrid isHorizontal onSelect={goToQuestion} />
+        <PaletteGrid isHorizontal={isHorizontal} onSelect={goToQuestion} />
       </SelectionScrollView>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: {
-    width: 344,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  summary: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.xl,
-  },
-  dock: {
-    maxHeight: '32%',
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  dockLegend: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.lg,
-  },
+  panel: { borderColor: colors.border, backgroundColor: colors.surface },
+  side: { width: 344, paddingTop: spacing.xl, borderLeftWidth: 1 },
+  bottom: { maxHeight: '32%', paddingTop: spacing.lg, borderTopWidth: 1 },
+  summary: { gap: spacing.lg, paddingHorizontal: spacing.xl },
   camera: { height: 140, borderRadius: radius.control },
   grid: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
 }));

@@ -10,7 +10,8 @@ import { ExamProctoring } from '../proctoring/ExamProctoring';
 import { AnswerProgress } from './AnswerProgress';
 import { CurrentQuestion } from './CurrentQuestion';
 import { ExamExitGuard, MockExitGuard } from './ExitGuards';
-import { PaletteDock, PalettePanel } from './PalettePanel';
+import { PalettePanel } from './PalettePanel';
+import { PaletteSheet } from './PaletteSheet';
 import { PlayerControls } from './PlayerControls';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerShortcuts } from './PlayerShortcuts';
@@ -23,12 +24,14 @@ interface PlayerProps {
 }
 
 interface PlayerContentProps extends PlayerProps {
+  onOpenPalette?: () => void;
   onSubmit: () => void;
 }
 
 function PlayerContent({
   attempt,
   paper,
+  onOpenPalette,
   onSubmit,
 }: PlayerContentProps): ReactElement {
   const styles = useStyles();
@@ -53,7 +56,7 @@ function PlayerContent({
             <SaveAlerts fallback={<AnswerProgress />} />
           </View>
           <CurrentQuestion paper={paper} contentStyle={columnStyle} />
-          {isPortraitTablet && <PaletteDock />}
+          {isPortraitTablet && <PalettePanel position="bottom" />}
           <View
             style={[
               columnStyle,
@@ -63,16 +66,18 @@ function PlayerContent({
             ]}
           >
             <PlayerShortcuts onSubmit={onSubmit} />
-            <PlayerControls kind={attempt.kind} onSubmit={onSubmit} />
+            <PlayerControls onOpenPalette={onOpenPalette} onSubmit={onSubmit} />
           </View>
         </View>
-        {isWide && <PalettePanel hasCamera={attempt.proctored} />}
+        {isWide && (
+          <PalettePanel position="side" hasCamera={attempt.proctored} />
+        )}
       </View>
     </>
   );
 }
 
-// Opening the submit dialog must not wait for a render of the question.
+// Opening the palette or the submit dialog must not wait for a render of the question.
 const MemoizedPlayerContent = memo(PlayerContent);
 
 /** Subscribes to neither the time nor the answers: each part reads what it shows. */
@@ -80,26 +85,46 @@ export function Player({ attempt, paper }: PlayerProps): ReactElement {
   const styles = useStyles();
   const { top, right, left } = useSafeAreaInsets();
   const submitAttempt = useAttempt(state => state.submitAttempt);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const requestSubmit = useCallback(() => setIsConfirming(true), []);
+  const { isWide, isPortraitTablet } = useBreakpoint();
+  const [dialogName, setDialogName] = useState<'palette' | 'submit' | null>(
+    null,
+  );
+  const openPalette = useCallback(() => setDialogName('palette'), []);
+  const requestSubmit = useCallback(() => setDialogName('submit'), []);
+  const closeDialog = useCallback(() => setDialogName(null), []);
+  const hasPaletteSheet = !isWide && !isPortraitTablet;
+  const isPaletteOpen = hasPaletteSheet && dialogName === 'palette';
   useScreenProtection(attempt.kind === 'exam');
 
   return (
-    <View
-      role="main"
-      style={[
-        styles.screen,
-        { paddingTop: top, paddingRight: right, paddingLeft: left },
-      ]}
-    >
-      <MemoizedPlayerContent
-        attempt={attempt}
-        paper={paper}
-        onSubmit={requestSubmit}
-      />
+    <View role="main" style={styles.screen}>
+      <View
+        collapsable={false}
+        aria-hidden={isPaletteOpen}
+        inert={isPaletteOpen}
+        style={[
+          styles.fill,
+          { paddingTop: top, paddingRight: right, paddingLeft: left },
+        ]}
+      >
+        <MemoizedPlayerContent
+          attempt={attempt}
+          paper={paper}
+          onOpenPalette={hasPaletteSheet ? openPalette : undefined}
+          onSubmit={requestSubmit}
+        />
+      </View>
+      {hasPaletteSheet && (
+        <PaletteSheet
+          isVisible={isPaletteOpen}
+          kind={attempt.kind}
+          onClose={closeDialog}
+          onSubmit={requestSubmit}
+        />
+      )}
       <SubmitDialog
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        isVisible={dialogName === 'submit'}
+        onClose={closeDialog}
         kind={attempt.kind}
       />
       {attempt.kind === 'exam' ? (

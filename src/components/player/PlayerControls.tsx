@@ -3,24 +3,23 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eraser from 'lucide-react-native/icons/eraser';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
-import type { LocalAttempt } from '../../services/attempts/types';
 import { sizes, spacing, useBreakpoint } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { IconButton } from '../IconButton';
-import { PaletteButton } from './PaletteButton';
 import {
   selectIsCurrentAnswered,
   selectIsCurrentMarked,
 } from './questionStatus';
 import { useDeferredAttempt } from './useDeferredAttempt';
-import { useMoveBy } from './useMoveBy';
 
 interface PlayerControlsProps {
-  kind: LocalAttempt['kind'];
+  /** Omitted where the palette is always visible. */
+  onOpenPalette?: () => void;
   onSubmit: () => void;
 }
 
@@ -65,7 +64,7 @@ function ClearButton(): ReactElement {
 }
 
 function NavigationButtons({
-  kind,
+  onOpenPalette,
   onSubmit,
 }: PlayerControlsProps): ReactElement {
   const { t } = useTranslation();
@@ -74,7 +73,7 @@ function NavigationButtons({
   const isLast = useAttempt(
     state => state.currentIndex === state.questions.length - 1,
   );
-  const moveBy = useMoveBy();
+  const moveBy = useAttempt(state => state.moveBy);
   const buttonStyle = isMedium ? styles.wideButton : styles.fill;
   const previous = {
     label: t('common.previous'),
@@ -93,7 +92,15 @@ function NavigationButtons({
       ) : (
         <Button {...previous} variant="secondary" style={buttonStyle} />
       )}
-      <PaletteButton kind={kind} onSubmit={onSubmit} />
+      {onOpenPalette && (
+        <IconButton
+          icon={LayoutGrid}
+          label={t('attempt.palette.title')}
+          variant="outlined"
+          onPress={onOpenPalette}
+          style={styles.squareButton}
+        />
+      )}
       <Button
         label={t(isLast ? 'attempt.player.finish' : 'common.next')}
         trailingIcon={isLast ? undefined : ChevronRight}

@@ -4,7 +4,6 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useBreakpoint } from '../../theme';
 import { OPTION_LETTERS } from '../questions/OptionButton';
 import { KeyboardShortcuts } from './KeyboardShortcuts';
-import { useMoveBy } from './useMoveBy';
 
 export function PlayerShortcuts({
   onSubmit,
@@ -19,7 +18,7 @@ export function PlayerShortcuts({
   const chooseOption = useAttempt(state => state.chooseOption);
   const clearAnswer = useAttempt(state => state.clearAnswer);
   const toggleMarkForReview = useAttempt(state => state.toggleMarkForReview);
-  const moveBy = useMoveBy();
+  const moveBy = useAttempt(state => state.moveBy);
   const letters = OPTION_LETTERS.slice(0, optionCount);
   return (
     <KeyboardShortcuts

@@ -1,0 +1,44 @@
+import { listAxeViolations } from '../support/axe.ts';
+import { clickButton, getButton } from '../support/pageSteps.ts';
+import { expect, test } from './playerTest.ts';
+
+test('Tab skips the closed palette', async ({ exam: _exam, page }) => {
+  await getButton(page, 'Next').press('Tab');
+
+  await expect(page.locator('[role="dialog"]:focus-within')).toHaveCount(0);
+});
+
+test.describe('an open palette', () => {
+  test.beforeEach(async ({ exam: _exam, page }) => {
+    await getButton(page, 'All questions').press('Enter');
+    await expect(page.getByRole('dialog')).toBeFocused();
+  });
+
+  test('keeps the keyboard away from the question', async ({ exam, page }) => {
+    await page.keyboard.press('a');
+    await page.keyboard.press('Shift+Tab');
+    await expect(page.locator('[aria-hidden="true"]:focus-within')).toHaveCount(
+      0,
+    );
+    await clickButton(page, 'Question 2, Not visited');
+    await page.keyboard.press('b');
+
+    await expect.poll(exam.getStoredChoices).toEqual([1]);
+  });
+
+  test('returns the focus to its button on Escape', async ({ page }) => {
+    await page.keyboard.press('Escape');
+
+    await expect(getButton(page, 'All questions')).toBeFocused();
+  });
+
+  test('closes on a click above it', async ({ page }) => {
+    await page.mouse.click(20, 20);
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
+  test('has no accessibility violation', async ({ page }) => {
+    expect(await listAxeViolations(page)).toEqual([]);
+  });
+});
