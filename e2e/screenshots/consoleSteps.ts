@@ -33,12 +33,6 @@ export const reopenAccountMenuOnResize: Step = ({ page }) =>
     ).observe(document.body, { childList: true, subtree: true }),
   );
 
-/** `openPath` waits for a landmark, which the start-up loader precedes. */
-export const openStartupLoader: Step = async ({ page }) => {
-  await page.goto('/admin/');
-  await page.getByRole('progressbar').waitFor();
-};
-
 export const waitForAlert: Step = ({ page }) =>
   page.getByRole('alert').first().waitFor();
 

@@ -1,13 +1,22 @@
-import { Center, Container, Loader, Stack } from '@mantine/core';
+import { Container, Loader, Stack, VisuallyHidden } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Logo } from '../components/Logo';
 import { RouteErrorPage } from '../components/MessagePages';
 
 export function StartupLoader(): ReactElement {
   return (
-    <Center h="100dvh">
-      <Loader role="progressbar" aria-label="Loading" />
-    </Center>
+    <Stack
+      component="main"
+      h="100dvh"
+      align="center"
+      justify="center"
+      gap="lg"
+      bg="var(--padak-page-gradient)"
+    >
+      <VisuallyHidden component="h1">Loading</VisuallyHidden>
+      <Logo size={56} />
+      <Loader role="progressbar" aria-label="Loading" size={28} />
+    </Stack>
   );
 }
 

@@ -1,6 +1,6 @@
 import { Group, Paper, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import medalUrl from '../../assets/medal.svg';
+import { AppIcon } from '../../components/Logo';
 import { SectionCard } from '../../components/SectionCard';
 import { hasText, type NoticeValues } from './noticeValues';
 
@@ -38,7 +38,7 @@ export function NoticePreview({
       <Stack gap="sm" style={{ overflowWrap: 'anywhere' }}>
         <Paper p="sm" radius="lg" bg="var(--padak-muted-surface)">
           <Group gap="sm" wrap="nowrap" align="flex-start">
-            <img src={medalUrl} alt="" width={32} height={32} />
+            <AppIcon size={32} />
             <div>
               <Text size="xs" c="dimmed">
                 Padak · now
