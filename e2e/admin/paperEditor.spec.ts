@@ -335,3 +335,23 @@ test('a deleted draft leaves the list', async ({ page, server }) => {
 
   await expect(page.getByText('No papers yet')).toBeVisible();
 });
+
+test('a menu with a long section name fits a narrow screen', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 320, height: 1200 });
+  await openPaper(page, server, {
+    sections: [
+      { questions: 1 },
+      {
+        name: 'Reading Comprehension and Everyday Mathematical Reasoning',
+        questions: 1,
+      },
+    ],
+  });
+
+  await clickButton(page, 'More question actions');
+
+  await expect(page.getByRole('menu')).toBeInViewport({ ratio: 1 });
+});

@@ -67,3 +67,17 @@ test('a narrow screen reaches the sections through a menu', async ({
 
   await expect(getSideBar(page)).toBeHidden();
 });
+
+test('the account menu stays in view in a short window', async ({
+  page,
+  signInStaff,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 500 });
+  await signInStaff();
+
+  await page.goto('/admin/');
+
+  await expect(
+    getSideBar(page).getByRole('button', { name: 'Kavita Menon' }),
+  ).toBeInViewport({ ratio: 1 });
+});

@@ -13,7 +13,20 @@
   height: 100dvh;
   padding: var(--mantine-spacing-md) var(--mantine-spacing-sm)
     var(--mantine-spacing-sm);
+}
+
+/* Only the links scroll, so the account menu stays in view. The padding holds their focus ring. */
+.links {
+  flex: 1;
+  margin: -0.25rem;
+  padding: 0.25rem;
   overflow-y: auto;
+  scrollbar-width: thin;
+  /* A shadow marks hidden links. The first layer covers it at the end of the scroll. */
+  background:
+    linear-gradient(var(--padak-rail) 0 0) bottom / 100% 1.25rem no-repeat local,
+    linear-gradient(to top, var(--padak-rail-hover), transparent) bottom / 100%
+      1.25rem no-repeat;
 }
 
 .entry {

@@ -14,7 +14,7 @@ export function SideBar({ onNavigate }: { onNavigate?(): void }): ReactElement {
       <Box px={6} pb={4}>
         <Logo />
       </Box>
-      <Stack gap={4} flex={1}>
+      <Stack gap={4} className={classes.links}>
         {SECTIONS.filter(section => section.roles.includes(role)).map(
           ({ path, label, icon: Icon }) => (
             <UnstyledButton

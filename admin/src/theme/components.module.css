@@ -30,6 +30,11 @@
   opacity: 1;
 }
 
+/* Mantine gives enabled and disabled inputs the same dark background. */
+:global([data-mantine-color-scheme='dark']) .input:disabled {
+  background-color: transparent;
+}
+
 .inputLabel {
   margin-bottom: 0.25rem;
 }
@@ -37,6 +42,20 @@
 .inputNote {
   font-size: var(--mantine-font-size-xs);
   line-height: 1.4;
+}
+
+:global([data-mantine-color-scheme='dark']) .modalContent {
+  border: 1px solid var(--mantine-color-default-border);
+}
+
+.menuDropdown {
+  max-width: calc(100vw - 0.625rem);
+}
+
+/* A disabled item's text gives the reason, so it stays legible. */
+.menuItem:disabled {
+  color: var(--mantine-color-dimmed);
+  opacity: 1;
 }
 
 .modalTitle {
@@ -78,10 +97,42 @@
   border-color: var(--mantine-color-gray-5);
 }
 
+/* Mantine's track is under 3:1 on a card when off, and the same in both states when disabled. */
+.switchTrack {
+  --switch-bg: var(--mantine-color-gray-5);
+
+  outline-color: var(--padak-focus-ring);
+}
+
+:checked + .switchTrack {
+  --switch-bg: var(--mantine-primary-color-filled);
+}
+
+:disabled + .switchTrack {
+  opacity: 0.5;
+}
+
+.switchThumb {
+  background-color: var(--mantine-color-white);
+}
+
+.switchLabel[data-disabled] {
+  color: var(--mantine-color-dimmed);
+}
+
 @media (width < 36em) {
+  .tabSection {
+    margin-inline-start: 0.25rem;
+  }
+
   .tab[data-variant='default'] {
     flex-grow: 1;
+    justify-content: center;
     padding-inline: 0.125rem;
+  }
+
+  .tabLabel {
+    flex: none;
   }
 
   .segmentLabel {

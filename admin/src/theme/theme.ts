@@ -78,18 +78,34 @@ export const theme = createTheme({
         // The default portal is outside every landmark.
         portalProps: { target: 'main' },
       },
+      classNames: { dropdown: classes.menuDropdown, item: classes.menuItem },
     },
     Modal: {
       defaultProps: { centered: true, radius: 'lg', padding: 'lg' },
-      classNames: { title: classes.modalTitle },
+      classNames: { content: classes.modalContent, title: classes.modalTitle },
     },
     Radio: { classNames: { radio: classes.choice } },
     SegmentedControl: { classNames: { label: classes.segmentLabel } },
+    Switch: {
+      defaultProps: { withThumbIndicator: false },
+      classNames: {
+        track: classes.switchTrack,
+        thumb: classes.switchThumb,
+        label: classes.switchLabel,
+      },
+    },
     Table: {
       defaultProps: { verticalSpacing: 10, horizontalSpacing: 'md' },
       classNames: { thead: classes.tableHeader },
     },
-    Tabs: { classNames: { list: classes.tabList, tab: classes.tab } },
+    Tabs: {
+      classNames: {
+        list: classes.tabList,
+        tab: classes.tab,
+        tabLabel: classes.tabLabel,
+        tabSection: classes.tabSection,
+      },
+    },
     Text: { defaultProps: { size: 'sm' } },
     Tooltip: {
       defaultProps: {
