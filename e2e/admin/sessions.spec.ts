@@ -74,7 +74,7 @@ test('results before the last deadline are refused beside their field', async ({
 
   await expect(resultsField).toBeFocused();
   await expect(resultsField).toHaveAccessibleDescription(
-    /Choose a time after Sun 17 Jan 2027, 11:17 am IST/,
+    'Choose a time after Sun 17 Jan 2027, 11:17 am IST. Sun 17 Jan 2027, 11:00 am IST',
   );
 });
 

@@ -54,7 +54,7 @@ test('a class correction appears in the audit log with its reason', async ({
   await page.getByRole('link', { name: 'History' }).click();
 
   await expect(page.getByRole('row', { name: 'Kavita Menon' })).toContainText(
-    /Corrected a student’s class.*Ananya Rao · Class 7.*The school confirmed it/,
+    /Corrected a student’s class.*Ananya Rao\s· Class\s7.*The school confirmed it/,
   );
 });
 

@@ -1,3 +1,4 @@
+import { preventWrapping } from './formatText';
 import type { Option } from './options';
 
 export function listClassLevels(minClass = 1, maxClass = 10): number[] {
@@ -27,4 +28,9 @@ export function formatClassRange({
   return minClass === maxClass
     ? `Class ${minClass}`
     : `Class ${minClass}–${maxClass}`;
+}
+
+/** "Class 6", on one line. */
+export function formatClassLevel(classLevel: number): string {
+  return preventWrapping(`Class ${classLevel}`);
 }

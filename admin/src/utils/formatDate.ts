@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import utc from 'dayjs/plugin/utc';
+import { preventWrapping } from './formatText';
 
 dayjs.extend(utc);
 // Deadlines are counted in days, so no distance is rounded to months or years.
@@ -29,7 +30,7 @@ function formatInIst(instant: Instant, template: string): string {
 
 /** "17 Jan 2027" */
 export function formatDate(instant: Instant): string {
-  return formatInIst(instant, 'D MMM YYYY');
+  return preventWrapping(formatInIst(instant, 'D MMM YYYY'));
 }
 
 /** "10:00 am", in IST but unlabelled: the text around it names the zone. */
@@ -37,17 +38,21 @@ export function formatTime(
   instant: Instant,
   { hasSeconds = false } = {},
 ): string {
-  return formatInIst(instant, hasSeconds ? 'h:mm:ss a' : 'h:mm a');
+  return preventWrapping(
+    formatInIst(instant, hasSeconds ? 'h:mm:ss a' : 'h:mm a'),
+  );
 }
 
 /** "Sun 17 Jan 2027, 10:00 am IST" */
 export function formatDateTime(instant: Instant): string {
-  return formatInIst(instant, 'ddd D MMM YYYY, h:mm a [IST]');
+  return ['ddd D MMM YYYY', 'h:mm a [IST]']
+    .map(template => preventWrapping(formatInIst(instant, template)))
+    .join(', ');
 }
 
 /** "in 9 days", "5 minutes ago" */
 export function formatRelativeTime(instant: Instant, now: Instant): string {
-  return dayjs(instant).from(now);
+  return preventWrapping(dayjs(instant).from(now));
 }
 
 /** Returns the IST wall-clock time in the format of a datetime-local input. */

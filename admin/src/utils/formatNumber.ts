@@ -12,7 +12,7 @@ export function formatCount(
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)}\u00a0${count === 1 ? singular : plural}`;
 }
 
 /** `fraction` is in 0..1. */

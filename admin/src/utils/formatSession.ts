@@ -1,3 +1,4 @@
+import { formatClassLevel } from './classLevels';
 import { formatDate } from './formatDate';
 import { joinParts } from './formatText';
 
@@ -6,5 +7,9 @@ export function formatSession(
   examTitle: string,
   { classLevel, startsAt }: { classLevel: number; startsAt: string },
 ): string {
-  return joinParts(examTitle, `Class ${classLevel}`, formatDate(startsAt));
+  return joinParts(
+    examTitle,
+    formatClassLevel(classLevel),
+    formatDate(startsAt),
+  );
 }

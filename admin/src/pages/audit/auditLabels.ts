@@ -1,4 +1,5 @@
 import type { Schemas } from '../../api/types';
+import { formatClassLevel } from '../../utils/classLevels';
 import { formatDateTime } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 import { capitalizeText, joinParts } from '../../utils/formatText';
@@ -144,7 +145,7 @@ export function describeTarget({ student, details }: AuditEntry): string {
   return joinParts(
     student?.name,
     ...[title, email, role].filter(value => typeof value === 'string'),
-    typeof classLevel === 'number' && `Class ${classLevel}`,
+    typeof classLevel === 'number' && formatClassLevel(classLevel),
     typeof questionNumber === 'number' && `Question ${questionNumber}`,
     typeof questionCount === 'number' && formatCount(questionCount, 'question'),
     typeof minutes === 'number' && `${minutes} min`,

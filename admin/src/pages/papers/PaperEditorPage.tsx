@@ -6,6 +6,7 @@ import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { PageQueryView } from '../../components/QueryView';
 import { useRouteParam } from '../../hooks/useRouteParam';
+import { formatClassLevel } from '../../utils/classLevels';
 import { formatDate } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
@@ -37,7 +38,7 @@ function PaperEditor({ paper }: { paper: Paper }): ReactElement {
       parent={{ label: 'Papers', to: '/papers' }}
       subtitle={joinParts(
         paper.examTitle,
-        `Class ${paper.classLevel}`,
+        formatClassLevel(paper.classLevel),
         KIND_LABELS[paper.kind],
         formatCount(paper.questionCount, 'question'),
         formatCount(paper.maxScore, 'mark'),

@@ -21,6 +21,7 @@ import { Page } from '../../components/Page';
 import { PagedTable } from '../../components/PagedTable';
 import { usePaging } from '../../hooks/usePaging';
 import { hasActiveFilter } from '../../hooks/useUrlFilters';
+import { formatClassLevel } from '../../utils/classLevels';
 import { formatDate } from '../../utils/formatDate';
 import { formatNumber } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
@@ -33,18 +34,21 @@ const COLUMNS: Column<Schemas['AdminPaperSummary']>[] = [
   {
     header: 'Paper',
     kind: 'title',
-    width: '34%',
+    width: '38%',
     render: paper => (
       <ExamLabel
         examCode={paper.examCode}
         title={paper.title}
-        subtitle={joinParts(paper.examTitle, `Class ${paper.classLevel}`)}
+        subtitle={joinParts(
+          paper.examTitle,
+          formatClassLevel(paper.classLevel),
+        )}
       />
     ),
   },
   {
     header: 'Type',
-    width: 120,
+    width: 116,
     render: paper => (
       <CellText
         primary={KIND_LABELS[paper.kind]}
@@ -65,7 +69,6 @@ const COLUMNS: Column<Schemas['AdminPaperSummary']>[] = [
   { header: 'Status', render: paper => <PaperStatusBadge paper={paper} /> },
   {
     header: 'Created',
-    width: 130,
     render: paper => formatDate(paper.createdAt),
   },
 ];

@@ -11,6 +11,7 @@ import { Page } from '../../components/Page';
 import { PagedTable } from '../../components/PagedTable';
 import { PublicationBadge } from '../../components/PublicationBadge';
 import { usePaging } from '../../hooks/usePaging';
+import { formatClassLevel } from '../../utils/classLevels';
 import { formatDate } from '../../utils/formatDate';
 import { formatNumber } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
@@ -24,7 +25,7 @@ const COLUMNS: Column<Schemas['ReviewSession']>[] = [
         examCode={examCode}
         title={examTitle}
         subtitle={joinParts(
-          `Class ${classLevel}`,
+          formatClassLevel(classLevel),
           formatDate(startsAt),
           !proctored && 'Unproctored',
         )}

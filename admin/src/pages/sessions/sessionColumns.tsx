@@ -7,6 +7,7 @@ import {
   StatusBadge,
   type StatusAppearance,
 } from '../../components/StatusBadge';
+import { formatClassLevel } from '../../utils/classLevels';
 import { formatNumber } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
 
@@ -26,7 +27,10 @@ export const examColumn: SessionColumn = {
     <ExamLabel
       examCode={exam.code}
       title={exam.title}
-      subtitle={joinParts(`Class ${classLevel}`, !proctored && 'Unproctored')}
+      subtitle={joinParts(
+        formatClassLevel(classLevel),
+        !proctored && 'Unproctored',
+      )}
     />
   ),
 };

@@ -10,6 +10,7 @@ import {
   StatusBadge,
   type StatusAppearance,
 } from '../../components/StatusBadge';
+import { formatClassLevel } from '../../utils/classLevels';
 import { formatDate } from '../../utils/formatDate';
 import { joinParts } from '../../utils/formatText';
 
@@ -32,7 +33,10 @@ function listColumns(studentId: string): Column<Enrolment>[] {
         <ExamLabel
           examCode={examCode}
           title={examTitle}
-          subtitle={joinParts(`Class ${classLevel}`, formatDate(startsAt))}
+          subtitle={joinParts(
+            formatClassLevel(classLevel),
+            formatDate(startsAt),
+          )}
         />
       ),
     },
@@ -49,6 +53,7 @@ function listColumns(studentId: string): Column<Enrolment>[] {
             <Button
               component={Link}
               to={`/proctoring/${sessionId}?attemptId=${attemptId}`}
+              flex="none"
               variant="default"
               size="xs"
             >
@@ -58,6 +63,7 @@ function listColumns(studentId: string): Column<Enrolment>[] {
           <Button
             component={Link}
             to={`/monitor/${sessionId}?search=${studentId}`}
+            flex="none"
             variant="default"
             size="xs"
           >
