@@ -20,7 +20,8 @@
   overflow-wrap: anywhere;
 }
 
-.cell[data-kind='actions'] {
+.cell[data-kind='actions'],
+.cell[data-kind='menu'] {
   text-align: right;
 }
 
@@ -81,6 +82,12 @@
     display: block;
   }
 
+  /* Separates the first row from a toolbar, as the header does on a wide screen. */
+  .scroller:not(:first-child) .stackingTable {
+    margin-top: var(--mantine-spacing-xs);
+    border-top: 1px solid var(--table-border-color);
+  }
+
   .stackingTable thead,
   .stackingTable .cell:empty {
     display: none;
@@ -102,7 +109,13 @@
 
   .stackingTable .cell[data-kind='title'] {
     order: -2;
-    flex-basis: 100%;
+    flex-basis: calc(100% - 3rem);
+    min-width: 0;
+  }
+
+  .stackingTable .cell[data-kind='menu'] {
+    flex: none;
+    order: -2;
   }
 
   .stackingTable .cell[data-kind='text'] {
@@ -116,7 +129,12 @@
     text-align: right;
   }
 
-  .stackingTable .cell:not([data-kind='title'], [data-kind='actions'])::before {
+  .stackingTable
+    .cell:not(
+      [data-kind='title'],
+      [data-kind='actions'],
+      [data-kind='menu']
+    )::before {
     content: attr(data-header);
     display: block;
     color: var(--mantine-color-dimmed);

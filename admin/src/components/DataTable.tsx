@@ -7,9 +7,9 @@ export interface Column<Row> {
   header: string;
   /**
    * On a narrow screen a row is stacked: `title` and then `text` take a line each, and the other cells share lines.
-   * The header of `actions` is for screen readers only.
+   * A `menu` stays beside the title. The headers of `actions` and `menu` are for screen readers only.
    */
-  kind?: 'title' | 'text' | 'actions';
+  kind?: 'title' | 'text' | 'actions' | 'menu';
   align?: 'right';
   width?: number | string;
   render(row: Row): ReactNode;
@@ -58,7 +58,7 @@ export function DataTable<Row>({
                 mod={{ align }}
                 w={width}
               >
-                {kind === 'actions' ? (
+                {kind === 'actions' || kind === 'menu' ? (
                   <VisuallyHidden>{header}</VisuallyHidden>
                 ) : (
                   header

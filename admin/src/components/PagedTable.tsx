@@ -28,7 +28,11 @@ export function PagedTable<Row>({
 }: PagedTableProps<Row>): ReactElement {
   const nextCursor = query.data?.nextCursor;
   return (
-    <Card padding={0} aria-busy={query.isPlaceholderData}>
+    <Card
+      padding={0}
+      className={classes.card}
+      aria-busy={query.isPlaceholderData}
+    >
       {toolbar && (
         <Group gap="xs" p="md" pb="xs" className={classes.toolbar}>
           {toolbar}

@@ -37,13 +37,16 @@ const scopeColumn: Column<DeletionRequest> = {
 
 const requestedColumn: Column<DeletionRequest> = {
   header: 'Requested',
-  width: 130,
   render: request => formatDate(request.requestedAt),
 };
 
 /** A closed request names nobody. */
 export const CLOSED_REQUEST_COLUMNS: Column<DeletionRequest>[] = [
-  scopeColumn,
+  {
+    ...scopeColumn,
+    kind: 'title',
+    render: request => <b>{scopeColumn.render(request)}</b>,
+  },
   requestedColumn,
   { header: 'Due', render: request => formatDate(request.dueAt) },
   {

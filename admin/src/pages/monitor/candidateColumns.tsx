@@ -15,7 +15,7 @@ type CandidateColumn = Column<Schemas['Candidate']>;
 
 const endColumn: CandidateColumn = {
   header: 'End (IST)',
-  width: 130,
+  width: 112,
   render: ({ status, deadline, submittedAt, submitReason, extraMinutes }) => {
     const endsAt = submittedAt ?? deadline;
     return (
@@ -72,6 +72,7 @@ export function listCandidateColumns(sessionId: string): CandidateColumn[] {
     },
     {
       header: 'Last seen (IST)',
+      width: 128,
       render: ({ lastSeenAt, deviceModel }) => (
         <CellText
           primary={lastSeenAt ? formatTime(lastSeenAt) : '–'}

@@ -4,6 +4,13 @@
   gap: var(--mantine-spacing-sm);
 }
 
+/* A full queue would push the selected attempt out of view. */
+@media (width < 48em) {
+  .layout > :first-child:not(:last-child) [role='group'] {
+    max-height: 16rem;
+  }
+}
+
 @media (min-width: 48em) {
   .layout:has(> :nth-child(2)) {
     grid-template-columns: 21rem minmax(0, 1fr);

@@ -46,12 +46,11 @@ const COLUMNS: Column<Schemas['StaffMember']>[] = [
   { header: 'Status', render: member => <MemberStatus member={member} /> },
   {
     header: 'Added',
-    width: 130,
     render: member => formatDate(member.createdAt),
   },
   {
     header: 'Actions',
-    kind: 'actions',
+    kind: 'menu',
     render: member => <StaffMemberMenu member={member} />,
   },
 ];

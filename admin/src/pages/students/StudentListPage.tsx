@@ -45,13 +45,14 @@ const COLUMNS: Column<Schemas['AdminStudentSummary']>[] = [
   },
   {
     header: 'Joined',
-    width: 160,
-    render: student =>
-      student.deletionRequestId ? (
-        <Badge color="red">Deletion pending</Badge>
-      ) : (
-        formatDate(student.createdAt)
-      ),
+    render: ({ createdAt, deletionRequestId }) => (
+      <CellText
+        primary={formatDate(createdAt)}
+        secondary={
+          deletionRequestId && <Badge color="red">Deletion pending</Badge>
+        }
+      />
+    ),
   },
 ];
 

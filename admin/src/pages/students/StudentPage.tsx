@@ -95,12 +95,12 @@ export function StudentPage(): ReactElement {
             </Callout>
           )}
           <Grid>
-            <Grid.Col span={{ base: 12, lg: 4.8 }}>
+            <Grid.Col span={{ base: 12, lg: 4.8 }} display="grid">
               <SectionCard title="Profile">
                 <DetailList details={listProfileDetails(student)} />
               </SectionCard>
             </Grid.Col>
-            <Grid.Col span={{ base: 12, lg: 7.2 }}>
+            <Grid.Col span={{ base: 12, lg: 7.2 }} display="grid">
               <SectionCard title="Exams">
                 <EnrolmentTable student={student} />
               </SectionCard>
