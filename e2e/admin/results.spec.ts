@@ -60,6 +60,33 @@ test('an ended session is previewed when it is opened', async ({
   ).toBeVisible();
 });
 
+test('a running session is previewed on request', async ({ page, server }) => {
+  await page.goto(resultsPath);
+
+  await clickButton(page, 'Calculate a preview');
+  await expect(page.getByText('Calculating the preview…')).toBeVisible();
+  await server.runJobs();
+
+  await expect(getStatValue(page, 'Average')).toHaveText('2');
+});
+
+test('clearing the filters of the ranks lists every student', async ({
+  page,
+  server,
+}) => {
+  await openPublishedQuestions(page, server);
+  await page.getByRole('tab', { name: 'Ranks' }).click();
+  await page.getByLabel('Search by name').fill('nobody');
+
+  await clickButton(page, 'Clear filters');
+
+  await expect(page.getByRole('row')).toContainText([
+    'Student',
+    'Ananya Rao',
+    'Kabir Shah',
+  ]);
+});
+
 test('a key that the stronger students avoid is listed first, with a warning', async ({
   page,
   server,

@@ -32,7 +32,7 @@ export function Callout({
       title={title}
       p="sm"
     >
-      <Group justify="space-between" align="flex-start" gap="xs">
+      <Group justify="space-between" align="flex-start" gap="sm">
         <Box flex="1 1 12rem" miw={0}>
           {children}
         </Box>

@@ -1,5 +1,6 @@
 import {
   EmptyState as MantineEmptyState,
+  Group,
   type MantineColor,
 } from '@mantine/core';
 import type { LucideIcon } from 'lucide-react';
@@ -30,12 +31,13 @@ export function EmptyState({
       maw={440}
       mx="auto"
       px="md"
-      py={48}
+      py={{ base: 'lg', xs: 48 }}
+      styles={{ description: { textWrap: 'balance' } }}
     >
       {action && (
-        <MantineEmptyState.Actions style={{ justifyContent: 'center' }}>
+        <Group justify="center" gap="xs" mt="xs">
           {action}
-        </MantineEmptyState.Actions>
+        </Group>
       )}
     </MantineEmptyState>
   );

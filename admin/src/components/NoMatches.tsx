@@ -10,7 +10,7 @@ export function NoMatches({ title }: { title: string }): ReactElement {
     <EmptyState
       icon={SearchX}
       title={title}
-      message="Try a shorter search, or fewer filters."
+      message="Change the filters, or clear them to see the whole list."
       action={
         <Button component={Link} to="." replace variant="default">
           Clear filters

@@ -1,4 +1,4 @@
-import { Button, Card } from '@mantine/core';
+import { Button, Card, type ButtonProps } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CloudOff, SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,11 +15,13 @@ interface FailedQueryProps {
   query: UseQueryResult<unknown, unknown>;
 }
 
-function RetryButton({ query }: FailedQueryProps): ReactElement {
+function RetryButton({
+  query,
+  ...buttonProps
+}: FailedQueryProps & ButtonProps): ReactElement {
   return (
     <Button
-      variant="default"
-      size="xs"
+      {...buttonProps}
       loading={query.isFetching}
       onClick={() => query.refetch()}
     >
@@ -68,7 +70,10 @@ export function QueryView<Data>({
     return (
       <>
         {query.isError && (
-          <Callout tone="warning" action={<RetryButton query={query} />}>
+          <Callout
+            tone="warning"
+            action={<RetryButton query={query} variant="default" size="xs" />}
+          >
             Not updated since {formatTime(query.dataUpdatedAt)} IST.{' '}
             {getProblemMessage(query.error)}
           </Callout>

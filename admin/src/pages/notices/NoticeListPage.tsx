@@ -116,6 +116,13 @@ export function NoticeListPage(): ReactElement {
             icon={Megaphone}
             title="No notices yet"
             message={SOURCES[source].emptyMessage}
+            action={
+              source === 'staff' && (
+                <Button component={Link} to="/notices/new">
+                  Write the first notice
+                </Button>
+              )
+            }
           />
         }
       />

@@ -1,8 +1,11 @@
+import { Button, Card } from '@mantine/core';
+import { Lock } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { useSearchParams } from 'react-router';
-import { Callout } from '../../components/Callout';
+import { Link, useSearchParams } from 'react-router';
+import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { PageQueryView } from '../../components/QueryView';
+import { formatClassLevel } from '../../utils/classLevels';
 import { joinParts } from '../../utils/formatText';
 import { ImportWizard } from './import/ImportWizard';
 import { usePaper } from './paperQueries';
@@ -17,15 +20,23 @@ function ExistingPaperImport({ paperId }: { paperId: string }): ReactElement {
           subtitle={joinParts(
             `Into ${paper.title}`,
             paper.examTitle,
-            `Class ${paper.classLevel}`,
+            formatClassLevel(paper.classLevel),
           )}
           parent={{ label: paper.title, to: `/papers/${paper.id}` }}
         >
           {paper.frozenAt ? (
-            <Callout tone="info">
-              A student has attempted this paper, so no questions can be added.
-              Duplicate it to make a new version.
-            </Callout>
+            <Card>
+              <EmptyState
+                icon={Lock}
+                title="This paper is frozen"
+                message="A student has attempted it, so no questions can be added. Duplicate it to make a new version."
+                action={
+                  <Button component={Link} to={`/papers/${paper.id}`}>
+                    Open the paper
+                  </Button>
+                }
+              />
+            </Card>
           ) : (
             <ImportWizard paperId={paper.id} />
           )}

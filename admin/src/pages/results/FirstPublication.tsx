@@ -35,6 +35,7 @@ export function FirstPublication({
     { onSuccess: setSessionResults, onError: notifyProblem },
   );
   const params = { path: { id } };
+  const isDue = now >= Date.parse(resultsAt);
 
   const actions = (
     <>
@@ -43,7 +44,7 @@ export function FirstPublication({
           Hold results…
         </Button>
       )}
-      {resultsHeld && now < Date.parse(resultsAt) && (
+      {resultsHeld && !isDue && (
         <Button
           variant="default"
           loading={releaseResults.isPending}
@@ -64,12 +65,17 @@ export function FirstPublication({
       title={
         resultsHeld
           ? 'Results are on hold'
-          : `Results publish ${formatRelativeTime(resultsAt, now)}`
+          : `Results publish ${isDue ? 'shortly' : formatRelativeTime(resultsAt, now)}`
       }
       message={
         <>
-          Scheduled for {formatDateTime(resultsAt)}.{' '}
-          <Anchor component={Link} to={`/sessions/${id}`} c="inherit">
+          {isDue ? 'Due since' : 'Scheduled for'} {formatDateTime(resultsAt)}.{' '}
+          <Anchor
+            component={Link}
+            to={`/sessions/${id}`}
+            c="inherit"
+            display="inline-block"
+          >
             Change the time
           </Anchor>
         </>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
 import { DataTable } from '../../components/DataTable';
 import { StatCard, StatGrid } from '../../components/StatCard';
+import { formatCount } from '../../utils/formatNumber';
 import { listItemColumns } from './itemColumns';
 import { describeCorrection, formatCoefficient } from './itemStatistics';
 import { KeyCorrectionDialog } from './KeyCorrectionDialog';
@@ -35,12 +36,14 @@ export function ItemAnalysisPanel({
           label="Keys to check"
           value={suspectedItems.length}
           color={suspectedItems.length > 0 ? 'red' : undefined}
-          hint="Listed first"
+          hint={
+            suspectedItems.length > 0 ? 'Listed first' : 'None looks doubtful'
+          }
         />
         <StatCard
           label="Keys corrected"
           value={questions.filter(describeCorrection).length}
-          hint={`Of ${questions.length} questions`}
+          hint={`Of ${formatCount(questions.length, 'question')}`}
         />
       </StatGrid>
       <Card padding={0}>

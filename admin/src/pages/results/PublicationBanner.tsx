@@ -37,7 +37,11 @@ export function PublicationBanner({
           </Title>
           <Text size="xs">{message}</Text>
         </Box>
-        {actions && <Group gap="xs">{actions}</Group>}
+        {actions && (
+          <Group gap="xs" w={{ base: '100%', xs: 'auto' }}>
+            {actions}
+          </Group>
+        )}
       </Group>
       {children}
     </Stack>

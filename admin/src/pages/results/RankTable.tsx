@@ -1,4 +1,4 @@
-import { Badge } from '@mantine/core';
+import { Badge, Button } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { SearchInput, SelectFilter } from '../../components/Filters';
 import { PagedTable } from '../../components/PagedTable';
 import { StudentLink } from '../../components/StudentLink';
 import { usePaging } from '../../hooks/usePaging';
-import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { hasActiveFilter, useUrlFilters } from '../../hooks/useUrlFilters';
 import { formatNumber, formatPercentile } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
 import { listKeys, listOptions } from '../../utils/options';
@@ -167,6 +167,18 @@ export function RankTable({ versionId }: { versionId: string }): ReactElement {
           icon={SearchX}
           title="No students match"
           message="Only attempts that have ended are listed."
+          action={
+            hasActiveFilter(filters) && (
+              <Button
+                variant="default"
+                onClick={() =>
+                  setFilters({ search: undefined, show: undefined })
+                }
+              >
+                Clear filters
+              </Button>
+            )
+          }
         />
       }
     />

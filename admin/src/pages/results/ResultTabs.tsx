@@ -41,7 +41,7 @@ export function ResultTabs({
 
   function getVersionLabel(option: ResultVersion): string {
     if (!option.publishedAt) {
-      return 'Unpublished preview';
+      return 'Preview';
     }
     return `Version ${option.version} (${option === results.versions[0] ? 'live' : 'replaced'})`;
   }

@@ -1,6 +1,7 @@
-import { Anchor, Card } from '@mantine/core';
+import { Anchor, Button, Card } from '@mantine/core';
 import { BadgeCheck, ChartColumn } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
+import { Link } from 'react-router';
 import type { Schemas } from '../../api/types';
 import { Callout } from '../../components/Callout';
 import { EmptyState } from '../../components/EmptyState';
@@ -71,6 +72,20 @@ function PreviewStatus({
   if (results.activity === 'previewing') {
     return <Callout tone="info">Calculating the preview…</Callout>;
   }
+  if (needsPreview(results) && listViewableVersions(results).length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          icon={ChartColumn}
+          title="No preview yet"
+          message="A preview covers the attempts that have ended so far. Students don’t see it."
+          action={
+            <Button onClick={onRequestPreview}>Calculate a preview</Button>
+          }
+        />
+      </Card>
+    );
+  }
   return (
     needsPreview(results) && (
       <Callout tone="info">
@@ -121,6 +136,15 @@ export function ResultsPage(): ReactElement {
                 icon={ChartColumn}
                 title="Nobody has sat this session"
                 message="Results appear once an attempt has ended."
+                action={
+                  <Button
+                    component={Link}
+                    to={`/sessions/${results.session.id}`}
+                    variant="default"
+                  >
+                    Open the session
+                  </Button>
+                }
               />
             </Card>
           )}

@@ -72,7 +72,11 @@ export function ScoreSummary({
           valueFormatter={count => formatNumber(count)}
           tickLine="none"
           xAxisProps={{ interval: 'equidistantPreserveStart' }}
-          yAxisProps={{ allowDecimals: false, width: 'auto' }}
+          yAxisProps={{
+            allowDecimals: false,
+            niceTicks: 'snap125',
+            width: 'auto',
+          }}
           barProps={{ radius: [6, 6, 0, 0] }}
           barChartProps={{
             accessibilityLayer: false,
