@@ -33,7 +33,11 @@ export function AcceptInvitationPage(): ReactElement {
   return (
     <AuthLayout
       title="Welcome to Padak"
-      subtitle="Choose a password to accept your invitation."
+      subtitle={
+        token
+          ? 'Choose a password to accept your invitation.'
+          : 'The console for Padak’s exam staff.'
+      }
       footer={
         <Anchor component={Link} to="/sign-in">
           Already accepted? Sign in

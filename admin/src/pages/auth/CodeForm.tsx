@@ -85,7 +85,7 @@ export function CodeForm({
           {submitLabel}
         </Button>
         <Group justify="space-between" gap={0}>
-          <Button variant="subtle" px="xs" onClick={onBack}>
+          <Button variant="subtle" px="xs" ml={-8} onClick={onBack}>
             Back
           </Button>
           {resendDelaySeconds > 0 ? (
@@ -94,6 +94,7 @@ export function CodeForm({
             <Button
               variant="subtle"
               px="xs"
+              mr={-8}
               loading={resendCode.isPending}
               onClick={() => resendCode.mutate({ body: { challengeId } })}
             >

@@ -69,7 +69,7 @@ export function ExamDialog({
         />
         <TextInput
           label="Code"
-          placeholder="MATH"
+          description="A short name, such as MATH."
           maxLength={12}
           styles={{ input: { textTransform: 'uppercase' } }}
           {...form.getInputProps('code')}
@@ -83,7 +83,8 @@ export function ExamDialog({
       <Textarea
         label="Description"
         description="Students read this in the exam catalogue."
-        rows={3}
+        autosize
+        minRows={3}
         maxLength={1000}
         {...form.getInputProps('description')}
       />

@@ -62,7 +62,7 @@ export function ClassPaperFields({
   }
 
   return (
-    <Stack role="group" aria-label="Classes" gap="xs">
+    <Stack role="group" aria-label="Classes" gap="sm">
       <Group mih={36} gap="0 1rem">
         <Checkbox
           label={<b>All classes</b>}

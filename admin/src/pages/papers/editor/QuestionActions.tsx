@@ -1,13 +1,23 @@
 import { ActionIcon, Group, Menu } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { ArrowDown, ArrowUp, Ellipsis, Trash2 } from 'lucide-react';
+import {
+  ArrowDown,
+  ArrowUp,
+  CornerDownRight,
+  Ellipsis,
+  Trash2,
+} from 'lucide-react';
 import type { ReactElement } from 'react';
 import { api } from '../../../api/client';
 import type { Schemas } from '../../../api/types';
 import { ConfirmDialog } from '../../../components/dialogs/ConfirmDialog';
 import { IconAction } from '../IconAction';
 import { usePaperMutationOptions, type Paper } from '../paperQueries';
-import { listSectionQuestions, useSelectQuestion } from './questionSelection';
+import {
+  getQuestionNumber,
+  listSectionQuestions,
+  useSelectQuestion,
+} from './questionSelection';
 import { useMoveQuestion } from './useMoveQuestion';
 
 interface QuestionActionsProps {
@@ -81,6 +91,7 @@ export function QuestionActions({
             .map(({ id, name }) => (
               <Menu.Item
                 key={id}
+                leftSection={<CornerDownRight size={16} />}
                 onClick={() =>
                   moveQuestion(questionId, {
                     sectionId: id,
@@ -108,7 +119,8 @@ export function QuestionActions({
           onSubmit={deleteQuestion}
           onClose={deleteDialog.close}
         >
-          This can’t be undone.
+          Question {getQuestionNumber(paper, questionId)} will be deleted. This
+          can’t be undone.
         </ConfirmDialog>
       )}
     </Group>

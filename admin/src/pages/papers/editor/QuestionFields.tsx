@@ -168,7 +168,14 @@ export function QuestionFields({
             {...fieldProps}
             path="text"
             label="Question"
-            description={'Put TeX between $ signs: $\\frac{1}{2}$, $x^2$'}
+            description={
+              <>
+                Put TeX between $ signs:{' '}
+                <Text span inherit display="inline-block">
+                  {'$\\frac{1}{2}$, $x^2$'}
+                </Text>
+              </>
+            }
             minRows={3}
             flex={1}
             miw={0}
@@ -184,7 +191,7 @@ export function QuestionFields({
         label="Explanation"
         minRows={2}
       />
-      <SimpleGrid cols={2} spacing="sm">
+      <SimpleGrid minColWidth={150} autoFlow="auto-fit" spacing="sm">
         <Autocomplete
           label="Topic"
           data={topics}

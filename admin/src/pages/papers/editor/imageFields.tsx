@@ -72,7 +72,7 @@ export function AttachedImageFields({
   return (
     image && (
       <Group gap="xs" wrap="nowrap" align="flex-start" mt={6}>
-        <Box w={84}>
+        <Box w={{ base: 56, xs: 84 }}>
           <QuestionImage image={image} maxHeight={58} />
         </Box>
         <Textarea

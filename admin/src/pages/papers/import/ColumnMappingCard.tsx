@@ -114,7 +114,7 @@ export function ColumnMappingCard({
               </Text>
               <SelectFilter
                 label={`Field of ${name}`}
-                allLabel="Not imported"
+                allLabel="Left out"
                 options={FIELD_OPTIONS}
                 value={fields[index] ?? undefined}
                 onChange={field => mapColumn(index, field ?? null)}

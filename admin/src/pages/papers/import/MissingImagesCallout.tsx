@@ -43,20 +43,6 @@ export function MissingImagesCallout({
     <Callout
       tone="warning"
       title={`${formatCount(names.length, 'image')} to upload`}
-      action={
-        <FileButton
-          multiple
-          accept={IMAGE_TYPES}
-          resetRef={resetFileInput}
-          onChange={uploadImages}
-        >
-          {({ onClick }) => (
-            <Button variant="default" loading={isUploading} onClick={onClick}>
-              Choose images
-            </Button>
-          )}
-        </FileButton>
-      }
     >
       <Text lineClamp={3}>{names.join(', ')}</Text>
       {failureMessages.map(message => (
@@ -64,6 +50,24 @@ export function MissingImagesCallout({
           {message}
         </Text>
       ))}
+      <FileButton
+        multiple
+        accept={IMAGE_TYPES}
+        resetRef={resetFileInput}
+        onChange={uploadImages}
+      >
+        {({ onClick }) => (
+          <Button
+            variant="default"
+            size="xs"
+            mt="xs"
+            loading={isUploading}
+            onClick={onClick}
+          >
+            Choose images
+          </Button>
+        )}
+      </FileButton>
     </Callout>
   );
 }

@@ -1,4 +1,4 @@
-import { Box, Button, Group } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../../api/types';
@@ -28,7 +28,7 @@ export function NewPaperStep({
     onSubmit(buildPaperSettings(values)),
   );
   return (
-    <Box component="form" noValidate maw={760} onSubmit={handleSubmit}>
+    <form noValidate onSubmit={handleSubmit}>
       <SectionCard
         title="The new paper"
         description="It opens as a draft, which students can’t see."
@@ -44,6 +44,6 @@ export function NewPaperStep({
           </Button>
         </Group>
       </SectionCard>
-    </Box>
+    </form>
   );
 }

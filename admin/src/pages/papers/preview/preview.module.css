@@ -80,5 +80,6 @@
 .grid {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(20rem, 100%), 1fr));
+  align-items: start;
   gap: var(--mantine-spacing-md);
 }

@@ -77,7 +77,7 @@ function SectionFields({
           maxLength={80}
           {...form.getInputProps(`sections.${index}.name`)}
         />
-        <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+        <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="xs">
           <MarksInput
             label="Marks if correct"
             placeholder={`As the paper (${marksCorrect || 0})`}

@@ -113,7 +113,7 @@ export function SettingsFields({
         {...form.getInputProps('title')}
       />
       <ExamAndClassFields form={form} isInUse={isInUse} />
-      <SimpleGrid cols={GRID_COLUMNS}>
+      <SimpleGrid cols={kind === 'mock' ? GRID_COLUMNS : 1}>
         <NativeSelect
           label="Type"
           description={KIND_DESCRIPTIONS[kind]}
