@@ -9,7 +9,7 @@ import {
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Matches text that starts with `message`, with any value for each `{{placeholder}}`. */
-function createPattern(message: string): RegExp {
+export function createPattern(message: string): RegExp {
   const escaped = message.replace(/[.*+?^$()|[\]\\]/g, '\\$&');
   return new RegExp(`^${escaped.replace(/\{\{.+?\}\}/g, '.+')}`);
 }

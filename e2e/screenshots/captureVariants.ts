@@ -1,13 +1,10 @@
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { listAxeViolations } from '../support/axe.ts';
-import {
-  HEIGHT_BY_WIDTH,
-  type Filters,
-  type Language,
-  type Width,
-} from './filters.ts';
+import { HEIGHT_BY_WIDTH, type Filters, type Width } from './filters.ts';
 import type { CaptureOptions } from './scene.ts';
+import type { Scene } from './scenes/index.ts';
+import { waitForPalette } from './waitForPalette.ts';
 
 export const SCREENSHOT_DIRECTORY = path.join(
   import.meta.dirname,
@@ -71,7 +68,7 @@ export async function waitForContent(
 export async function captureVariants(
   page: Page,
   fileName: string,
-  language: Language,
+  { language, messages }: Pick<Scene, 'language' | 'messages'>,
   filters: Filters,
   { isFullPage, includesSmallPhone }: CaptureOptions,
 ): Promise<string[]> {
@@ -85,6 +82,7 @@ export async function captureVariants(
     for (const width of widths) {
       const filePath = path.join(`${language}-${theme}-${width}`, fileName);
       await resizeWindow(page, width, isFullPage);
+      await waitForPalette(page, messages, STEP_TIMEOUT_MS);
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, filePath),
         animations: 'disabled',

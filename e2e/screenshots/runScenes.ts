@@ -97,7 +97,7 @@ async function runScene(
           ...(await captureVariants(
             page,
             fileName,
-            language,
+            { language, messages },
             filters,
             options,
           )),
