@@ -44,6 +44,7 @@ const PUBLIC_SCREENS: StackScreenName[] = [
   'Help',
   'Privacy',
   'Terms',
+  'Licences',
 ];
 
 function renderScreen(name: StackScreenName): ReactElement {

@@ -26,6 +26,7 @@ import { DeleteDataScreen } from '../screens/settings/DeleteDataScreen';
 import { DeletionStatusScreen } from '../screens/settings/DeletionStatusScreen';
 import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { HelpScreen } from '../screens/settings/HelpScreen';
+import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { PendingDeletionScreen } from '../screens/settings/PendingDeletionScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { RequestDeletionScreen } from '../screens/settings/RequestDeletionScreen';
@@ -47,6 +48,7 @@ const SCREENS: {
   ExamDetail: ExamDetailScreen,
   Help: HelpScreen,
   Leaderboard: LeaderboardScreen,
+  Licences: LicencesScreen,
   MistakePractice: MistakePracticeScreen,
   Mistakes: MistakesScreen,
   MockStart: MockStartScreen,

@@ -49,6 +49,7 @@ const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
   Help: 'help',
   Privacy: 'privacy',
   Terms: 'terms',
+  Licences: 'licences',
 };
 
 /** These routes' params hold personal data, which must stay out of the browser's history. */

@@ -61,6 +61,7 @@ export type RootStackParamList = {
   Help: undefined;
   Privacy: undefined;
   Terms: undefined;
+  Licences: undefined;
 };
 
 export type ScreenName =

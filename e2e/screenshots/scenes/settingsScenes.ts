@@ -112,6 +112,8 @@ export function createSettingsScenes({
       captureFullPage('privacy'),
       openPath('/terms'),
       captureFullPage('terms'),
+      openPath('/licences'),
+      captureFullPage('licences'),
     ],
   };
 }

@@ -11,6 +11,7 @@ interface ScreenLinkRowProps extends Partial<Omit<ListRowProps, 'onPress'>> {
     | 'DeletionStatus'
     | 'DeviceCheck'
     | 'Help'
+    | 'Licences'
     | 'Privacy'
     | 'RequestDeletion'
     | 'Terms';

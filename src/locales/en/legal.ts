@@ -1,6 +1,29 @@
 export const legal = {
   contact: 'Write to us',
   noMailApp: 'No email app was found on this device.',
+  noBrowser: 'No browser was found on this device.',
+  licences: {
+    intro:
+      'Padak is built with free fonts and open-source software. We thank their authors.',
+    fonts: {
+      title: 'Fonts',
+      text: 'Poppins, © 2020 The Poppins Project Authors, is under the SIL Open Font License 1.1. Metropolis is in the public domain, under the Unlicense.',
+    },
+    faceDetection: {
+      title: 'Face detection',
+      text: "The web version uses Human by Vladimir Mandic (MIT), with Google's TensorFlow.js and MediaPipe BlazeFace model (Apache 2.0). The phone app uses VisionCamera Face Detector (MIT) with Google's ML Kit, which is not open source and has its own terms.",
+    },
+    libraries: {
+      title: 'Main libraries',
+      text: 'MIT: React, React Native, React Native for Web, React Navigation, Reanimated, Gesture Handler, VisionCamera, TanStack Query, Zustand, React Hook Form, Valibot, i18next, Axios, date-fns, Workbox\nApache 2.0: Notifee, UnifiedPush Connector, idb-keyval\nISC: Lucide, intl-pluralrules',
+    },
+    push: {
+      title: 'Notifications on Android',
+      text: "The Android app uses UnifiedPush's Embedded FCM Distributor. This library and its use are covered by the GNU Lesser General Public License (LGPL), version 2.1. It comes with no warranty.",
+      source: 'Source code of the library',
+    },
+    otherTexts: 'Other licence texts',
+  },
   privacy: {
     intro:
       'Padak keeps only what it needs to run fair exams. It shows no advertisements and sells no data.',

@@ -38,5 +38,6 @@ export const navigation = {
     Help: 'Help',
     Privacy: 'Privacy',
     Terms: 'Terms',
+    Licences: 'Open-source licences',
   },
 };

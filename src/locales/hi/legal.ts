@@ -3,6 +3,28 @@ import type { legal as en } from '../en/legal';
 export const legal: typeof en = {
   contact: 'हमें लिखें',
   noMailApp: 'इस डिवाइस पर कोई ईमेल ऐप नहीं मिला।',
+  noBrowser: 'इस डिवाइस पर कोई ब्राउज़र नहीं मिला।',
+  licences: {
+    intro: 'पदक मुक्त फ़ॉन्ट और ओपन-सोर्स सॉफ़्टवेयर से बना है। इन्हें बनाने वालों का धन्यवाद।',
+    fonts: {
+      title: 'फ़ॉन्ट',
+      text: 'Poppins (© 2020 The Poppins Project Authors) पर SIL Open Font License 1.1 लागू है। Metropolis, Unlicense के तहत पब्लिक डोमेन में है।',
+    },
+    faceDetection: {
+      title: 'चेहरे गिनना',
+      text: 'वेब वर्ज़न में Vladimir Mandic की Human लाइब्रेरी (MIT) के साथ Google का TensorFlow.js और MediaPipe BlazeFace मॉडल (Apache 2.0) है। फ़ोन ऐप में VisionCamera Face Detector (MIT) के साथ Google का ML Kit है, जो ओपन-सोर्स नहीं है और जिसकी अपनी शर्तें हैं।',
+    },
+    libraries: {
+      title: 'मुख्य लाइब्रेरी',
+      text: 'MIT: React, React Native, React Native for Web, React Navigation, Reanimated, Gesture Handler, VisionCamera, TanStack Query, Zustand, React Hook Form, Valibot, i18next, Axios, date-fns, Workbox\nApache 2.0: Notifee, UnifiedPush Connector, idb-keyval\nISC: Lucide, intl-pluralrules',
+    },
+    push: {
+      title: 'Android पर नोटिफ़िकेशन',
+      text: 'Android ऐप में UnifiedPush की Embedded FCM Distributor लाइब्रेरी है। इस लाइब्रेरी और इसके इस्तेमाल पर GNU Lesser General Public License (LGPL), वर्ज़न 2.1 लागू है। इसकी कोई वारंटी नहीं है।',
+      source: 'लाइब्रेरी का सोर्स कोड',
+    },
+    otherTexts: 'दूसरे लाइसेंस पढ़ें',
+  },
   privacy: {
     intro:
       'पदक सिर्फ़ वही जानकारी रखता है जो निष्पक्ष परीक्षा के लिए ज़रूरी है। इसमें विज्ञापन नहीं हैं और कोई डेटा बेचा नहीं जाता।',

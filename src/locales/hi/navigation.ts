@@ -40,5 +40,6 @@ export const navigation: typeof en = {
     Help: 'मदद',
     Privacy: 'निजता',
     Terms: 'शर्तें',
+    Licences: 'ओपन-सोर्स लाइसेंस',
   },
 };
