@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
@@ -14,6 +14,7 @@ export interface CalloutProps {
   tone?: Tone;
   icon?: LucideIcon;
   children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A tinted note. With the `error` tone it is announced as an alert. */
@@ -23,6 +24,7 @@ export function Callout({
   tone = 'accent',
   icon = tone === 'error' ? CircleAlert : Info,
   children,
+  style,
 }: CalloutProps): ReactElement {
   const { foreground, background } = useTheme().colors.tones[tone];
   const isAlert = tone === 'error';
@@ -30,7 +32,7 @@ export function Callout({
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[styles.callout, { backgroundColor: background }]}
+      style={[styles.callout, { backgroundColor: background }, style]}
     >
       <View style={styles.row}>
         <Icon icon={icon} size={22} color={foreground} />

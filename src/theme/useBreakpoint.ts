@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { breakpoints } from './metrics';
 
 const MIN_ROW_WIDTH = 260;
+const MIN_REGULAR_HEIGHT = 700;
 const MIN_PORTRAIT_TABLET_HEIGHT = 900;
 
 export interface Breakpoint {
@@ -9,10 +10,14 @@ export interface Breakpoint {
   isCompact: boolean;
   /** Text so enlarged that a row fits little beside its label. */
   hasLargeText: boolean;
+  /** A small phone, a phone on its side, or enlarged text: little fits without scrolling. */
+  isShort: boolean;
   isMedium: boolean;
   isWide: boolean;
   /** A medium window with height to spare. */
   isPortraitTablet: boolean;
+  /** What texts call the device. */
+  deviceKind: 'phone' | 'device';
 }
 
 export function useBreakpoint(): Breakpoint {
@@ -22,9 +27,11 @@ export function useBreakpoint(): Breakpoint {
   return {
     isCompact: width / fontScale < breakpoints.regular,
     hasLargeText: width / fontScale < MIN_ROW_WIDTH,
+    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
     isMedium,
     isWide,
     isPortraitTablet:
       isMedium && !isWide && height / fontScale >= MIN_PORTRAIT_TABLET_HEIGHT,
+    deviceKind: isMedium ? 'device' : 'phone',
   };
 }

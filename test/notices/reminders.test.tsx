@@ -53,7 +53,7 @@ it('reminds each child by name, a day and 15 minutes before the exam', async () 
     { title: 'Kabir, your exam starts at 3:00\u00A0pm IST' },
     {
       title: 'Ananya has an exam tomorrow',
-      body: 'Mathematics Olympiad starts on Sun 24\u00A0Jan, 10:00\u00A0am IST. Charge the phone tonight.',
+      body: 'Mathematics Olympiad starts on Sun 24\u00A0Jan, 10:00\u00A0am IST. Charge the battery tonight.',
     },
     { title: 'Ananya, your exam starts at 10:00\u00A0am IST' },
   ]);

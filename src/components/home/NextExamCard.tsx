@@ -11,7 +11,12 @@ import {
   isUnfinished,
 } from '../../services/exams/enrolmentStage';
 import { getEntryTimes } from '../../services/proctoring/examEntry';
-import { getExamAppearance, spacing, useTheme } from '../../theme';
+import {
+  getExamAppearance,
+  spacing,
+  useBreakpoint,
+  useTheme,
+} from '../../theme';
 import { formatDateTime } from '../../utils/formatDate';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -29,6 +34,7 @@ export function NextExamCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDark } = useTheme();
+  const { deviceKind } = useBreakpoint();
   const { fontScale } = useWindowDimensions();
   const nowMs = useFocusedServerTime(1000);
   const stage = getEnrolmentStage(enrolment, nowMs);
@@ -43,7 +49,7 @@ export function NextExamCard({
   const action =
     stage === 'upcoming' && session.proctored && remainingSec > secondsInDay
       ? {
-          label: t('home.checkPhone'),
+          label: t(`home.deviceCheck.${deviceKind}`),
           onPress: () => navigation.navigate('DeviceCheck'),
         }
       : {

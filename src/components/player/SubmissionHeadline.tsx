@@ -46,12 +46,10 @@ export function SubmissionHeadline(
   props: SubmissionHeadlineProps,
 ): ReactElement {
   const { t } = useTranslation();
-  const { isCompact, isWide } = useBreakpoint();
+  const { isCompact, deviceKind } = useBreakpoint();
   const firstName = getFirstName(useActiveStudent().name);
   const titles = {
-    pending: t(
-      `attempt.submitted.pending.titles.${isWide ? 'device' : 'phone'}`,
-    ),
+    pending: t(`attempt.submitted.pending.titles.${deviceKind}`),
     confirmed: t(`attempt.submitted.confirmed.titles.${props.reason}`, {
       name: firstName,
     }),

@@ -2,11 +2,11 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Ellipse } from 'react-native-svg';
 import { useStore } from 'zustand';
 import type { DeviceCheck } from '../../services/proctoring/deviceCheck';
-import { radius, spacing, useBreakpoint, useTheme } from '../../theme';
+import { radius, spacing, useTheme } from '../../theme';
 import { Badge } from '../Badge';
 import { CameraPreview } from './CameraPreview';
 
@@ -28,17 +28,18 @@ function FaceHint({ faceCount }: { faceCount: number }): ReactElement {
 /** The large preview of the device check, with an oval that shows where to sit. */
 export function FramingPreview({
   deviceCheck,
+  style,
 }: {
   deviceCheck: DeviceCheck;
+  style: StyleProp<ViewStyle>;
 }): ReactElement {
   const { colors } = useTheme();
-  const { isMedium } = useBreakpoint();
   const isCapturing = useStore(deviceCheck.store, state => state.isCapturing);
   const faceCount = useStore(deviceCheck.store, state =>
     state.camera === 'working' ? state.faceCount : null,
   );
   return (
-    <View style={isMedium ? styles.besideChecklist : styles.aboveChecklist}>
+    <View style={style}>
       <CameraPreview isLive={isCapturing} style={styles.preview} />
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
@@ -62,8 +63,6 @@ export function FramingPreview({
 }
 
 const styles = StyleSheet.create({
-  aboveChecklist: { aspectRatio: 1.38 },
-  besideChecklist: { flex: 1, minHeight: 360, maxHeight: 420 },
   preview: { position: 'absolute', inset: 0, borderRadius: radius.hero },
   hint: {
     position: 'absolute',

@@ -6,7 +6,6 @@ import type { ReferencePhoto } from '../../hooks/useStartExam';
 import { BACKGROUND_LIMIT } from '../../services/proctoring/absenceRules';
 import { getEntryTimes } from '../../services/proctoring/examEntry';
 import { useBreakpoint } from '../../theme';
-import { Callout } from '../Callout';
 import { DeviceCheckPanel } from './DeviceCheckPanel';
 import { ExamEntryLayout } from './ExamEntryLayout';
 import { ReferencePhotoRow } from './ReferencePhotoRow';
@@ -46,18 +45,19 @@ export function ProctoredEntry(props: ExamEntryProps): ReactElement {
             onPhoto={setPhoto}
           />
         }
-      >
-        <Callout
-          message={t('proctoring.preExam.stayInApp', {
-            limit: BACKGROUND_LIMIT,
-          })}
-        />
-        <Callout
-          tone="neutral"
-          icon={ShieldCheck}
-          message={t('proctoring.preExam.recording')}
-        />
-      </DeviceCheckPanel>
+        callouts={[
+          {
+            message: t('proctoring.preExam.stayInApp', {
+              limit: BACKGROUND_LIMIT,
+            }),
+          },
+          {
+            tone: 'neutral',
+            icon: ShieldCheck,
+            message: t('proctoring.preExam.recording'),
+          },
+        ]}
+      />
     </ExamEntryLayout>
   );
 }

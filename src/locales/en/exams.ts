@@ -33,7 +33,7 @@ export const exams = {
     noSyllabus: 'The syllabus will be announced soon.',
     notFound: 'We could not find this exam',
     overlapTitle: 'Another exam is at the same time',
-    overlap: '{{exams}}. One phone can run only one exam at a time.',
+    overlap: '{{exams}}. One device can run only one exam at a time.',
     proctored: 'Camera and microphone on',
     unproctored: 'No camera needed',
     results: 'Results and ranks',

@@ -7,7 +7,7 @@ export const help = {
   equipment: {
     question: 'What do I need for an exam?',
     answer:
-      'A charged phone or a computer with a front camera and a microphone, the internet to start, and a quiet, well-lit place. Try “Check my phone” in Settings a day before.',
+      'A charged phone or a computer with a front camera and a microphone, the internet to start, and a quiet, well-lit place. Check your device in Settings a day before.',
   },
   lateStart: {
     question: 'Can I start late?',
@@ -20,7 +20,7 @@ export const help = {
       'Keep answering. Every answer is saved on your device and sent when the internet is back. If you submit offline, connect and open Padak as soon as you can.',
   },
   deviceLost: {
-    question: 'What if my phone switches off?',
+    question: 'What if my device switches off?',
     answer:
       'Open Padak again and your exam continues. You can also sign in on another device with your password and move the exam there. The timer keeps running.',
   },

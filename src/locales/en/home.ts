@@ -1,6 +1,6 @@
 export const home = {
   allExams: 'All exams',
-  checkPhone: 'Check my phone',
+  deviceCheck: { phone: 'Check my phone', device: 'Check my device' },
   myExams: 'My exams',
   practice: 'Practice',
   remainingDays_one: 'Tomorrow',

@@ -1,5 +1,6 @@
 export const notices = {
   latest: 'Latest notices',
+  others: 'More notices',
   seeAll: 'See all notices',
   bellLabel: 'Notices, {{unreadCount}} unread',
   unreadLabel: 'Unread: {{summary}}',
@@ -30,7 +31,7 @@ export const notices = {
   reminders: {
     dayBefore: {
       title: '{{name}} has an exam tomorrow',
-      body: '{{exam}} starts on {{start}}. Charge the phone tonight.',
+      body: '{{exam}} starts on {{start}}. Charge the battery tonight.',
     },
     minutesBefore: {
       title: '{{name}}, your exam starts at {{time}} IST',

@@ -43,11 +43,17 @@ export const proctoring = {
     retake: 'Retake',
   },
   deviceCheck: {
-    title: 'Check my phone',
+    titles: { phone: 'Check my phone', device: 'Check my device' },
     ready: 'You are ready for exam day',
     advice:
       'Charge the battery, and sit in a quiet place with light on your face.',
     privacy: 'This is only a check. No photo or sound is saved or sent.',
+  },
+  guide: {
+    title: 'During the exam',
+    saving: 'Every answer is saved at once',
+    savingHint: 'If the internet stops, keep going',
+    reviewHint: 'A marked answer still counts',
   },
   preExam: {
     title: 'Get ready',

@@ -2,7 +2,7 @@ import type { home as en } from '../en/home';
 
 export const home: typeof en = {
   allExams: 'सभी परीक्षाएँ',
-  checkPhone: 'फ़ोन जाँचें',
+  deviceCheck: { phone: 'फ़ोन जाँचें', device: 'डिवाइस जाँचें' },
   myExams: 'मेरी परीक्षाएँ',
   practice: 'अभ्यास',
   remainingDays_one: 'कल',

@@ -2,6 +2,7 @@ import type { notices as en } from '../en/notices';
 
 export const notices: typeof en = {
   latest: 'ताज़ा सूचनाएँ',
+  others: 'दूसरी सूचनाएँ',
   seeAll: 'सभी सूचनाएँ देखें',
   bellLabel: 'सूचनाएँ, {{unreadCount}} नई',
   unreadLabel: 'नई: {{summary}}',
@@ -31,7 +32,7 @@ export const notices: typeof en = {
   reminders: {
     dayBefore: {
       title: 'कल {{name}} की परीक्षा है',
-      body: '{{exam}} का समय: {{start}}। आज रात फ़ोन चार्ज कर लें।',
+      body: '{{exam}} का समय: {{start}}। आज रात बैटरी चार्ज कर लें।',
     },
     minutesBefore: {
       title: '{{name}}, आपकी परीक्षा {{time}} IST पर शुरू होगी',
