@@ -25,7 +25,7 @@ interface SessionProps {
   session: Schemas['ExamSession'];
 }
 
-function MarkingCard({
+export function MarkingCard({
   session: { markingScheme, durationMinutes },
 }: SessionProps): ReactElement {
   const { t } = useTranslation();

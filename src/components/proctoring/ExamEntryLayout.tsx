@@ -19,7 +19,6 @@ export function ExamEntryLayout({
   return (
     <Screen
       title={t('proctoring.preExam.title')}
-      width={footerProps.enrolment.session.proctored ? 'wide' : 'reading'}
       headerRight={<CandidateChip />}
       footer={<StartFooter {...footerProps} />}
     >
