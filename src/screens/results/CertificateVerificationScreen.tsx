@@ -5,20 +5,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
-import { Medal } from '../../components/illustrations/Medal';
 import { QueryView } from '../../components/QueryView';
+import { CertificateSummary } from '../../components/results/CertificateSummary';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
-import { StatRow } from '../../components/StatRow';
 import { useCertificateVerification } from '../../hooks/queries/useCertificate';
-import { translateExamText } from '../../i18n/examText';
 import type { RootScreenProps } from '../../navigation/types';
 import { hasErrorCode, type Schemas } from '../../services/api';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useBreakpoint, useTheme } from '../../theme';
 
 function Verification({
   certificate,
@@ -27,10 +23,11 @@ function Verification({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { status, award } = certificate;
+  const { isMedium } = useBreakpoint();
+  const { status } = certificate;
   const isValid = status === 'valid';
   return (
-    <>
+    <View style={[styles.verification, isMedium && styles.centered]}>
       <View style={styles.status}>
         <IconTile
           icon={isValid ? BadgeCheck : TriangleAlert}
@@ -39,40 +36,19 @@ function Verification({
           background={isValid ? colors.solid.green : colors.solid.orange}
           isRound
         />
-        <AppText variant="subtitle" align="center" headingLevel={2}>
+        <AppText
+          variant={isMedium ? 'title' : 'subtitle'}
+          align="center"
+          headingLevel={2}
+        >
           {t(`results.certificate.${status}Title`)}
         </AppText>
         <AppText variant="lead" color="secondaryText" align="center">
           {t(`results.certificate.${status}`)}
         </AppText>
       </View>
-      <Card>
-        <View style={styles.award}>
-          {isValid && (
-            <Medal size={72} metal={award === 'merit' ? 'gold' : 'silver'} />
-          )}
-          <AppText variant="button" align="center" headingLevel={3}>
-            {t(`results.certificate.awards.${award}`)}
-          </AppText>
-          <AppText variant="lead" align="center">
-            {translateExamText(certificate.examTitle)}
-          </AppText>
-        </View>
-        <Divider />
-        <StatRow
-          stats={[
-            {
-              value: certificate.initials,
-              label: t('results.certificate.fields.student'),
-            },
-            {
-              value: String(certificate.classLevel),
-              label: t('results.certificate.fields.class'),
-            },
-          ]}
-        />
-      </Card>
-    </>
+      <CertificateSummary certificate={certificate} />
+    </View>
   );
 }
 
@@ -83,7 +59,10 @@ export function CertificateVerificationScreen({
   const { t } = useTranslation();
   const query = useCertificateVerification(route.params.code);
   return (
-    <Screen title={t('navigation.titles.CertificateVerification')} width="form">
+    <Screen
+      title={t('navigation.titles.CertificateVerification')}
+      width="reading"
+    >
       {hasErrorCode(query.error, 'not_found', 'invalid_request') ? (
         <EmptyState
           icon={SearchX}
@@ -101,10 +80,11 @@ export function CertificateVerificationScreen({
 }
 
 const styles = StyleSheet.create({
+  verification: { gap: spacing.md },
+  centered: { marginVertical: 'auto', paddingBottom: spacing.xxl },
   status: {
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.lg,
   },
-  award: { alignItems: 'center', gap: spacing.xs },
 });
