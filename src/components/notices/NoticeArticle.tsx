@@ -6,7 +6,7 @@ import { useMarkNoticeRead } from '../../hooks/queries/useNotices';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { translateExamText } from '../../i18n/examText';
 import type { Schemas } from '../../services/api';
-import { contentWidths, spacing } from '../../theme';
+import { spacing, useBreakpoint } from '../../theme';
 import { formatDateTime } from '../../utils/formatDate';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -24,11 +24,13 @@ function NoticeAction({
 }: NoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const style = useBreakpoint().isMedium && styles.largeAction;
   if (attemptId) {
     return (
       <Button
         label={t('notices.openResult')}
         onPress={() => navigation.navigate('Analysis', { attemptId })}
+        style={style}
       />
     );
   }
@@ -36,6 +38,7 @@ function NoticeAction({
     <Button
       label={t('notices.openExam')}
       onPress={() => navigation.navigate('ExamDetail', { examId })}
+      style={style}
     />
   ) : null;
 }
@@ -43,6 +46,7 @@ function NoticeAction({
 /** Shows a notice in full, and marks it as read. */
 export function NoticeArticle({ notice }: NoticeProps): ReactElement {
   const { t, i18n } = useTranslation();
+  const { isMedium } = useBreakpoint();
   const isOnline = useIsOnline();
   const { mutate: markRead } = useMarkNoticeRead();
   const { id, isRead, exam, publishedAt } = notice;
@@ -55,37 +59,41 @@ export function NoticeArticle({ notice }: NoticeProps): ReactElement {
   }, [id, isRead, isOnline, markRead]);
 
   return (
-    <>
-      <Card style={styles.card}>
-        <View style={styles.header}>
-          <NoticeIcon notice={notice} />
-          <View style={styles.source}>
-            <AppText variant="label">
-              {exam ? translateExamText(exam.title) : t('common.appName')}
-            </AppText>
-            <AppText variant="caption" color="secondaryText">
-              {formatDateTime(publishedAt)}
-            </AppText>
-          </View>
+    <Card style={[styles.card, isMedium && styles.largeCard]}>
+      <View style={styles.header}>
+        <NoticeIcon notice={notice} />
+        <View style={styles.source}>
+          <AppText variant="label">
+            {exam ? translateExamText(exam.title) : t('common.appName')}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {formatDateTime(publishedAt)}
+          </AppText>
         </View>
-        <Divider />
-        <AppText variant="subtitle" headingLevel={2} selectable>
-          {title}
-        </AppText>
-        <AppText variant="explanation" selectable>
-          {body}
-        </AppText>
-      </Card>
-      <View style={styles.action}>
-        <NoticeAction notice={notice} />
       </View>
-    </>
+      <Divider />
+      <AppText
+        variant={isMedium ? 'title' : 'subtitle'}
+        headingLevel={2}
+        selectable
+      >
+        {title}
+      </AppText>
+      <AppText
+        variant={isMedium ? 'largeExplanation' : 'explanation'}
+        selectable
+      >
+        {body}
+      </AppText>
+      <NoticeAction notice={notice} />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  largeCard: { gap: spacing.xl, padding: spacing.xxl },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  action: { width: '100%', maxWidth: contentWidths.form, alignSelf: 'center' },
+  largeAction: { minWidth: 240, alignSelf: 'flex-start' },
   source: { flex: 1, gap: 2 },
 });

@@ -3,18 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { NoticeArticle } from '../../components/notices/NoticeArticle';
+import { OtherNotices } from '../../components/notices/OtherNotices';
 import { QueryFallback } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useNotice, useNotices } from '../../hooks/queries/useNotices';
 import type { RootScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/api';
+import { useBreakpoint } from '../../theme';
 
 export function NoticeDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'NoticeDetail'>): ReactElement {
   const { t } = useTranslation();
+  const { isMedium } = useBreakpoint();
   const { noticeId } = route.params;
   const noticeQuery = useNotice(noticeId);
   // The list holds each notice in full, so a listed notice also opens offline.
@@ -38,7 +41,10 @@ export function NoticeDetailScreen({
       );
     }
     return notice ? (
-      <NoticeArticle notice={notice} />
+      <>
+        <NoticeArticle notice={notice} />
+        {isMedium && <OtherNotices currentNoticeId={noticeId} />}
+      </>
     ) : (
       <QueryFallback query={noticeQuery} skeleton={<Skeleton height={260} />} />
     );
@@ -48,6 +54,7 @@ export function NoticeDetailScreen({
     <Screen
       title={t('navigation.titles.NoticeDetail')}
       width="reading"
+      contentKey={noticeId}
       onRefresh={noticeQuery.refetch}
     >
       {renderContent()}
