@@ -8,7 +8,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../services/api';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useBreakpoint } from '../../theme';
 import { useReducedMotion } from '../animation';
 import { Badge } from '../Badge';
 import { Banner } from '../Banner';
@@ -19,6 +19,14 @@ import type { KeyboardAwareScrollViewRef } from '../KeyboardContainers';
 import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
 import { ExplanationCard } from './ExplanationCard';
+import {
+  getOutcome,
+  isCorrectChoice,
+  NO_ANSWER,
+  type PracticeAnswer,
+} from './practiceAnswer';
+import { PracticeHint } from './PracticeHint';
+import { PracticeSteps } from './PracticeSteps';
 import { QuestionHeading } from './QuestionHeading';
 import { QuestionView, type QuestionContent } from './QuestionView';
 import { SwipeView } from './SwipeView';
@@ -29,11 +37,6 @@ export interface PracticeQuestion
     Pick<Schemas['Question'], 'id' | 'section' | 'topic'> {
   correctIndexes: number[];
   explanation: string;
-}
-
-interface PracticeAnswer {
-  chosenIndex: number | null;
-  isRevealed: boolean;
 }
 
 interface PracticeViewProps<Question> {
@@ -50,15 +53,6 @@ interface PracticeViewProps<Question> {
   ) => void;
 }
 
-const NO_ANSWER: PracticeAnswer = { chosenIndex: null, isRevealed: false };
-
-function isCorrectChoice(
-  question: PracticeQuestion,
-  { chosenIndex }: PracticeAnswer = NO_ANSWER,
-): boolean {
-  return chosenIndex !== null && question.correctIndexes.includes(chosenIndex);
-}
-
 /** A whole screen of untimed practice: one question at a time, then a summary. */
 export function PracticeView<Question extends PracticeQuestion>({
   title,
@@ -68,6 +62,8 @@ export function PracticeView<Question extends PracticeQuestion>({
 }: PracticeViewProps<Question>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isMedium, isShort } = useBreakpoint();
+  const isLargeWindow = isMedium && !isShort;
   const isMotionReduced = useReducedMotion();
   const [{ questions, formulas }] = useState(initialContent);
   const [index, setIndex] = useState(0);
@@ -94,7 +90,7 @@ export function PracticeView<Question extends PracticeQuestion>({
 
   if (!question) {
     const correctCount = questions.filter(item =>
-      isCorrectChoice(item, answers[item.id]),
+      isCorrectChoice(item.correctIndexes, answers[item.id]),
     ).length;
     return (
       <Screen title={title} width="reading">
@@ -121,7 +117,7 @@ export function PracticeView<Question extends PracticeQuestion>({
   }
 
   const answer = answers[question.id] ?? NO_ANSWER;
-  const isCorrect = isCorrectChoice(question, answer);
+  const isCorrect = isCorrectChoice(question.correctIndexes, answer);
   const nextLabel = t(
     index === questions.length - 1
       ? 'questions.practice.finish'
@@ -137,8 +133,8 @@ export function PracticeView<Question extends PracticeQuestion>({
     }
   };
 
-  const footer = (
-    <View style={styles.footer}>
+  const controls = (
+    <View style={styles.controls}>
       <IconButton
         icon={ChevronLeft}
         label={t('common.previous')}
@@ -175,7 +171,21 @@ export function PracticeView<Question extends PracticeQuestion>({
       width="reading"
       contentKey={question.id}
       scrollViewRef={scrollViewRef}
-      footer={footer}
+      footer={
+        <>
+          {isLargeWindow && (
+            <PracticeSteps
+              outcomes={questions.map(({ id, correctIndexes }) =>
+                getOutcome(correctIndexes, answers[id]),
+              )}
+              currentIndex={index}
+              onSelect={setIndex}
+            />
+          )}
+          {controls}
+        </>
+      }
+      footerWidth={isLargeWindow ? 'reading' : 'form'}
     >
       <ProgressBar
         label={t('questions.practice.progress')}
@@ -222,13 +232,14 @@ export function PracticeView<Question extends PracticeQuestion>({
             classLevel={classLevel}
           />
         )}
+        {!answer.isRevealed && isLargeWindow && <PracticeHint />}
       </SwipeView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: spacing.sm },
+  controls: { flexDirection: 'row', gap: spacing.sm },
   arrow: { width: sizes.button },
   mainButton: { flex: 1 },
 });

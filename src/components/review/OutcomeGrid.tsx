@@ -6,24 +6,29 @@ import { AppText } from '../AppText';
 import { Columns } from '../Columns';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import type { NumberedQuestion } from './numberedQuestions';
-import { OUTCOME_APPEARANCES } from './outcomeAppearance';
+import { OUTCOME_APPEARANCES, type Outcome } from './outcomeAppearance';
 
 interface OutcomeGridProps {
-  questions: NumberedQuestion[];
+  questions: { id: string; number: number; outcome: Outcome }[];
+  maxColumnCount?: number;
   currentQuestionId?: string;
   onSelect: (questionId: string) => void;
 }
 
 export function OutcomeGrid({
   questions,
+  maxColumnCount = 10,
   currentQuestionId,
   onSelect,
 }: OutcomeGridProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Columns minColumnWidth={sizes.touchTarget} maxColumnCount={10} gap={6}>
+    <Columns
+      minColumnWidth={sizes.touchTarget}
+      maxColumnCount={maxColumnCount}
+      gap={6}
+    >
       {questions.map(({ id, number, outcome }) => {
         const { tone, icon } = OUTCOME_APPEARANCES[outcome];
         const { foreground, background } = colors.tones[tone];

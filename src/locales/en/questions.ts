@@ -13,8 +13,9 @@ export const questions = {
   practice: {
     progress: 'Questions seen',
     showAnswer: 'Show answer',
+    hint: 'Choose an option, then press “Show answer” to see why.',
     correct: 'That is right. Well done!',
-    wrong: 'Not this time. Look at the correct answer.',
+    wrong: 'Not this time. See the correct answer.',
     finish: 'Finish',
     finished: 'Practice complete!',
     summary: 'You got {{correctCount}} of {{total}} right.',

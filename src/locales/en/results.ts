@@ -167,6 +167,7 @@ export const results = {
       wrong: 'Wrong',
       skipped: 'Skipped',
       dropped: 'Not counted',
+      unanswered: 'Not answered',
     },
     corrections: {
       acceptOptions: 'The answer key was corrected',

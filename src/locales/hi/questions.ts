@@ -15,6 +15,7 @@ export const questions: typeof en = {
   practice: {
     progress: 'देखे गए प्रश्न',
     showAnswer: 'जवाब देखें',
+    hint: 'एक विकल्प चुनें, फिर वजह जानने के लिए “जवाब देखें” दबाएँ।',
     correct: 'बिल्कुल सही। शाबाश!',
     wrong: 'इस बार नहीं। सही जवाब ध्यान से देखें।',
     finish: 'पूरा करें',

@@ -164,6 +164,7 @@ export const results: typeof en = {
       wrong: 'गलत',
       skipped: 'छोड़ा',
       dropped: 'गिना नहीं गया',
+      unanswered: 'जवाब नहीं दिया',
     },
     corrections: {
       acceptOptions: 'उत्तर कुंजी सुधारी गई है',
