@@ -6,10 +6,15 @@ import { radius, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+/** The player's status line reserves this height. */
+const SINGLE_LINE_HEIGHT = 36;
+
 interface BannerProps {
   icon: LucideIcon;
   message: string;
   tone?: Tone;
+  /** Keeps one height at any width and font scale, by shrinking the text. */
+  isSingleLine?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,6 +23,7 @@ export function Banner({
   icon,
   message,
   tone = 'warning',
+  isSingleLine = false,
   style,
 }: BannerProps): ReactElement {
   const { foreground, background } = useTheme().colors.tones[tone];
@@ -26,11 +32,18 @@ export function Banner({
     <View
       accessible
       role="status"
-      style={[styles.banner, { backgroundColor: background }, style]}
+      style={[
+        styles.banner,
+        isSingleLine && styles.singleLine,
+        { backgroundColor: background },
+        style,
+      ]}
     >
       <Icon icon={icon} size={16} color={foreground} />
       <AppText
         variant="smallLabel"
+        numberOfLines={isSingleLine ? 1 : undefined}
+        adjustsFontSizeToFit={isSingleLine}
         maxFontSizeMultiplier={1.5}
         style={[styles.message, { color: foreground }]}
       >
@@ -49,5 +62,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
+  singleLine: { height: SINGLE_LINE_HEIGHT, paddingVertical: 0 },
   message: { flexShrink: 1 },
 });

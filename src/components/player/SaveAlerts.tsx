@@ -25,7 +25,11 @@ export function SaveAlerts({
       )}
       {/* The banner promises that answers are safe, which needs working storage. */}
       {status === 'offline' && !hasStorageFailure && (
-        <Banner icon={WifiOff} message={t('attempt.save.offline')} />
+        <Banner
+          icon={WifiOff}
+          message={t('attempt.save.offline')}
+          isSingleLine
+        />
       )}
       {status === 'refused' && (
         <Callout tone="error" message={t('attempt.save.refused')} />

@@ -46,7 +46,7 @@ export const attempt = {
   save: {
     saved: 'All answers saved',
     saving: 'Saving…',
-    offline: 'Saving offline. Keep going, your answers are safe.',
+    offline: 'Saving offline. Your answers are safe.',
     signInRequired: 'Your answers are safe here. Sign in again to send them.',
     signIn: 'Sign in again',
     refused: 'Some answers could not be accepted. Please tell the exam team.',
