@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsTestOpen } from '../../hooks/useIsTestOpen';
 import { useBreakpoint } from '../../theme';
-import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { SignInForm } from './SignInForm';
 import { UnsentAnswersWarning } from './UnsentAnswersWarning';
@@ -15,21 +14,23 @@ export function SessionExpiredPrompt(): ReactElement {
   const isSessionExpired = useAccount(state => state.isSessionExpired);
   const signOut = useAccount(state => state.signOut);
   const isTestOpen = useIsTestOpen();
-  const { isCompact } = useBreakpoint();
+  const { isShort } = useBreakpoint();
   return (
     <Dialog
       isVisible={isSessionExpired && !isTestOpen}
       onClose={() => {}}
-      icon={isCompact ? undefined : LogIn}
+      icon={isShort ? undefined : LogIn}
       title={t('auth.expired.title')}
-      message={t('auth.expired.message')}
+      message={t(
+        isShort ? 'auth.expired.shortMessage' : 'auth.expired.message',
+      )}
     >
       <UnsentAnswersWarning />
-      <SignInForm />
-      <Button
-        variant="secondary"
-        label={t('settings.signOut.device.action')}
-        onPress={signOut}
+      <SignInForm
+        link={{
+          label: t('settings.signOut.device.action'),
+          onPress: () => signOut(),
+        }}
       />
     </Dialog>
   );

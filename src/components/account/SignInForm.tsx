@@ -14,12 +14,11 @@ import { RememberMeField } from './RememberMeField';
 import { SubmitButton } from './SubmitButton';
 
 interface SignInFormProps {
-  onForgotPassword?: (identifier: string) => void;
+  /** A text button under the password. */
+  link?: { label: string; onPress: (identifier: string) => void };
 }
 
-export function SignInForm({
-  onForgotPassword,
-}: SignInFormProps): ReactElement {
+export function SignInForm({ link }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
   const signIn = useAccount(state => state.signIn);
   const identifier = useAccount(state => state.account?.identifier ?? '');
@@ -44,13 +43,13 @@ export function SignInForm({
       />
       <View style={styles.options}>
         <RememberMeField control={form.control} name="rememberMe" />
-        {onForgotPassword && (
+        {link && (
           <Button
             variant="text"
             size="small"
-            label={t('auth.forgotPassword')}
-            onPress={() => onForgotPassword(form.getValues('identifier'))}
-            style={styles.forgotPassword}
+            label={link.label}
+            onPress={() => link.onPress(form.getValues('identifier'))}
+            style={styles.link}
           />
         )}
       </View>
@@ -66,5 +65,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginVertical: -spacing.xs,
   },
-  forgotPassword: { marginLeft: 'auto', paddingHorizontal: 0 },
+  link: { marginLeft: 'auto', paddingHorizontal: 0 },
 });

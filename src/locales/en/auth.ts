@@ -36,6 +36,7 @@ export const auth = {
     title: 'Sign in again',
     message:
       'You were signed out on this device. If you forgot your password, sign out and reset it.',
+    shortMessage: 'Forgot your password? Sign out and reset it.',
     duringTest:
       'Your answers are safe on this device. Sign in to send them, or close this and sign in after the test.',
   },

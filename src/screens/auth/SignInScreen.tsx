@@ -44,9 +44,11 @@ export function SignInScreen({
         </ListCard>
       )}
       <SignInForm
-        onForgotPassword={identifier =>
-          navigation.navigate('ResetPassword', { identifier })
-        }
+        link={{
+          label: t('auth.forgotPassword'),
+          onPress: identifier =>
+            navigation.navigate('ResetPassword', { identifier }),
+        }}
       />
       <Button
         variant="secondary"
