@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useBreakpoint } from '../theme';
+import { contentWidths, spacing, useBreakpoint } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import {
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 420,
+    maxWidth: contentWidths.form,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.md,

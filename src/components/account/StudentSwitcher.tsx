@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAccount, useActiveStudent } from '../../hooks/useAccount';
 import {
   createThemedStyles,
@@ -19,13 +19,10 @@ import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 import { StudentList } from './StudentList';
 
-const CHIP_WIDTH = 226;
-
 /** A chip that names the active student and opens the list of siblings. */
 export function StudentSwitcher(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { name, classLevel } = useActiveStudent();
   const selectStudent = useAccount(state => state.selectStudent);
@@ -51,7 +48,7 @@ export function StudentSwitcher(): ReactElement {
           classLevel,
         })}
         onPress={() => setIsOpen(true)}
-        style={[styles.chip, { width: CHIP_WIDTH * fontScale }]}
+        style={styles.chip}
       >
         <Avatar name={name} />
         <View style={styles.text}>
@@ -81,6 +78,7 @@ export function StudentSwitcher(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
+    minWidth: 226,
     minHeight: sizes.touchTarget,
     flexShrink: 1,
     flexDirection: 'row',
@@ -95,5 +93,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -32,9 +32,19 @@ function PodiumStep({ entry, maxScore }: EntryProps): ReactElement {
         )}
         <EntryAvatar entry={entry} size={60} />
       </View>
-      <AppText variant={state ? 'label' : 'smallLabel'} align="center">
-        {name}
-      </AppText>
+      {/* One line per word at most, so that a long word is truncated instead of split. */}
+      <View style={styles.name}>
+        {name.split(' ').map((word, index) => (
+          <AppText
+            key={index}
+            variant={state ? 'label' : 'smallLabel'}
+            numberOfLines={1}
+            style={styles.word}
+          >
+            {word}
+          </AppText>
+        ))}
+      </View>
       {state ? (
         <AppText
           variant="caption"
@@ -97,6 +107,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   column: { flex: 1, maxWidth: 180 },
   avatar: { alignItems: 'center', gap: spacing.xs, marginBottom: 6 },
+  name: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+  word: { maxWidth: '100%' },
   step: {
     alignItems: 'center',
     marginTop: 6,
