@@ -18,14 +18,27 @@ type FontName =
   | 'Poppins-Medium'
   | 'Poppins-SemiBold';
 
+/** Metropolis has no Devanagari, and neither do some computers. */
+const DEVANAGARI_FALLBACKS: Partial<Record<FontName, FontName>> = {
+  'Metropolis-Medium': 'Poppins-Regular',
+  'Metropolis-Bold': 'Poppins-SemiBold',
+  'Metropolis-ExtraBold': 'Poppins-SemiBold',
+};
+
 function createTypeStyle(
   fontName: FontName,
   fontSize: number,
   lineHeight: number,
 ): TypeStyle {
   // A browser draws missing glyphs in a serif font unless a fallback is listed.
+  const fontStack = [
+    fontName,
+    DEVANAGARI_FALLBACKS[fontName],
+    'system-ui',
+    'sans-serif',
+  ];
   const fontFamily =
-    Platform.OS === 'web' ? `${fontName}, system-ui, sans-serif` : fontName;
+    Platform.OS === 'web' ? fontStack.filter(Boolean).join(', ') : fontName;
   return { fontFamily, fontSize, lineHeight };
 }
 
