@@ -41,7 +41,7 @@ export function ExamHero({
         </AppText>
       </View>
       {!isCompact && (
-        <ExamIcon examCode={exam.code} size={isMedium ? 96 : 56} />
+        <ExamIcon examCode={exam.code} size={isMedium ? 96 : 56} isOnHero />
       )}
     </HeroCard>
   );

@@ -12,6 +12,7 @@ import Telescope from 'lucide-react-native/icons/telescope';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { SidePaneWidthContext } from '../screenLayout';
 
@@ -34,11 +35,15 @@ const ROW_OPACITIES = [0.22, 0.14, 0.06, 0.03];
 
 /** School doodles that fade out below the top of the screen. */
 export function DoodlePattern(): ReactElement {
+  const { isDark } = useTheme();
   const { top } = useSafeAreaInsets();
   const width = useWindowDimensions().width - useContext(SidePaneWidthContext);
   const columnCount = Math.round(width / CELL_SIZE);
   return (
-    <View aria-hidden style={[styles.pattern, { top }]}>
+    <View
+      aria-hidden
+      style={[styles.pattern, isDark && styles.dimmed, { top }]}
+    >
       {ROW_OPACITIES.map((opacity, rowIndex) => (
         <View key={opacity} style={[styles.row, { opacity }]}>
           {Array.from({ length: columnCount }, (_, columnIndex) => {
@@ -62,6 +67,8 @@ export function DoodlePattern(): ReactElement {
 
 const styles = StyleSheet.create({
   pattern: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  // At full strength, light strokes compete with the grey text over them.
+  dimmed: { opacity: 0.6 },
   row: {
     height: CELL_SIZE,
     flexDirection: 'row',

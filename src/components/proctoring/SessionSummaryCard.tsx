@@ -18,7 +18,7 @@ export function SessionSummaryCard({
   const { isCompact } = useBreakpoint();
   return (
     <HeroCard style={styles.card}>
-      {!isCompact && <ExamIcon examCode={exam.code} size={56} />}
+      {!isCompact && <ExamIcon examCode={exam.code} size={56} isOnHero />}
       <View style={styles.text}>
         <AppText variant="subtitle" color="onHero" headingLevel={2}>
           {translateExamText(exam.title)}
