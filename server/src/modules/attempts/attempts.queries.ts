@@ -5,19 +5,23 @@ import {
   requireStudentRow,
   type RequestedStudent,
 } from '../students/activeStudent.ts';
-import type {
-  Attempt,
-  AttemptSummary,
-  SavedResponse,
-} from './attempts.schemas.ts';
+import type { Attempt, AttemptSummary } from './attempts.schemas.ts';
 import { loadQuestionOrder } from './questionOrder.ts';
+import { buildSavedResponsesSql } from './responses.queries.ts';
 
 export type StoredAttempt = AttemptSummary & {
   questionIndexes: number[] | null;
 };
 
-/** The stored score of an exam is withheld until its results are published. */
-const ATTEMPTS_SQL = `
+export type StoredAttemptWithResponses = StoredAttempt &
+  Pick<Attempt, 'responses'>;
+
+/**
+ * Selects a `StoredAttempt` per row of `source`, which names `attempts` or the rows that a statement wrote to it.
+ * The stored score of an exam is withheld until its results are published.
+ */
+export function buildAttemptsSql(source: string): string {
+  return `
   select attempts.id, student_id as "studentId", paper_id as "paperId", enrolment_id as "enrolmentId",
     papers.kind, papers.exam_id as "examId", exams.title as "examTitle",
     case when papers.kind = 'exam' then exams.title else papers.title end as title,
@@ -28,27 +32,17 @@ const ATTEMPTS_SQL = `
     case when finalized_at is not null and (papers.kind = 'mock' or exam_sessions.results_published_at is not null)
       then attempts.score
     end as score
-  from attempts
+  from ${source} as attempts
   join papers on papers.id = attempts.paper_id
   join exams on exams.id = papers.exam_id
   left join exam_sessions on exam_sessions.id = papers.session_id`;
-
-/** A JSON array with each `SavedResponse` of the attempt whose id is in `parameter`. Formatting the instants here costs less than a Date for each. */
-export function buildSavedResponsesSql(parameter: string): string {
-  return `(
-    select coalesce(json_agg(response), '[]') from (
-      select attempt_id as "attemptId", question_id as "questionId", chosen_index as "chosenIndex",
-        marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec",
-        to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
-      from responses
-      where attempt_id = ${parameter}
-    ) as response
-  )`;
 }
+
+const ATTEMPTS_SQL = buildAttemptsSql('attempts');
 
 const selectAttempt = definePreparedQuery<
   [studentId: string, attemptId: string],
-  StoredAttempt & { responses: SavedResponse[] }
+  StoredAttemptWithResponses
 >(
   'select_attempt',
   `select *, ${buildSavedResponsesSql('$2')} as responses
@@ -100,6 +94,22 @@ export async function lockAttempt(
   });
 }
 
+export async function toAttempt(
+  database: Database,
+  attempt: StoredAttemptWithResponses,
+  now: Date,
+): Promise<Attempt> {
+  return {
+    ...attempt,
+    serverTime: now,
+    questionOrder: await loadQuestionOrder(
+      database,
+      attempt.paperId,
+      attempt.questionIndexes,
+    ),
+  };
+}
+
 export async function loadAttempt(
   database: Database,
   studentId: string,
@@ -110,13 +120,5 @@ export async function loadAttempt(
   if (!attempt) {
     throw new NotFoundError('attempt', attemptId);
   }
-  return {
-    ...attempt,
-    serverTime: now,
-    questionOrder: await loadQuestionOrder(
-      database,
-      attempt.paperId,
-      attempt.questionIndexes,
-    ),
-  };
+  return toAttempt(database, attempt, now);
 }

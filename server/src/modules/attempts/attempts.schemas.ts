@@ -143,7 +143,6 @@ export type SaveInput = z.infer<typeof saveInputSchema>;
 export type SubmitInput = z.infer<typeof submitInputSchema>;
 export type AttemptFilter = z.infer<typeof attemptFilterSchema>;
 export type AttemptSummary = z.infer<typeof attemptSummarySchema>;
-export type SavedResponse = z.infer<typeof savedResponseSchema>;
 export type Attempt = z.infer<typeof attemptSchema>;
 export type SyncState = z.infer<typeof syncStateSchema>;
 export type GrantedTime = z.infer<typeof grantedTimeSchema>;

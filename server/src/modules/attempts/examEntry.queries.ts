@@ -5,16 +5,11 @@ import {
   requireStudentRow,
   type RequestedStudent,
 } from '../students/activeStudent.ts';
-import type { Attempt } from './attempts.schemas.ts';
 import type { RankedProfile } from './insertAttempt.ts';
 
 /** An enrolment, with everything that starting its attempt needs. */
-export interface ExamEntry
-  extends
-    Schedule,
-    Pick<Attempt, 'examId' | 'examTitle' | 'proctored' | 'resultsAt'> {
+interface ExamEntry extends Schedule {
   student: RankedProfile;
-  enrolmentId: string;
   attemptId: string | null;
   paperId: string | null;
   isPaperFrozen: boolean;
@@ -26,12 +21,11 @@ const selectExamEntry = definePreparedQuery<
   ExamEntry
 >(
   'select_exam_entry',
-  `select enrolments.id as "enrolmentId", attempts.id as "attemptId", papers.id as "paperId",
+  `select attempts.id as "attemptId", papers.id as "paperId",
     papers.published_at is not null and papers.frozen_at is not null as "isPaperFrozen",
     papers.shuffle_questions as "shuffleQuestions",
     starts_at as "startsAt", window_minutes as "windowMinutes", exam_sessions.duration_minutes as "durationMinutes",
     exam_sessions.extra_minutes + enrolments.extra_minutes as "extraMinutes",
-    exams.id as "examId", exams.title as "examTitle", proctored, results_at as "resultsAt",
     json_build_object(
       'id', students.id, 'classLevel', students.class_level,
       'school', students.school, 'city', students.city, 'state', students.state
@@ -39,7 +33,6 @@ const selectExamEntry = definePreparedQuery<
   from enrolments
   join students on students.id = enrolments.student_id
   join exam_sessions on exam_sessions.id = enrolments.session_id
-  join exams on exams.id = exam_sessions.exam_id
   left join papers on papers.session_id = exam_sessions.id
   left join attempts on attempts.enrolment_id = enrolments.id
   where enrolments.student_id = (${ACTIVE_STUDENT_ID_SQL}) and enrolments.id = $3`,

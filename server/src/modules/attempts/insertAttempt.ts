@@ -3,6 +3,7 @@ import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { calculateSchoolKey } from '../enrolments/schoolKey.ts';
 import type { ActiveStudent } from '../students/activeStudent.ts';
+import { buildAttemptsSql, type StoredAttempt } from './attempts.queries.ts';
 import type { StartInput } from './attempts.schemas.ts';
 import { shuffleQuestionIndexes } from './questionOrder.ts';
 
@@ -40,18 +41,20 @@ const insertAttemptRow = definePreparedQuery<
     state: string,
     schoolKey: string,
   ],
-  { id: string }
+  StoredAttempt
 >(
   'insert_attempt',
   `with started_enrolment as (
     update enrolments set status = 'started', class_level = $10, school = $11, city = $12, state = $13, school_key = $14
     where id = $4 and status in ('enrolled', 'absent')
     returning id
+  ), inserted as (
+    insert into attempts (id, student_id, paper_id, enrolment_id, started_at, last_seen_at, deadline, device_id, device_model, question_indexes)
+    select $1, $2, $3, $4, $5, $5, $6, $7, $8, $9
+    where $4 is null or exists (select from started_enrolment)
+    returning *
   )
-  insert into attempts (id, student_id, paper_id, enrolment_id, started_at, last_seen_at, deadline, device_id, device_model, question_indexes)
-  select $1, $2, $3, $4, $5, $5, $6, $7, $8, $9
-  where $4 is null or exists (select from started_enrolment)
-  returning id`,
+  ${buildAttemptsSql('inserted')}`,
 );
 
 /**
@@ -62,12 +65,12 @@ export async function insertAttempt(
   database: Database,
   { id, deviceId, deviceModel }: StartInput,
   attempt: NewAttempt,
-): Promise<{ questionIndexes: number[] | null } | null> {
+): Promise<StoredAttempt | null> {
   const { student, paperId, enrolmentId, startedAt, deadline } = attempt;
   const questionIndexes = attempt.shuffleQuestions
     ? await shuffleQuestionIndexes(database, paperId)
     : null;
-  const rows = await insertAttemptRow(
+  const [insertedAttempt] = await insertAttemptRow(
     database,
     id,
     student.id,
@@ -92,5 +95,5 @@ export async function insertAttempt(
         )
       : error;
   });
-  return rows.length > 0 ? { questionIndexes } : null;
+  return insertedAttempt ?? null;
 }

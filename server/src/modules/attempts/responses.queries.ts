@@ -2,6 +2,32 @@ import { definePreparedQuery } from '../../db/database.ts';
 import { buildActiveStudentIdSql } from '../students/activeStudent.ts';
 import type { SyncState } from './attempts.schemas.ts';
 
+/** A JSON array with the answer and the `extraColumns` of each response of the attempt whose id is in `parameter`. */
+export function buildAnswersSql(
+  parameter: string,
+  extraColumns: string[] = [],
+): string {
+  const columns = [
+    'question_id as "questionId"',
+    'chosen_index as "chosenIndex"',
+    'marked_for_review as "markedForReview"',
+    'time_spent_sec as "timeSpentSec"',
+    ...extraColumns,
+  ];
+  return `(
+    select coalesce(json_agg(answer), '[]')
+    from (select ${columns.join(', ')} from responses where attempt_id = ${parameter}) as answer
+  )`;
+}
+
+/** A JSON array of `SavedResponse`. Formatting the instants here costs less than a Date for each. */
+export function buildSavedResponsesSql(parameter: string): string {
+  return buildAnswersSql(parameter, [
+    'attempt_id as "attemptId"',
+    `to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"`,
+  ]);
+}
+
 /** The rows of the JSON array of responses in `jsonSql`. */
 function buildIncomingSql(jsonSql: string): string {
   return `json_to_recordset(${jsonSql}) as incoming(

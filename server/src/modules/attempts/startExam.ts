@@ -11,27 +11,13 @@ import {
 } from '../exams/schedule.ts';
 import { freezePaper } from '../papers/paperFreeze.ts';
 import type { RequestedStudent } from '../students/activeStudent.ts';
-import { lockAttempt } from './attempts.queries.ts';
+import { lockAttempt, toAttempt } from './attempts.queries.ts';
 import type { Attempt, StartInput } from './attempts.schemas.ts';
 import { getAttempt } from './attempts.service.ts';
 import { isOverdue } from './autoSubmit.ts';
 import { isHeldByDevice, takeOverAttempt } from './devices.ts';
-import { loadExamEntry, type ExamEntry } from './examEntry.queries.ts';
+import { loadExamEntry } from './examEntry.queries.ts';
 import { insertAttempt } from './insertAttempt.ts';
-import { loadQuestionOrder } from './questionOrder.ts';
-
-const NEW_EXAM_ATTEMPT = {
-  kind: 'exam',
-  status: 'inProgress',
-  submittedAt: null,
-  finalizedAt: null,
-  reopenedAt: null,
-  submitReason: null,
-  score: null,
-  timeUsedSec: null,
-  backgroundCount: 0,
-  responses: [],
-} satisfies Partial<Attempt>;
 
 function assertWindowOpen(schedule: Schedule, now: Date): void {
   if (now < schedule.startsAt) {
@@ -75,50 +61,6 @@ async function resumeExam(
   await takeOverAttempt(transaction, attempt, input, now);
 }
 
-/** Returns null when a concurrent request has started or withdrawn the enrolment. */
-async function createExamAttempt(
-  database: Database,
-  entry: ExamEntry,
-  paperId: string,
-  input: StartInput,
-  now: Date,
-): Promise<Attempt | null> {
-  const { student, enrolmentId, shuffleQuestions } = entry;
-  const deadline = calculateDeadline(entry, now);
-  const insertedAttempt = await insertAttempt(database, input, {
-    student,
-    paperId,
-    enrolmentId,
-    shuffleQuestions,
-    startedAt: now,
-    deadline,
-  });
-  if (!insertedAttempt) {
-    return null;
-  }
-  return {
-    id: input.id,
-    studentId: student.id,
-    paperId,
-    enrolmentId,
-    examId: entry.examId,
-    examTitle: entry.examTitle,
-    title: entry.examTitle,
-    proctored: entry.proctored,
-    resultsAt: entry.resultsAt,
-    startedAt: now,
-    deadline,
-    deviceId: input.deviceId,
-    serverTime: now,
-    questionOrder: await loadQuestionOrder(
-      database,
-      paperId,
-      insertedAttempt.questionIndexes,
-    ),
-    ...NEW_EXAM_ATTEMPT,
-  };
-}
-
 /** Starts the enrolment's one attempt or resumes it. */
 export async function startExam(
   database: PooledDatabase,
@@ -149,8 +91,15 @@ export async function startExam(
     return startExam(database, requestedStudent, enrolmentId, input, now);
   }
 
-  const attempt = await createExamAttempt(database, entry, paperId, input, now);
-  return (
-    attempt ?? startExam(database, requestedStudent, enrolmentId, input, now)
-  );
+  const attempt = await insertAttempt(database, input, {
+    student: entry.student,
+    paperId,
+    enrolmentId,
+    shuffleQuestions: entry.shuffleQuestions,
+    startedAt: now,
+    deadline: calculateDeadline(entry, now),
+  });
+  return attempt
+    ? toAttempt(database, { ...attempt, responses: [] }, now)
+    : startExam(database, requestedStudent, enrolmentId, input, now);
 }

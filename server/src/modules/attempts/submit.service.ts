@@ -9,21 +9,23 @@ import {
 import { recordMockResult } from '../results/analysis/mockCohort.ts';
 import type { RequestedStudent } from '../students/activeStudent.ts';
 import {
-  buildSavedResponsesSql,
+  buildAttemptsSql,
   lockAttempt,
+  toAttempt,
   type StoredAttempt,
+  type StoredAttemptWithResponses,
 } from './attempts.queries.ts';
 import type { Attempt, SubmitInput } from './attempts.schemas.ts';
 import { getAttempt } from './attempts.service.ts';
 import { isHeldByDevice } from './devices.ts';
-import { loadQuestionOrder } from './questionOrder.ts';
+import { buildSavedResponsesSql } from './responses.queries.ts';
 import { isStampedInTime, storeResponses } from './responses.service.ts';
 import { buildScoreSql } from './scoring.ts';
 
 /** A `deadline` submit that arrives earlier than this comes from a wrong clock, or predates an extension. */
 const DEADLINE_TOLERANCE_MS = 5000;
 
-/** An earlier statement has locked the attempt, so the score includes every save that was acknowledged. Only a mock's is returned. */
+/** An earlier statement has locked the attempt, so the score includes every save that was acknowledged. */
 const closeAttempt = definePreparedQuery<
   [
     attemptId: string,
@@ -32,7 +34,7 @@ const closeAttempt = definePreparedQuery<
     submittedAt: Date,
     now: Date,
   ],
-  Pick<Attempt, 'timeUsedSec' | 'score' | 'responses'>
+  StoredAttemptWithResponses
 >(
   'close_attempt',
   `with closed as (
@@ -41,13 +43,11 @@ const closeAttempt = definePreparedQuery<
       time_used_sec = extract(epoch from least($4, deadline) - started_at) - closed_sec,
       score = ${buildScoreSql('question_markings')}
     where id = $1
-    returning enrolment_id, time_used_sec, score
+    returning *
   ), submitted_enrolment as (
     update enrolments set status = 'submitted' where id = (select enrolment_id from closed)
   )
-  select time_used_sec as "timeUsedSec", case when enrolment_id is null then score end as score,
-    ${buildSavedResponsesSql('$1')} as responses
-  from closed`,
+  select *, ${buildSavedResponsesSql('$1')} as responses from (${buildAttemptsSql('closed')}) as attempt`,
 );
 
 function isStaleSubmit(
@@ -93,20 +93,7 @@ async function finalizeAttempt(
   if (attempt.kind === 'mock') {
     await recordMockResult(transaction, attempt.studentId, attempt.id);
   }
-  return {
-    ...attempt,
-    ...closedAttempt,
-    status,
-    submitReason: reason,
-    submittedAt,
-    finalizedAt: now,
-    serverTime: now,
-    questionOrder: await loadQuestionOrder(
-      transaction,
-      attempt.paperId,
-      attempt.questionIndexes,
-    ),
-  };
+  return toAttempt(transaction, closedAttempt, now);
 }
 
 /** Idempotent. A stale submit stores its responses and leaves the attempt open. */

@@ -3,6 +3,7 @@ import {
   getFirstRow,
   type Database,
 } from '../../../db/database.ts';
+import { buildAnswersSql } from '../../attempts/responses.queries.ts';
 import { calculateAccuracy } from '../aggregation.ts';
 import type { Marking } from '../markings.ts';
 import type { ReleasedResult } from '../releasedResults.queries.ts';
@@ -17,19 +18,8 @@ type Grade = Pick<ReviewedAnswer, 'outcome' | 'marks'>;
 
 export interface MarkedAnswer extends KeyedQuestion, Answer, Grade {}
 
+/** An element of the array that `buildAnswersSql` selects. */
 export type StoredAnswer = Answer & { questionId: string };
-
-/** A JSON array with a `StoredAnswer` per response of the attempt whose id is in `parameter`. */
-export function buildAnswersSql(parameter: string): string {
-  return `(
-    select coalesce(json_agg(answer), '[]') from (
-      select question_id as "questionId", chosen_index as "chosenIndex",
-        marked_for_review as "markedForReview", time_spent_sec as "timeSpentSec"
-      from responses
-      where attempt_id = ${parameter}
-    ) as answer
-  )`;
-}
 
 const selectAnswers = definePreparedQuery<
   [attemptId: string],

@@ -4,6 +4,7 @@ import {
   NotFoundError,
   type HttpError,
 } from '../../../http/errors.ts';
+import { buildAnswersSql } from '../../attempts/responses.queries.ts';
 import { groupItems, sumBy, sumMarks } from '../aggregation.ts';
 import {
   RELEASED_RESULTS_SQL,
@@ -18,7 +19,6 @@ import {
 } from './comparison.ts';
 import { buildFindings } from './findings.ts';
 import {
-  buildAnswersSql,
   countAnswers,
   markAnswers,
   type StoredAnswer,
