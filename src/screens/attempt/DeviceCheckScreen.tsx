@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import type { CalloutProps } from '../../components/Callout';
 import { DeviceCheckPanel } from '../../components/proctoring/DeviceCheckPanel';
+import { PlayerGuide } from '../../components/proctoring/PlayerGuide';
 import { Screen } from '../../components/Screen';
 import { useDeviceCheck } from '../../hooks/useDeviceCheck';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -17,7 +18,7 @@ export function DeviceCheckScreen({
   const { t } = useTranslation();
   const { deviceCheck, areDevicesWorking } = useDeviceCheck();
   const isOnline = useIsOnline();
-  const { deviceKind } = useBreakpoint();
+  const { deviceKind, isWide } = useBreakpoint();
   const readyCallout: CalloutProps = {
     tone: 'success',
     icon: CircleCheck,
@@ -41,6 +42,7 @@ export function DeviceCheckScreen({
             : [privacyCallout]
         }
       />
+      {isWide && <PlayerGuide />}
     </Screen>
   );
 }
