@@ -72,11 +72,7 @@ export function ScoreSummary({
           valueFormatter={count => formatNumber(count)}
           tickLine="none"
           xAxisProps={{ interval: 'equidistantPreserveStart' }}
-          yAxisProps={{
-            allowDecimals: false,
-            niceTicks: 'snap125',
-            width: 'auto',
-          }}
+          yAxisProps={{ allowDecimals: false, width: 'auto' }}
           barProps={{ radius: [6, 6, 0, 0] }}
           barChartProps={{
             accessibilityLayer: false,
