@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns';
 import {
   openPath,
   overrideResponse,
@@ -48,6 +49,11 @@ export const removeOverrides: Step = ({ page }) =>
 export const expireSession: Step = ({ page }) => page.context().clearCookies();
 
 export const runJobs: Step = ({ server }) => server.runJobs();
+
+export function selectOption(label: string, optionLabel: string): Step {
+  return ({ page }) =>
+    page.getByLabel(label, { exact: true }).selectOption(optionLabel);
+}
 
 export function chooseMenuItem(buttonName: string, itemName: string): Step {
   return combineSteps(
@@ -242,3 +248,44 @@ export const openDroppedQuestion: Step = ({ page }) =>
     .getByRole('row', { name: 'Dropped' })
     .getByRole('button', { name: 'Correct key…' })
     .click();
+
+/** One request is overdue and one is due soon. */
+export const overrideUrgentDeletionRequests: Step = context =>
+  overrideResponse('admin/deletion-requests*', {
+    items: [-2, 3].map(remainingDays => ({
+      id: String(remainingDays),
+      scope: 'account',
+      status: 'pending',
+      requestedAt: addDays(context.server.clock.getNow(), remainingDays - 30),
+      dueAt: addDays(context.server.clock.getNow(), remainingDays),
+      identifier: LONG_NAME_IDENTIFIER,
+      students:
+        remainingDays < 0 ? [{ id: 'student', name: LONG_PROFILE.name }] : [],
+    })),
+  })(context);
+
+export const overrideDisconnectedCandidate = combineSteps(
+  overrideResponse('admin/sessions/*/monitor', {
+    enrolled: 1,
+    notStarted: 0,
+    inProgress: 0,
+    disconnected: 1,
+    submitted: 0,
+  }),
+  overrideResponse('admin/sessions/*/candidates*', {
+    items: [
+      {
+        enrolmentId: 'enrolment',
+        attemptId: 'attempt',
+        name: 'Rohan Verma',
+        school: 'Model School',
+        status: 'disconnected',
+        answeredCount: 9,
+        extraMinutes: 15,
+        lastSeenAt: PAST_INSTANT,
+        deadline: '2027-01-05T05:15:00Z',
+        deviceModel: 'Redmi A3',
+      },
+    ],
+  }),
+);

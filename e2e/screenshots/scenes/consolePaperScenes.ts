@@ -98,6 +98,10 @@ export const consolePaperScenes: Scenes = {
     pressControl('tab', 'Preview'),
     waitForText('Nothing to preview yet'),
     captureState('empty-preview'),
+    pressControl('tab', 'Questions'),
+    pressButton('Write a question'),
+    pressButton('Save question'),
+    captureFullPage('question-invalid'),
   ],
   'console-import': [
     openConsole('papers/import?examId=:gkExamId&classLevel=7'),

@@ -4,8 +4,10 @@ import {
   captureState,
   failRequests,
   openPath,
+  overrideResponse,
   pressButton,
   pressControl,
+  waitForText,
 } from '../browserSteps.ts';
 import {
   captureMenu,
@@ -14,8 +16,10 @@ import {
   openConsole,
   overrideClosedDeletionRequests,
   overrideStaffStatuses,
+  overrideUrgentDeletionRequests,
+  selectOption,
 } from '../consoleSteps.ts';
-import { createStudent, requestDeletion } from '../dataSteps.ts';
+import { createStudent, enrolStudent, requestDeletion } from '../dataSteps.ts';
 import type { Scenes } from '../scene.ts';
 
 export const consolePeopleScenes: Scenes = {
@@ -33,6 +37,13 @@ export const consolePeopleScenes: Scenes = {
     captureFullPage('new'),
     pressButton('Schedule'),
     captureFullPage('new-invalid'),
+    overrideResponse('admin/notice-audience*', {
+      studentCount: 0,
+      isPushConfigured: false,
+    }),
+    selectOption('Class', 'Class 10'),
+    waitForText('This server has no push keys'),
+    captureFullPage('no-push'),
   ],
   'console-students': [
     openConsole('students'),
@@ -47,6 +58,12 @@ export const consolePeopleScenes: Scenes = {
     requestDeletion,
     openPath('/admin/students/:studentId'),
     captureFullPage('deletion-requested'),
+    enrolStudent('upcomingSessionId'),
+    openPath('/admin/students/:studentId'),
+    pressButton('Correct class…'),
+    selectOption('Class', 'Class 7'),
+    waitForText('This withdraws'),
+    captureState('class-withdrawal'),
   ],
   'console-deletions': [
     openConsole('deletion-requests'),
@@ -56,6 +73,9 @@ export const consolePeopleScenes: Scenes = {
     overrideClosedDeletionRequests,
     openPath('/admin/deletion-requests?status=completed'),
     captureState('completed'),
+    overrideUrgentDeletionRequests,
+    openPath('/admin/deletion-requests'),
+    captureFullPage('urgent'),
   ],
   'console-staff': [
     openConsole('staff'),

@@ -7,6 +7,7 @@ import {
   overrideResponse,
   pressButton,
   pressControl,
+  stallRequests,
   waitForText,
 } from '../browserSteps.ts';
 import {
@@ -67,6 +68,11 @@ export const consoleResultScenes: Scenes = {
     captureState('corrected'),
     pressButton('Republish…'),
     captureDialog('republish'),
+    overrideResponse('admin/sessions/*/results', { isPreviewStale: true }),
+    stallRequests('admin/sessions/.+/results/preview'),
+    openPath('/admin/results/:heldSessionId'),
+    waitForText('Attempts or verdicts have changed'),
+    captureState('stale-preview'),
   ],
   'console-publishing': [
     overrideResponse('admin/sessions/*/results', { activity: 'publishing' }),

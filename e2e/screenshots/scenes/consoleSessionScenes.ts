@@ -4,13 +4,16 @@ import {
   captureState,
   fillField,
   openPath,
+  overrideResponse,
   pressButton,
   pressControl,
 } from '../browserSteps.ts';
 import {
   openConsole,
+  overrideDisconnectedCandidate,
   overrideReviewWithLateUpload,
   overrideReviewWithVerdict,
+  removeOverrides,
 } from '../consoleSteps.ts';
 import {
   createStudent,
@@ -39,6 +42,9 @@ export const consoleSessionScenes: Scenes = {
     fillField('Start (IST)', '2099-01-18T10:00'),
     fillField('Results (IST)', '2099-01-19T10:00'),
     captureFullPage('new'),
+    overrideResponse('admin/sessions/*', { paper: null }),
+    openPath('/admin/sessions/:upcomingSessionId'),
+    captureFullPage('no-paper'),
   ],
   'console-monitor': [
     createStudent(LONG_PROFILE),
@@ -56,6 +62,10 @@ export const consoleSessionScenes: Scenes = {
     captureFullPage('ended'),
     pressButton('Reopen…'),
     captureDialog('reopen'),
+    overrideDisconnectedCandidate,
+    openPath('/admin/monitor/:openSessionId'),
+    captureFullPage('disconnected'),
+    removeOverrides,
   ],
   'console-proctoring': [
     openConsole('proctoring'),
