@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import {
   getFirstRow,
@@ -6,6 +6,7 @@ import {
   runTransaction,
   type Database,
 } from '../../src/db/database.ts';
+import { accountSessions } from '../../src/db/schema/index.ts';
 import { analyzeAttempt } from '../../src/modules/results/analysis/stats.service.ts';
 import type { ExamCandidate } from '../support/candidate.ts';
 import { setUpServer } from '../support/setUpServer.ts';
@@ -47,10 +48,20 @@ async function getReadRowCount(transaction: Database) {
   return getFirstRow(rows).rowCount;
 }
 
-function countRowsReadByStats({ student, attemptId }: ExamCandidate) {
+async function countRowsReadByStats({ student, attemptId }: ExamCandidate) {
+  const accountSession = getFirstRow(
+    await database
+      .select()
+      .from(accountSessions)
+      .where(eq(accountSessions.accountId, student.accountId)),
+  );
   return runTransaction(database, async transaction => {
     const initialCount = await getReadRowCount(transaction);
-    await analyzeAttempt(transaction, student.id, attemptId);
+    await analyzeAttempt(
+      transaction,
+      { accountSessionId: accountSession.id, studentId: student.id },
+      attemptId,
+    );
     return (await getReadRowCount(transaction)) - initialCount;
   });
 }

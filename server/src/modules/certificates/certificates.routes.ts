@@ -16,14 +16,14 @@ export const certificateRoutes = [
     path: '/attempts/:id/certificate',
     summary:
       'The certificate of a published exam result, with the score report as its second page',
-    access: 'student',
+    access: 'requestedStudent',
     priority: 'low',
     params: idParamsSchema,
     produces: 'application/pdf',
-    async handle({ dependencies, student, params, now, response }) {
+    async handle({ dependencies, requestedStudent, params, now, response }) {
       const pdf = await createCertificatePdf(
         dependencies,
-        student,
+        requestedStudent,
         params.id,
         now,
       );

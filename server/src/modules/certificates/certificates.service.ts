@@ -15,7 +15,10 @@ import { NotFoundError } from '../../http/errors.ts';
 import { incrementCounters } from '../auth/rateLimits.ts';
 import { analyzeAttempt } from '../results/analysis/stats.service.ts';
 import { getInitials } from '../results/studentNames.ts';
-import type { ActiveStudent } from '../students/activeStudent.ts';
+import {
+  loadActiveStudent,
+  type RequestedStudent,
+} from '../students/activeStudent.ts';
 import type { CertificateVerification } from './certificates.schemas.ts';
 
 const CODE_BYTE_COUNT = 16;
@@ -58,14 +61,15 @@ async function loadRankedSchool(
 
 export async function createCertificatePdf(
   dependencies: Dependencies,
-  student: ActiveStudent,
+  requestedStudent: RequestedStudent,
   attemptId: string,
   now: Date,
 ): Promise<Buffer> {
   const { config, database } = dependencies;
+  const student = await loadActiveStudent(database, requestedStudent);
   const { overview: stats } = await analyzeAttempt(
     database,
-    student.id,
+    requestedStudent,
     attemptId,
   );
   const { award, revision } = stats;

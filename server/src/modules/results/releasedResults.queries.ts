@@ -29,6 +29,7 @@ export interface ReleasedResult
       | 'award'
       | 'isUnderReview'
     > {
+  studentId: string;
   paperVersion: number;
   /** Null for a mock. */
   versionId: string | null;
@@ -36,9 +37,11 @@ export interface ReleasedResult
   lateAnswers: Record<string, number | null> | null;
 }
 
-/** Selects each `ReleasedResult` of student $1. Every score and key that this module sends to a student passes through it. */
-export const RELEASED_RESULTS_SQL = `
-  select attempts.id as "attemptId", papers.id as "paperId", papers.version as "paperVersion",
+/** Selects each `ReleasedResult` of the student whose id is `studentIdSql`. Every score and key that this module sends to a student passes through it. */
+export function buildReleasedResultsSql(studentIdSql: string): string {
+  return `
+  select attempts.id as "attemptId", attempts.student_id as "studentId",
+    papers.id as "paperId", papers.version as "paperVersion",
     papers.session_id as "sessionId", papers.kind, papers.class_level as "classLevel",
     exams.id as "examId", exams.code as "examCode", exams.title as "examTitle",
     case when papers.kind = 'exam' then exams.title else papers.title end as title,
@@ -56,7 +59,10 @@ export const RELEASED_RESULTS_SQL = `
   join exams on exams.id = papers.exam_id
   left join mock_results as mock on mock.attempt_id = attempts.id
   left join lateral (select * from published_results where attempt_id = attempts.id limit 1) as published on true
-  where attempts.student_id = $1 and (mock.attempt_id is not null or not published.is_disqualified)`;
+  where attempts.student_id = ${studentIdSql} and (mock.attempt_id is not null or not published.is_disqualified)`;
+}
+
+export const RELEASED_RESULTS_SQL = buildReleasedResultsSql('$1');
 
 function buildLatestResultsSql(partitionColumn: 'paperId' | 'examId'): string {
   return `

@@ -26,14 +26,20 @@ export const resultRoutes = [
     path: '/attempts/:id/stats',
     summary:
       'The analysis and answer key of a submitted mock or a published exam',
-    access: 'student',
+    access: 'requestedStudent',
     params: idParamsSchema,
     response: resultStatsSchema,
     produces: 'application/json',
-    async handle({ dependencies, student, params, request, response }) {
+    async handle({
+      dependencies,
+      requestedStudent,
+      params,
+      request,
+      response,
+    }) {
       const analysis = await analyzeAttempt(
         dependencies.database,
-        student.id,
+        requestedStudent,
         params.id,
       );
       sendResultStats(analysis, { request, response });

@@ -5,9 +5,14 @@ import {
   type HttpError,
 } from '../../../http/errors.ts';
 import { buildAnswersSql } from '../../attempts/responses.queries.ts';
+import {
+  ACTIVE_STUDENT_ID_SQL,
+  loadActiveStudent,
+  type RequestedStudent,
+} from '../../students/activeStudent.ts';
 import { groupItems, sumBy, sumMarks } from '../aggregation.ts';
 import {
-  RELEASED_RESULTS_SQL,
+  buildReleasedResultsSql,
   type ReleasedResult,
 } from '../releasedResults.queries.ts';
 import type { AnswerCounts, ResultOverview } from '../results.schemas.ts';
@@ -33,11 +38,12 @@ export interface AttemptAnalysis {
 }
 
 const selectResultWithAnswers = definePreparedQuery<
-  [studentId: string, attemptId: string],
+  [accountSessionId: string, studentId: string | null, attemptId: string],
   ReleasedResult & { answers: StoredAnswer[] }
 >(
   'select_result_with_answers',
-  `select *, ${buildAnswersSql('$2')} as answers from (${RELEASED_RESULTS_SQL} and attempts.id = $2) as released`,
+  `select *, ${buildAnswersSql('$3')} as answers
+  from (${buildReleasedResultsSql(`(${ACTIVE_STUDENT_ID_SQL})`)} and attempts.id = $3) as released`,
 );
 
 const selectUnreleasedAttempt = definePreparedQuery<
@@ -113,16 +119,18 @@ function countAnswersBy<Name>(
 /** Reads the attempt's own rows and stored totals, so its cost does not depend on the size of the cohort. */
 export async function analyzeAttempt(
   database: Database,
-  studentId: string,
+  requestedStudent: RequestedStudent,
   attemptId: string,
 ): Promise<AttemptAnalysis> {
   const [result] = await selectResultWithAnswers(
     database,
-    studentId,
+    requestedStudent.accountSessionId,
+    requestedStudent.studentId,
     attemptId,
   );
   if (!result) {
-    throw await createUnreleasedError(database, studentId, attemptId);
+    const student = await loadActiveStudent(database, requestedStudent);
+    throw await createUnreleasedError(database, student.id, attemptId);
   }
   const answerKey = await loadAnswerKey(database, result);
   const markedAnswers = markAnswers(
@@ -132,7 +140,7 @@ export async function analyzeAttempt(
   );
   const cohort =
     answerKey.publishedCohort ??
-    (await findMockPeers(database, studentId, answerKey, {
+    (await findMockPeers(database, result.studentId, answerKey, {
       attemptId,
       paperId: result.paperId,
       answers: markedAnswers,
