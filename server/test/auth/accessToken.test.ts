@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { describe, expect, it } from 'vitest';
 import { FIXTURE_PASSWORD } from '../../dev/fixtures.ts';
+import { verifyAccessToken } from '../../src/modules/auth/accessToken.ts';
 import { startProctoredCandidate } from '../proctoring/proctoringHelpers.ts';
 import { createAuthHelpers } from '../support/authHelpers.ts';
 import { startExamAttempt } from '../support/candidate.ts';
@@ -27,6 +28,44 @@ it('expires after 15 minutes', async () => {
   const { phoneTokens } = await signInTwoDevices();
 
   clock.advanceSeconds(900);
+
+  expect(await getAccount(phoneTokens.accessToken)).toMatchObject(
+    unauthenticated,
+  );
+});
+
+it('expires after 15 minutes although it was accepted earlier', async () => {
+  const { phoneTokens } = await signInTwoDevices();
+  clock.advanceSeconds(899);
+  await getAccount(phoneTokens.accessToken).expect(200);
+
+  clock.advanceSeconds(1);
+
+  expect(await getAccount(phoneTokens.accessToken)).toMatchObject(
+    unauthenticated,
+  );
+});
+
+it('is refused under another secret although it was accepted earlier', async () => {
+  const { phoneTokens } = await signInTwoDevices();
+  await getAccount(phoneTokens.accessToken).expect(200);
+
+  expect(() =>
+    verifyAccessToken(
+      'another-secret',
+      phoneTokens.accessToken,
+      clock.getNow(),
+    ),
+  ).toThrow('invalid signature');
+});
+
+it('is revoked by a sign-out although it was accepted earlier', async () => {
+  const { phoneTokens } = await signInTwoDevices();
+  await getAccount(phoneTokens.accessToken).expect(200);
+
+  await anonymousClient.post('/auth/logout', {
+    refreshToken: phoneTokens.refreshToken,
+  });
 
   expect(await getAccount(phoneTokens.accessToken)).toMatchObject(
     unauthenticated,
@@ -94,16 +133,19 @@ describe('after "sign out everywhere" during an exam', () => {
     return candidate;
   }
 
-  it.each(['/account/export', '/attempts/:id', '/attempts/:id/paper'])(
-    'cannot read %s',
-    async path => {
-      const { client, attemptId } = await createSignedOutCandidate();
+  it.each([
+    '/account/export',
+    '/attempts/:id',
+    '/attempts/:id/paper',
+    '/attempts/:id/stats',
+    '/attempts/:id/certificate',
+  ])('cannot read %s', async path => {
+    const { client, attemptId } = await createSignedOutCandidate();
 
-      expect(await client.get(path.replace(':id', attemptId))).toMatchObject(
-        unauthenticated,
-      );
-    },
-  );
+    expect(await client.get(path.replace(':id', attemptId))).toMatchObject(
+      unauthenticated,
+    );
+  });
 
   it('cannot save an answer', async () => {
     const candidate = await createSignedOutCandidate();
