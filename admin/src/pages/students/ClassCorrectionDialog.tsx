@@ -59,13 +59,13 @@ export function ClassCorrectionDialog({
         data-autofocus
         {...form.getInputProps('classLevel')}
       />
-      <ReasonField {...form.getInputProps('reason')} />
       {withdrawnExamTitles.length > 0 && (
         <Callout tone="warning">
           This withdraws the student from {withdrawnExamTitles.join(', ')}. They
           will need to enrol again for the new class.
         </Callout>
       )}
+      <ReasonField {...form.getInputProps('reason')} />
     </FormDialog>
   );
 }
