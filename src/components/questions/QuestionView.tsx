@@ -136,7 +136,6 @@ export function QuestionView({
 const useStyles = createThemedStyles(({ colors }) => ({
   question: { gap: spacing.md },
   imageCard: {
-    maxWidth: 560,
     alignItems: 'center',
     padding: spacing.md,
     borderRadius: radius.control,
