@@ -83,7 +83,7 @@ it('claims no receipt for a submit made offline', async () => {
   await runTimers(SYNC_INTERVAL_MS);
 
   expect(
-    screen.getByRole('heading', { name: 'Saved on this phone' }),
+    screen.getByRole('heading', { name: 'Saved on this device' }),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/submitted|received/i)).toBeNull();
 });
@@ -122,7 +122,7 @@ it('returns to the player when extra time makes the auto-submit stale', async ()
   const app = await startExam({ exam: { durationMinutes: 1 } });
   await app.setOnline(false);
   await runTimers(61_000);
-  await screen.findByRole('heading', { name: 'Saved on this phone' });
+  await screen.findByRole('heading', { name: 'Saved on this device' });
   app.server.state.attempts[0].deadline = '2027-01-17T04:50:00.000Z';
 
   await app.setOnline(true);
