@@ -13,6 +13,21 @@ export type StoredAttempt = AttemptSummary & {
   questionIndexes: number[] | null;
 };
 
+/** The fields that decide whether a save, a submit or a takeover is accepted. */
+export type LockedAttempt = Pick<
+  AttemptSummary,
+  | 'id'
+  | 'studentId'
+  | 'paperId'
+  | 'kind'
+  | 'status'
+  | 'deviceId'
+  | 'startedAt'
+  | 'deadline'
+  | 'finalizedAt'
+  | 'reopenedAt'
+>;
+
 export type StoredAttemptWithResponses = StoredAttempt &
   Pick<Attempt, 'responses'>;
 
@@ -51,12 +66,15 @@ const selectAttempt = definePreparedQuery<
 
 const selectAttemptForUpdate = definePreparedQuery<
   [accountSessionId: string, studentId: string | null, attemptId: string],
-  StoredAttempt
+  LockedAttempt
 >(
   'select_attempt_for_update',
-  `${ATTEMPTS_SQL}
-  where student_id = (${ACTIVE_STUDENT_ID_SQL}) and attempts.id = $3
-  for no key update of attempts`,
+  `select id, student_id as "studentId", paper_id as "paperId", (select kind from papers where papers.id = paper_id),
+    status, device_id as "deviceId", started_at as "startedAt", deadline,
+    finalized_at as "finalizedAt", reopened_at as "reopenedAt"
+  from attempts
+  where student_id = (${ACTIVE_STUDENT_ID_SQL}) and id = $3
+  for no key update`,
 );
 
 export const selectAttemptPage = definePreparedQuery<
@@ -81,7 +99,7 @@ export async function lockAttempt(
   transaction: Database,
   requestedStudent: RequestedStudent,
   attemptId: string,
-): Promise<StoredAttempt> {
+): Promise<LockedAttempt> {
   const rows = await selectAttemptForUpdate(
     transaction,
     requestedStudent.accountSessionId,

@@ -2,12 +2,12 @@ import { and, eq } from 'drizzle-orm';
 import { getFirstRow, type Database } from '../../db/database.ts';
 import { attempts, replacedDevices } from '../../db/schema/index.ts';
 import { recordDeviceChange } from '../proctoring/deviceChange.ts';
-import type { StoredAttempt } from './attempts.queries.ts';
-import type { AttemptSummary, StartInput } from './attempts.schemas.ts';
+import type { LockedAttempt } from './attempts.queries.ts';
+import type { StartInput } from './attempts.schemas.ts';
 
 /** One device holds an exam attempt. Any of the student's devices can continue a mock. */
 export function isHeldByDevice(
-  attempt: AttemptSummary,
+  attempt: Pick<LockedAttempt, 'kind' | 'deviceId'>,
   deviceId: string,
 ): boolean {
   return attempt.kind === 'mock' || attempt.deviceId === deviceId;
@@ -34,7 +34,7 @@ export async function findReplacedAt(
 /** Moves a locked exam attempt to the requesting device. */
 export async function takeOverAttempt(
   transaction: Database,
-  attempt: StoredAttempt,
+  attempt: LockedAttempt,
   input: StartInput,
   now: Date,
 ): Promise<void> {

@@ -7,7 +7,7 @@ import {
 import { ConflictError, ValidationError } from '../../http/errors.ts';
 import { calculateGraceEnd } from '../exams/schedule.ts';
 import type { RequestedStudent } from '../students/activeStudent.ts';
-import { lockAttempt, type StoredAttempt } from './attempts.queries.ts';
+import { lockAttempt, type LockedAttempt } from './attempts.queries.ts';
 import type {
   ResponseInput,
   SaveInput,
@@ -37,7 +37,7 @@ function keepNewestResponses(responses: ResponseInput[]): ResponseInput[] {
 
 async function assertResponsesMatchPaper(
   transaction: Database,
-  attempt: StoredAttempt,
+  attempt: LockedAttempt,
   responses: ResponseInput[],
 ): Promise<void> {
   const [invalid] = await selectInvalidResponses(
@@ -65,7 +65,7 @@ async function assertResponsesMatchPaper(
 
 /** A mock that started offline on a fast clock has its `startedAt` capped, so for a mock an arrival in time also counts. */
 export function isStampedInTime(
-  attempt: StoredAttempt,
+  attempt: LockedAttempt,
   stamp: Date,
   now: Date,
 ): boolean {
@@ -78,7 +78,7 @@ export function isStampedInTime(
 /** The responses that were stamped in time, while the device held the attempt. */
 async function filterCountedResponses(
   transaction: Database,
-  attempt: StoredAttempt,
+  attempt: LockedAttempt,
   { deviceId, responses }: SaveInput,
   now: Date,
 ): Promise<ResponseInput[]> {
@@ -101,7 +101,7 @@ async function filterCountedResponses(
 /** A replaced device can still upload after the other device's submit, until the results are published. */
 async function isClosedToDevice(
   transaction: Database,
-  attempt: StoredAttempt,
+  attempt: LockedAttempt,
   deviceId: string,
 ): Promise<boolean> {
   return (
@@ -117,7 +117,7 @@ async function isClosedToDevice(
  */
 export async function storeResponses(
   transaction: Database,
-  attempt: StoredAttempt,
+  attempt: LockedAttempt,
   input: SaveInput,
   now: Date,
 ): Promise<void> {

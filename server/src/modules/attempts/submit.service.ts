@@ -12,7 +12,7 @@ import {
   buildAttemptsSql,
   lockAttempt,
   toAttempt,
-  type StoredAttempt,
+  type LockedAttempt,
   type StoredAttemptWithResponses,
 } from './attempts.queries.ts';
 import type { Attempt, SubmitInput } from './attempts.schemas.ts';
@@ -51,7 +51,7 @@ const closeAttempt = definePreparedQuery<
 );
 
 function isStaleSubmit(
-  attempt: StoredAttempt,
+  attempt: LockedAttempt,
   { deviceId, submittedAt, reason }: SubmitInput,
   now: Date,
 ): boolean {
@@ -68,7 +68,7 @@ function isStaleSubmit(
 
 async function finalizeAttempt(
   transaction: Database,
-  attempt: StoredAttempt,
+  attempt: LockedAttempt,
   input: SubmitInput,
   now: Date,
 ): Promise<Attempt> {
