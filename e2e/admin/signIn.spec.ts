@@ -12,7 +12,7 @@ const EMAIL = 'kavita@example.com';
 test.beforeEach(({ server }) => server.fixtures.createStaff({ email: EMAIL }));
 
 async function submitPassword(page, password = FIXTURE_PASSWORD) {
-  await page.getByLabel('E-mail address').fill(EMAIL);
+  await page.getByLabel('Email address').fill(EMAIL);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await clickButton(page, 'Continue');
 }
@@ -22,7 +22,7 @@ async function submitCode(scope, code) {
   await scope.getByLabel('Code').press('Enter');
 }
 
-test('a password and an e-mailed code open the page that was asked for', async ({
+test('a password and an emailed code open the page that was asked for', async ({
   page,
   waitForCode,
 }) => {
@@ -40,7 +40,7 @@ test('a wrong password is refused', async ({ page }) => {
   await submitPassword(page, 'not the password');
 
   await expect(page.getByRole('alert')).toHaveText(
-    'That e-mail address and password don’t match.',
+    'That email address and password don’t match.',
   );
 });
 
@@ -55,7 +55,7 @@ test('a wrong code is reported beside its field', async ({
   await submitCode(page, code === '000000' ? '111111' : '000000');
 
   await expect(page.getByLabel('Code')).toHaveAccessibleDescription(
-    'That code isn’t right. Check the newest e-mail.',
+    'That code isn’t right. Check the newest email.',
   );
 });
 
@@ -83,9 +83,9 @@ test('a new code can be requested after 30 seconds', async ({
 test('a password reset signs in', async ({ page, waitForCode }) => {
   await page.goto('/admin/reset-password');
 
-  await page.getByLabel('E-mail address').fill(EMAIL);
+  await page.getByLabel('Email address').fill(EMAIL);
   await page.getByLabel('New password').fill('a brand new password');
-  await clickButton(page, 'E-mail me a code');
+  await clickButton(page, 'Email me a code');
   await submitCode(page, await waitForCode(EMAIL));
 
   await expect(getPageTitle(page)).toHaveText('Overview');

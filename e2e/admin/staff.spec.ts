@@ -9,7 +9,7 @@ async function chooseMemberAction(page, memberName, actionName) {
   await chooseMenuItem(page, `Actions for ${memberName}`, actionName);
 }
 
-test('an invited reviewer joins through the e-mailed link', async ({
+test('an invited reviewer joins through the emailed link', async ({
   page,
   server,
 }) => {
@@ -18,7 +18,7 @@ test('an invited reviewer joins through the e-mailed link', async ({
   await page.getByRole('radio', { name: 'Reviewer' }).check();
   await submitDialog(page, 'Send invitation', {
     Name: 'Deepa Nair',
-    'E-mail address': 'deepa@example.com',
+    'Email address': 'deepa@example.com',
   });
 
   await page.context().clearCookies();

@@ -16,13 +16,13 @@ const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
     'You had been signed out, so nothing was changed. Try again.',
   role_not_allowed: 'Your role doesn’t allow this. Ask an administrator.',
 
-  invalid_credentials: 'That e-mail address and password don’t match.',
-  wrong_code: 'That code isn’t right. Check the newest e-mail.',
+  invalid_credentials: 'That email address and password don’t match.',
+  wrong_code: 'That code isn’t right. Check the newest email.',
   code_expired: 'That code no longer works. Ask for a new one.',
   challenge_expired: 'That code no longer works. Go back and start again.',
   resend_too_soon:
     'A code was sent moments ago. Wait half a minute to get another.',
-  delivery_failed: 'The e-mail couldn’t be sent. Try again in a moment.',
+  delivery_failed: 'The email couldn’t be sent. Try again in a moment.',
   invitation_expired:
     'This invitation has been used, replaced or has expired. Ask an administrator for a new one.',
   staff_not_active: 'This address doesn’t belong to an active staff member.',

@@ -64,7 +64,7 @@ const DETAIL_LABELS: Partial<Record<string, string>> = {
   previousClassLevel: 'Previous class',
   minClass: 'Lowest class',
   maxClass: 'Highest class',
-  email: 'E-mail address',
+  email: 'Email address',
   startsAt: 'Start',
   resultsAt: 'Results',
   enrolmentClosesAt: 'Enrolment closes',

@@ -49,7 +49,7 @@ export function CodeForm({
       code: code =>
         /^\d{6}$/.test(removeSpaces(code))
           ? null
-          : 'Enter the 6 digits from the e-mail.',
+          : 'Enter the 6 digits from the email.',
     },
   });
   const { handleSubmit, isSubmitting, error } = useFormSubmit(

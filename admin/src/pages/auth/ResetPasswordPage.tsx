@@ -38,7 +38,7 @@ export function ResetPasswordPage(): ReactElement {
   return (
     <AuthLayout
       title="Reset your password"
-      subtitle="Choose a new one, then confirm it with a code that we e-mail you."
+      subtitle="Choose a new one, then confirm it with a code that we email you."
       footer={
         <Anchor component={Link} to="/sign-in">
           Back to sign-in
@@ -62,7 +62,7 @@ export function ResetPasswordPage(): ReactElement {
             <NewPasswordField {...form.getInputProps('password')} />
             <ProblemAlert error={error} />
             <Button type="submit" size="md" mt="xs" loading={isSubmitting}>
-              E-mail me a code
+              Email me a code
             </Button>
           </Stack>
         </form>

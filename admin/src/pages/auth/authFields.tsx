@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 const MIN_PASSWORD_LENGTH = 12;
 
 export const validateEmail = isEmail(
-  'Enter an e-mail address, such as name@example.org.',
+  'Enter an email address, such as name@example.org.',
 );
 
 export function validateNewPassword(password: string): string | null {
@@ -22,7 +22,7 @@ export function validateNewPassword(password: string): string | null {
 export function EmailField(props: TextInputProps): ReactElement {
   return (
     <TextInput
-      label="E-mail address"
+      label="Email address"
       type="email"
       autoComplete="username"
       size="md"

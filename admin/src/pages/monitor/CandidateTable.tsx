@@ -104,7 +104,7 @@ export function CandidateTable({
           <>
             <SearchInput
               label="Search students"
-              placeholder="Name, school, mobile number or e-mail"
+              placeholder="Name, school, mobile number or email"
               value={filters.search}
               onChange={search => setFilters({ search })}
             />

@@ -61,7 +61,7 @@ export function StaffListPage(): ReactElement {
   return (
     <Page
       title="Staff"
-      subtitle="Everyone signs in with a password and an e-mailed code."
+      subtitle="Everyone signs in with a password and an emailed code."
       actions={
         <Button
           leftSection={<UserPlus size={18} />}

@@ -81,7 +81,7 @@ export function StudentListPage(): ReactElement {
           <>
             <SearchInput
               label="Search students"
-              placeholder="Name, school, mobile number or e-mail"
+              placeholder="Name, school, mobile number or email"
               value={filters.search}
               onChange={search => setFilters({ search })}
             />
