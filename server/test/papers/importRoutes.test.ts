@@ -117,6 +117,19 @@ describe('import', () => {
     expect(Object.keys(body.formulas)).toEqual(['x^2']);
   });
 
+  it("audits an import into a new paper with the paper's title", async () => {
+    await importFile([HEADER, VALID_ROW]);
+    const administrator = await signInStaff();
+
+    const { body } = await administrator.get(
+      '/admin/audit-entries?action=paper.questionsImported',
+    );
+
+    expect(body.items).toMatchObject([
+      { details: { title: 'Imported', questionCount: 1 } },
+    ]);
+  });
+
   it('saves nothing when one row is invalid', async () => {
     const { body } = await importFile([HEADER, VALID_ROW, INVALID_ROW]);
 

@@ -185,8 +185,9 @@ export async function importQuestions(
       importedQuestions,
     );
     await recordAudit(transaction, context, {
-      ...auditedChange,
+      action: auditedChange.action,
       targetId: paperId,
+      details: { title: target.newPaper.title, ...auditedChange.details },
     });
     return loadAdminPaper(transaction, paperId);
   });
