@@ -32,6 +32,27 @@ test.describe('an open palette', () => {
     await expect(getButton(page, 'All questions')).toBeFocused();
   });
 
+  test('returns the focus to its button after a cancelled submit', async ({
+    page,
+  }) => {
+    await getButton(page, 'Submit exam').press('Enter');
+
+    await getButton(page, 'Keep working').press('Enter');
+
+    await expect(getButton(page, 'All questions')).toBeFocused();
+  });
+
+  test('stays closed after the window widens and narrows again', async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await expect(page.getByRole('dialog')).toBeHidden();
+
+    await page.setViewportSize({ width: 390, height: 844 });
+
+    await expect(getButton(page, 'All questions')).toBeVisible();
+  });
+
   test('closes on a click above it', async ({ page }) => {
     await page.mouse.click(20, 20);
 
@@ -41,4 +62,17 @@ test.describe('an open palette', () => {
   test('has no accessibility violation', async ({ page }) => {
     expect(await listAxeViolations(page)).toEqual([]);
   });
+});
+
+test('a double click on a cell does not choose the option under it', async ({
+  exam: _exam,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 568 });
+  await clickButton(page, 'All questions');
+
+  await getButton(page, 'Question 2, Not visited').dblclick({ delay: 50 });
+
+  await expect(page.getByText('Question 2 of 10')).toBeVisible();
+  await expect(page.getByRole('radio', { checked: false })).toHaveCount(4);
 });

@@ -2,12 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { radius, spacing, useTheme, type Tone } from '../theme';
+import { radius, sizes, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-
-/** The player's status line reserves this height. */
-const SINGLE_LINE_HEIGHT = 36;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -62,6 +59,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
-  singleLine: { height: SINGLE_LINE_HEIGHT, paddingVertical: 0 },
+  singleLine: { height: sizes.banner, paddingVertical: 0 },
   message: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../theme';
 import { AnimatedView, useReducedMotion } from './animation';
 import { Backdrop } from './Backdrop';
+import { TapGuard } from './TapGuard';
 import { useOverlayFocus } from './useOverlayFocus';
 
 const TRANSITION_DURATION_MS = 200;
@@ -51,30 +52,33 @@ export function Overlay({
     transitionDuration,
   } as const;
   return (
-    <View
-      ref={overlayRef}
-      collapsable={false}
-      role="dialog"
-      aria-label={label}
-      aria-modal={isVisible}
-      aria-hidden={!isVisible}
-      inert={!isVisible && !wasVisible}
-      tabIndex={-1}
-      style={[styles.overlay, !isVisible && styles.hidden]}
-    >
-      <AnimatedView style={[StyleSheet.absoluteFill, fadeStyle]}>
-        <Backdrop onPress={onClose} />
-      </AnimatedView>
-      <AnimatedView
-        style={[
-          styles.container,
-          { justifyContent: isMedium ? 'center' : 'flex-end', paddingTop },
-          slideStyle,
-        ]}
+    <>
+      <View
+        ref={overlayRef}
+        collapsable={false}
+        role="dialog"
+        aria-label={label}
+        aria-modal={isVisible}
+        aria-hidden={!isVisible}
+        inert={!isVisible && !wasVisible}
+        tabIndex={-1}
+        style={[styles.overlay, !isVisible && styles.hidden]}
       >
-        {children}
-      </AnimatedView>
-    </View>
+        <AnimatedView style={[StyleSheet.absoluteFill, fadeStyle]}>
+          <Backdrop onPress={onClose} />
+        </AnimatedView>
+        <AnimatedView
+          style={[
+            styles.container,
+            { justifyContent: isMedium ? 'center' : 'flex-end', paddingTop },
+            slideStyle,
+          ]}
+        >
+          {children}
+        </AnimatedView>
+      </View>
+      <TapGuard isOverlayVisible={isVisible} />
+    </>
   );
 }
 

@@ -2,7 +2,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { control: 12, card: 16, hero: 20, pill: 999 };
 
-export const sizes = { touchTarget: 48, button: 52, option: 56, icon: 20 };
+export const sizes = {
+  touchTarget: 48,
+  button: 52,
+  option: 56,
+  banner: 36,
+  icon: 20,
+};
 
 /** Minimum window widths. From `wide` the tab bar becomes a side rail. */
 export const breakpoints = { regular: 360, medium: 600, wide: 900 };

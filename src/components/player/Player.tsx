@@ -5,7 +5,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useScreenProtection } from '../../hooks/useScreenProtection';
 import type { Schemas } from '../../services/api';
 import type { LocalAttempt } from '../../services/attempts/types';
-import { createThemedStyles, spacing, useBreakpoint } from '../../theme';
+import { createThemedStyles, sizes, spacing, useBreakpoint } from '../../theme';
 import { ExamProctoring } from '../proctoring/ExamProctoring';
 import { AnswerProgress } from './AnswerProgress';
 import { CurrentQuestion } from './CurrentQuestion';
@@ -93,7 +93,11 @@ export function Player({ attempt, paper }: PlayerProps): ReactElement {
   const requestSubmit = useCallback(() => setDialogName('submit'), []);
   const closeDialog = useCallback(() => setDialogName(null), []);
   const hasPaletteSheet = !isWide && !isPortraitTablet;
-  const isPaletteOpen = hasPaletteSheet && dialogName === 'palette';
+  const isPaletteOpen = dialogName === 'palette';
+  // A rotation or a resize can replace the open sheet with a panel.
+  if (isPaletteOpen && !hasPaletteSheet) {
+    closeDialog();
+  }
   useScreenProtection(attempt.kind === 'exam');
 
   return (
@@ -157,7 +161,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   wideColumn: { paddingHorizontal: spacing.xxl },
   // As tall as the offline banner, so that a lost connection moves no option under a finger.
   status: {
-    minHeight: 36,
+    minHeight: sizes.banner,
     justifyContent: 'center',
     gap: spacing.sm,
     marginTop: spacing.sm,
