@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { AccessibilityInfo, BackHandler, type View } from 'react-native';
 
+/** Fabric mounts an update after its effects run, and a hidden or off-screen view cannot take the focus. */
+const FOCUS_DELAY_MS = 300;
+
 /** Gives a visible overlay the screen reader's focus and Android's back button. */
 export function useOverlayFocus(
   overlayRef: RefObject<View | null>,
@@ -9,10 +12,14 @@ export function useOverlayFocus(
 ): void {
   const closeOverlay = useEffectEvent(onClose);
   useEffect(() => {
-    if (!isVisible || !overlayRef.current) {
+    const overlay = overlayRef.current;
+    if (!isVisible || !overlay) {
       return undefined;
     }
-    AccessibilityInfo.sendAccessibilityEvent(overlayRef.current, 'focus');
+    const focusTimer = setTimeout(
+      () => AccessibilityInfo.sendAccessibilityEvent(overlay, 'focus'),
+      FOCUS_DELAY_MS,
+    );
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -20,6 +27,9 @@ export function useOverlayFocus(
         return true;
       },
     );
-    return () => subscription.remove();
+    return () => {
+      clearTimeout(focusTimer);
+      subscription.remove();
+    };
   }, [isVisible, overlayRef]);
 }

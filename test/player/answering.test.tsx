@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -46,6 +47,18 @@ it('hides the question from screen readers while the palette is open', async () 
   await pressButton('All questions');
 
   expect(screen.queryAllByRole('radio')).toEqual([]);
+});
+
+it("moves the screen reader's focus to the palette after it has slid in", async () => {
+  const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent);
+  await startMock();
+  sendEvent.mockClear();
+  await pressButton('All questions');
+  expect(sendEvent).not.toHaveBeenCalled();
+
+  await runTimers(300);
+
+  expect(sendEvent.mock.calls.map(([, type]) => type)).toEqual(['focus']);
 });
 
 it('opens the question chosen in the palette', async () => {
