@@ -16,7 +16,7 @@ test('acceptance 1: shows the empty Home after sign-up with a Class 4 profile', 
   ).toBeVisible();
 });
 
-test('resets a forgotten password with an e-mailed code', async ({
+test('resets a forgotten password with an emailed code', async ({
   page,
   server,
   waitForCode,

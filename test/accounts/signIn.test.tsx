@@ -73,7 +73,7 @@ describe('sign-in', () => {
     expect(screen.getByText(/We could not reach Padak/)).toBeOnTheScreen();
   });
 
-  it('offers only e-mail when the server cannot send an SMS', async () => {
+  it('offers only email when the server cannot send an SMS', async () => {
     const server = createFakeServer();
     server.state.appConfig.smsAvailable = false;
 

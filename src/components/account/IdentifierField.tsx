@@ -14,7 +14,7 @@ type IdentifierFieldProps<Values extends FieldValues> = Omit<
   'label'
 > & { label?: string };
 
-/** One field for a mobile number or an e-mail address. */
+/** One field for a mobile number or an email address. */
 export function IdentifierField<Values extends FieldValues>(
   props: IdentifierFieldProps<Values>,
 ): ReactElement {
