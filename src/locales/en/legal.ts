@@ -15,7 +15,7 @@ export const legal = {
     },
     libraries: {
       title: 'Main libraries',
-      text: 'MIT: React, React Native, React Native for Web, React Navigation, Reanimated, Gesture Handler, VisionCamera, TanStack Query, Zustand, React Hook Form, Valibot, i18next, Axios, date-fns, Workbox\nApache 2.0: Notifee, UnifiedPush Connector, idb-keyval\nISC: Lucide, intl-pluralrules',
+      text: 'MIT: React, React Native, React Native for Web, React Navigation, Reanimated, Gesture Handler, VisionCamera, TanStack Query, Zustand, React Hook Form, Valibot, i18next, Axios, date-fns, Workbox, Feather\nApache 2.0: Notifee, UnifiedPush Connector, idb-keyval\nISC: Lucide, intl-pluralrules',
     },
     push: {
       title: 'Notifications on Android',

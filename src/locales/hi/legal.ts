@@ -16,7 +16,7 @@ export const legal: typeof en = {
     },
     libraries: {
       title: 'मुख्य लाइब्रेरी',
-      text: 'MIT: React, React Native, React Native for Web, React Navigation, Reanimated, Gesture Handler, VisionCamera, TanStack Query, Zustand, React Hook Form, Valibot, i18next, Axios, date-fns, Workbox\nApache 2.0: Notifee, UnifiedPush Connector, idb-keyval\nISC: Lucide, intl-pluralrules',
+      text: 'MIT: React, React Native, React Native for Web, React Navigation, Reanimated, Gesture Handler, VisionCamera, TanStack Query, Zustand, React Hook Form, Valibot, i18next, Axios, date-fns, Workbox, Feather\nApache 2.0: Notifee, UnifiedPush Connector, idb-keyval\nISC: Lucide, intl-pluralrules',
     },
     push: {
       title: 'Android पर नोटिफ़िकेशन',
