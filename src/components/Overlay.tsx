@@ -70,7 +70,8 @@ export function Overlay({
         <AnimatedView
           style={[
             styles.container,
-            { justifyContent: isMedium ? 'center' : 'flex-end', paddingTop },
+            isMedium ? styles.center : styles.bottom,
+            { paddingTop },
             slideStyle,
           ]}
         >
@@ -86,4 +87,6 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   hidden: { pointerEvents: 'none' },
   container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
 });
