@@ -89,8 +89,6 @@ export function captureDialog(
   return async ({ page, captureVariants }) => {
     await page.getByRole('dialog').waitFor();
     await captureVariants(stateName, options);
-    // The palette is a dialog only in a narrow window, so it reopens after the wide variant.
-    await page.getByRole('dialog').waitFor();
     await page.keyboard.press('Escape');
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
   };

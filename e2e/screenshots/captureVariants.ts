@@ -70,7 +70,7 @@ export async function captureVariants(
   fileName: string,
   { language, messages }: Pick<Scene, 'language' | 'messages'>,
   filters: Filters,
-  { isFullPage, includesSmallPhone }: CaptureOptions,
+  { isFullPage, includesSmallPhone, restoreState }: CaptureOptions,
 ): Promise<string[]> {
   const widths = filters.widths.filter(
     width => includesSmallPhone || width !== SMALL_PHONE_WIDTH,
@@ -82,6 +82,7 @@ export async function captureVariants(
     for (const width of widths) {
       const filePath = path.join(`${language}-${theme}-${width}`, fileName);
       await resizeWindow(page, width, isFullPage);
+      await restoreState?.();
       await waitForPalette(page, messages, STEP_TIMEOUT_MS);
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, filePath),

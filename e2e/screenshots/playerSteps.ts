@@ -100,6 +100,22 @@ export const openWideFormulaMock = combineSteps(
   },
 );
 
+/** A wide variant closes the palette's sheet, so each narrow one reopens it. */
+export function capturePalette({ attempt }: Messages): Step {
+  return async ({ page, captureVariants }) => {
+    const button = page.getByRole('button', { name: attempt.palette.title });
+    await captureVariants('palette', {
+      async restoreState() {
+        if (await button.isVisible()) {
+          await button.click();
+        }
+      },
+    });
+    await page.keyboard.press('Escape');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  };
+}
+
 export function openQuestion({ attempt }: Messages, number: number): Step {
   return combineSteps(
     pressButton(attempt.palette.title),

@@ -11,6 +11,8 @@ export interface CaptureOptions {
   isLoading?: boolean;
   /** Adds the 360-wide window. */
   includesSmallPhone?: boolean;
+  /** Runs before each variant, for a state that a resize discards. */
+  restoreState?: () => Promise<void>;
 }
 
 export interface SceneContext {

@@ -22,6 +22,7 @@ import {
 } from '../browserSteps.ts';
 import {
   answerQuestions,
+  capturePalette,
   denyDevices,
   disconnectDevice,
   fillStorage,
@@ -87,8 +88,7 @@ export function createExamScenes(messages: Messages): Scenes {
       captureState('pre-exam'),
       startExam(messages),
       answerQuestions,
-      pressButton(attempt.palette.title),
-      captureDialog('palette'),
+      capturePalette(messages),
       setOffline(true),
       pressKeys('b'),
       waitForText(attempt.save.offline),
@@ -233,8 +233,7 @@ export function createExamScenes(messages: Messages): Scenes {
       captureFullPage('question'),
       openQuestion(messages, 60),
       captureState('picture-options'),
-      pressButton(attempt.palette.title),
-      captureDialog('palette'),
+      capturePalette(messages),
       pressButton(attempt.player.submit),
       pressButton(attempt.submit.confirm.mock),
       waitForText(attempt.submitted.confirmed.answerCount),
