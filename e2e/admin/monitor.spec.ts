@@ -69,3 +69,33 @@ test('a reopened attempt is in progress again', async ({ page }) => {
 
   await expect(row).toContainText('In progress');
 });
+
+test.describe('after a failed refresh', () => {
+  test.beforeEach(async ({ page }) => {
+    await expect(page.getByRole('row')).toHaveCount(5);
+    await expect(getStatValue(page, 'Enrolled')).toHaveText('4');
+    await page.route(/\/(monitor|candidates)(\?|$)/, route => route.abort());
+    await page.evaluate(() => dispatchEvent(new Event('visibilitychange')));
+    // Counts the hidden warning too, so both queries have failed.
+    await expect(page.getByText('Not updated since')).toHaveCount(2);
+  });
+
+  test.afterEach(({ page }) => page.unrouteAll());
+
+  test('the monitor shows one warning', async ({ page }) => {
+    await expect(
+      page.getByText('Not updated since').filter({ visible: true }),
+    ).toHaveCount(1);
+  });
+
+  test('a retry refreshes the counts and the list', async ({ page }) => {
+    await page.unrouteAll();
+
+    await clickButton(page, 'Retry');
+
+    // Shorter than the poll interval, which would also refresh both.
+    await expect(page.getByText('Not updated since')).toHaveCount(0, {
+      timeout: 5_000,
+    });
+  });
+});

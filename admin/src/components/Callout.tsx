@@ -14,6 +14,7 @@ interface CalloutProps {
   tone: keyof typeof TONES;
   title?: string;
   action?: ReactNode;
+  className?: string;
   children: ReactNode;
 }
 
@@ -21,6 +22,7 @@ export function Callout({
   tone,
   title,
   action,
+  className,
   children,
 }: CalloutProps): ReactElement {
   const { color, Icon } = TONES[tone];
@@ -31,6 +33,7 @@ export function Callout({
       icon={<Icon size={20} />}
       title={title}
       p="sm"
+      className={className}
     >
       <Group justify="space-between" align="flex-start" gap="sm">
         <Box flex="1 1 12rem" miw={0}>

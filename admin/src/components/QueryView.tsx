@@ -1,5 +1,5 @@
-import { Button, Card, type ButtonProps } from '@mantine/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { Button, Card } from '@mantine/core';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { CloudOff, SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { hasErrorCode } from '../api/ApiError';
@@ -9,24 +9,42 @@ import { Callout } from './Callout';
 import { EmptyState } from './EmptyState';
 import { NotFoundPage } from './MessagePages';
 import { Page } from './Page';
+import classes from './QueryView.module.css';
 import { CardSkeleton, PageSkeleton } from './Skeletons';
 
 interface FailedQueryProps {
   query: UseQueryResult<unknown, unknown>;
 }
 
-function RetryButton({
-  query,
-  ...buttonProps
-}: FailedQueryProps & ButtonProps): ReactElement {
+function StaleWarning({ query }: FailedQueryProps): ReactElement {
+  const queryClient = useQueryClient();
+
+  /** Includes the queries whose warnings this one hides. */
+  function refetchFailedQueries(): Promise<void> {
+    return queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.status === 'error',
+    });
+  }
+
   return (
-    <Button
-      {...buttonProps}
-      loading={query.isFetching}
-      onClick={() => query.refetch()}
+    <Callout
+      tone="warning"
+      className={classes.staleWarning}
+      action={
+        <Button
+          variant="default"
+          size="xs"
+          loading={query.isFetching}
+          onClick={refetchFailedQueries}
+        >
+          Retry
+        </Button>
+      }
     >
-      Retry
-    </Button>
+      Not updated since {formatTime(query.dataUpdatedAt)} IST.{' '}
+      {getProblemMessage(query.error)}
+    </Callout>
   );
 }
 
@@ -38,7 +56,11 @@ function LoadFailure({ query }: FailedQueryProps): ReactElement {
         color="red"
         title="This didn’t load"
         message={getProblemMessage(query.error)}
-        action={<RetryButton query={query} />}
+        action={
+          <Button loading={query.isFetching} onClick={() => query.refetch()}>
+            Retry
+          </Button>
+        }
       />
     </div>
   );
@@ -69,15 +91,7 @@ export function QueryView<Data>({
   if (query.data !== undefined) {
     return (
       <>
-        {query.isError && (
-          <Callout
-            tone="warning"
-            action={<RetryButton query={query} variant="default" size="xs" />}
-          >
-            Not updated since {formatTime(query.dataUpdatedAt)} IST.{' '}
-            {getProblemMessage(query.error)}
-          </Callout>
-        )}
+        {query.isError && <StaleWarning query={query} />}
         {children(query.data)}
       </>
     );

@@ -6,6 +6,7 @@ import {
   Drawer,
   Flex,
   Group,
+  Stack,
   useMatches,
 } from '@mantine/core';
 import { useDisclosure, useNetwork } from '@mantine/hooks';
@@ -104,15 +105,15 @@ export function Shell(): ReactElement {
       </Drawer.Root>
       <main ref={mainRef} tabIndex={-1} className={classes.main}>
         <Container size={1440} p={{ base: 'md', md: 'lg' }}>
-          {!online && (
-            <Box mb="md">
+          <Stack>
+            {!online && (
               <Callout tone="warning">
                 You are offline. This page may be out of date, and nothing can
                 be saved.
               </Callout>
-            </Box>
-          )}
-          <CurrentPage />
+            )}
+            <CurrentPage />
+          </Stack>
         </Container>
       </main>
       <ScrollRestoration />
