@@ -3,9 +3,9 @@
   margin: var(--mantine-spacing-xs) var(--mantine-spacing-md);
 }
 
-/* The filters fill each line. */
+/* The filters fill each line. A select is at least as wide as its longest option. */
 @media (width < 36em) {
   .toolbar > * {
-    flex: 1 1 7.5rem;
+    flex-grow: 1;
   }
 }
