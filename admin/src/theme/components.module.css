@@ -15,6 +15,11 @@
   cursor: inherit;
 }
 
+/* Mantine centres the loader in its transition, which reduced motion disables. */
+.buttonLoader {
+  transform: translate(-50%, -50%);
+}
+
 .input {
   text-overflow: ellipsis;
 }

@@ -5,6 +5,9 @@ import classes from './components.module.css';
 // Poppins supplies the Devanagari letters that Metropolis lacks.
 const FONT_FAMILY = 'Metropolis, Poppins, system-ui, sans-serif';
 
+/** The default portal is outside every landmark. */
+const MAIN_PORTAL_PROPS = { target: 'main' };
+
 export const theme = createTheme({
   black: lightColors.text,
   // prettier-ignore
@@ -50,7 +53,9 @@ export const theme = createTheme({
       defaultProps: { variant: 'light', color: 'gray', size: 'lg' },
       classNames: { root: classes.badge },
     },
-    Button: { classNames: { root: classes.button } },
+    Button: {
+      classNames: { root: classes.button, loader: classes.buttonLoader },
+    },
     Card: {
       defaultProps: { withBorder: true, radius: 'lg', shadow: 'xs' },
       classNames: { root: classes.card },
@@ -75,8 +80,7 @@ export const theme = createTheme({
       defaultProps: {
         shadow: 'md',
         withInitialFocusPlaceholder: false,
-        // The default portal is outside every landmark.
-        portalProps: { target: 'main' },
+        portalProps: MAIN_PORTAL_PROPS,
       },
       classNames: { dropdown: classes.menuDropdown, item: classes.menuItem },
     },
@@ -110,6 +114,7 @@ export const theme = createTheme({
     Tooltip: {
       defaultProps: {
         withArrow: true,
+        portalProps: MAIN_PORTAL_PROPS,
         events: { hover: true, focus: true, touch: false },
       },
     },
