@@ -278,6 +278,25 @@ test("a conflicting save shows the other author's version and keeps the edits", 
   expect((await readPaper(server, paper)).questions[0].text).toBe('My wording');
 });
 
+test('saving a question that another author deleted adds it again', async ({
+  page,
+  server,
+}) => {
+  const paper = await openPaper(page, server);
+  const [question] = paper.questions;
+  await getTextbox(page, 'Question').fill('My wording');
+  const otherAuthor = await server.signInStaff('author');
+  await otherAuthor.delete(
+    `/admin/papers/${paper.id}/questions/${question.id}?version=${question.version}`,
+  );
+
+  await clickButton(page, 'Save question');
+  await expect(page.getByText('This question has been deleted.')).toBeVisible();
+  await saveQuestion(page);
+
+  await expect(getOutline(page)).toHaveText(['1Two', '2My wording', '3Three']);
+});
+
 test('an attempt that starts during an edit freezes the paper and keeps the text', async ({
   page,
   server,

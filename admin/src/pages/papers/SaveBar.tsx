@@ -14,6 +14,8 @@ interface SaveBarProps {
   >;
   isSubmitting: boolean;
   error: unknown;
+  /** Someone else deleted the record, and saving creates it again. */
+  deletionWarning?: string;
 }
 
 /** A form's submit button, with its failure, its conflict and its guard against leaving. */
@@ -22,9 +24,13 @@ export function SaveBar({
   versionedForm,
   isSubmitting,
   error,
+  deletionWarning,
 }: SaveBarProps): ReactElement {
   const { hasConflict, hasUnsavedChanges, discardChanges, keepChanges } =
     versionedForm;
+  const isErrorExplained =
+    hasErrorCode(error, 'edit_conflict') ||
+    (deletionWarning !== undefined && hasErrorCode(error, 'not_found'));
   return (
     <Stack gap="xs" className={classes.bar}>
       {hasConflict && (
@@ -40,7 +46,8 @@ export function SaveBar({
           </Group>
         </Callout>
       )}
-      {!hasErrorCode(error, 'edit_conflict') && <ProblemAlert error={error} />}
+      {deletionWarning && <Callout tone="warning">{deletionWarning}</Callout>}
+      {!isErrorExplained && <ProblemAlert error={error} />}
       <Group gap="xs" justify="flex-end">
         {hasUnsavedChanges() && (
           <>

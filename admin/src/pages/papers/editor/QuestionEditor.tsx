@@ -110,11 +110,6 @@ export function QuestionEditor({
             )
           }
         >
-          {questionId && !question && (
-            <Callout tone="warning">
-              This question has been deleted. Saving adds it again.
-            </Callout>
-          )}
           {errors.map(({ message }) => (
             <Callout key={message} tone="warning" title="Fix before publishing">
               {message}
@@ -129,6 +124,11 @@ export function QuestionEditor({
         <SaveBar
           label="Save question"
           versionedForm={versionedForm}
+          deletionWarning={
+            questionId && !question
+              ? 'This question has been deleted. Saving adds it again.'
+              : undefined
+          }
           {...submitState}
         />
       </form>
