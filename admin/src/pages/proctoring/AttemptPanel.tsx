@@ -7,7 +7,7 @@ import {
   Text,
   Title,
 } from '@mantine/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-router';
 import type { Schemas } from '../../api/types';
 import { Callout } from '../../components/Callout';
@@ -22,6 +22,8 @@ import { SnapshotTimeline } from './SnapshotTimeline';
 import { useAttemptReview } from './useAttemptReview';
 import type { ReviewQueue } from './useReviewQueue';
 import { VerdictActions } from './VerdictActions';
+
+const VERDICT_TONES = { cleared: 'success', disqualified: 'error' } as const;
 
 function AttemptHeader({
   review,
@@ -66,6 +68,29 @@ function AttemptHeader({
   );
 }
 
+function VerdictCallout({
+  review,
+}: {
+  review: Schemas['AttemptReview'];
+}): ReactNode {
+  if (!review.verdict) {
+    return null;
+  }
+  const { verdict, reviewerName, reviewedAt, reason } = review.verdict;
+  const isOutdated = review.reviewStatus === 'pending';
+  return (
+    <Callout
+      tone={isOutdated ? 'warning' : VERDICT_TONES[verdict]}
+      title={`${capitalizeText(verdict)} by ${reviewerName} on ${formatDateTime(reviewedAt)}`}
+    >
+      {reason}
+      {isOutdated && (
+        <Text fw={700}>That review didn’t include the newest flags.</Text>
+      )}
+    </Callout>
+  );
+}
+
 function AttemptSkeleton(): ReactElement {
   return (
     <Stack role="progressbar" aria-label="Loading">
@@ -92,21 +117,7 @@ export function AttemptPanel({
           <Stack gap="sm" flex={1} justify="space-between">
             <Stack gap="sm">
               <AttemptHeader review={review} />
-              {review.verdict && (
-                <Callout
-                  tone={
-                    review.verdict.verdict === 'cleared' ? 'success' : 'error'
-                  }
-                  title={`${capitalizeText(review.verdict.verdict)} by ${review.verdict.reviewerName} on ${formatDateTime(review.verdict.reviewedAt)}`}
-                >
-                  {review.verdict.reason}
-                  {review.reviewStatus === 'pending' && (
-                    <Text fw={700}>
-                      That review didn’t include the newest flags.
-                    </Text>
-                  )}
-                </Callout>
-              )}
+              <VerdictCallout review={review} />
               <LateUploadCallout review={review} />
               {review.sharedAccountAttempts.map(other => (
                 <Callout key={other.attemptId} tone="info">
