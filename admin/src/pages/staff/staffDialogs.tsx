@@ -24,6 +24,7 @@ function RoleField(props: Omit<RadioGroupProps, 'children'>): ReactElement {
             value={role}
             label={capitalizeText(role)}
             description={description}
+            data-autofocus={role === props.value || undefined}
           />
         ))}
       </Stack>
