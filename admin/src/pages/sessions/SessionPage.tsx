@@ -8,6 +8,7 @@ import { Page } from '../../components/Page';
 import { PageQueryView } from '../../components/QueryView';
 import { CardSkeleton } from '../../components/Skeletons';
 import { StatusBadge } from '../../components/StatusBadge';
+import { formatClassLevel } from '../../utils/classLevels';
 import { formatCount } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
 import { PHASES } from './sessionColumns';
@@ -91,7 +92,7 @@ export function SessionPage(): ReactElement {
         <Page
           title={session.exam.title}
           subtitle={joinParts(
-            `Class ${session.classLevel}`,
+            formatClassLevel(session.classLevel),
             `${formatCount(session.enrolmentCount, 'student')} enrolled`,
           )}
           parent={{ label: 'Sessions', to: '/sessions' }}

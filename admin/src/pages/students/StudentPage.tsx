@@ -12,6 +12,7 @@ import { PageQueryView } from '../../components/QueryView';
 import { SectionCard } from '../../components/SectionCard';
 import { StudentLink } from '../../components/StudentLink';
 import { useRouteParam } from '../../hooks/useRouteParam';
+import { formatClassLevel } from '../../utils/classLevels';
 import { formatDate } from '../../utils/formatDate';
 import { joinParts } from '../../utils/formatText';
 import { ClassCorrectionDialog } from './ClassCorrectionDialog';
@@ -59,7 +60,7 @@ export function StudentPage(): ReactElement {
         <Page
           title={student.name}
           subtitle={joinParts(
-            `Class ${student.classLevel}`,
+            formatClassLevel(student.classLevel),
             `Joined ${formatDate(student.createdAt)}`,
           )}
           parent={{ label: 'Students', to: '/students' }}
