@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { clickButton, getButton } from '../support/pageSteps.ts';
 import { chooseMenuItem } from './consoleSteps.ts';
 import { expect, test } from './consoleTest.ts';
@@ -118,4 +119,14 @@ test('an exported workbook imports into an existing paper', async ({
   await clickButton(page, 'Import 10 questions');
 
   await expect(page.getByText('20 questions · 20 marks')).toBeVisible();
+});
+
+test('the chosen sheet of a workbook is read', async ({ page }) => {
+  await page
+    .getByLabel('Question file')
+    .setInputFiles(path.join(import.meta.dirname, 'twoSheets.xlsx'));
+
+  await page.getByLabel('Sheet').selectOption('Class 7 second round, reserve');
+
+  await expect(page.getByText('2 questions ready')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { addDays } from 'date-fns';
 import {
   openPath,
@@ -14,8 +15,8 @@ import { LONG_NAME_IDENTIFIER } from './sceneData.ts';
 const ATTEMPT_REVIEW_PATH = 'admin/proctoring/attempts/*';
 const PAST_INSTANT = '2027-01-05T04:30:00Z';
 
-export function openConsole(path: string): Step {
-  return combineSteps(signInStaff(), openPath(`/admin/${path}`));
+export function openConsole(pagePath: string): Step {
+  return combineSteps(signInStaff(), openPath(`/admin/${pagePath}`));
 }
 
 export const openDrawer = combineSteps(
@@ -48,7 +49,24 @@ export const removeOverrides: Step = ({ page }) =>
 
 export const expireSession: Step = ({ page }) => page.context().clearCookies();
 
+export const refetchQueries: Step = ({ page }) =>
+  page.evaluate(() => dispatchEvent(new Event('visibilitychange')));
+
+/** Waits for a warning above the page's title. */
+export const waitForPageWarning: Step = ({ page }) =>
+  page.locator('[role=status] + * h1').waitFor();
+
 export const runJobs: Step = ({ server }) => server.runJobs();
+
+/** A capture moves the pointer away, so the tooltip is opened by keyboard focus. */
+export function openTooltip(buttonName: string): Step {
+  return async ({ page }) => {
+    await page.getByRole('button', { name: buttonName }).focus();
+    await page.keyboard.press('Shift+Tab');
+    await page.keyboard.press('Tab');
+    await page.getByRole('tooltip', { name: buttonName }).waitFor();
+  };
+}
 
 export function selectOption(label: string, optionLabel: string): Step {
   return ({ page }) =>
@@ -72,8 +90,8 @@ export function captureMenu(stateName: string): Step {
   };
 }
 
-export function overrideListAsEmpty(path: string): Step {
-  return overrideResponse(path, { items: [], nextCursor: null });
+export function overrideListAsEmpty(apiPath: string): Step {
+  return overrideResponse(apiPath, { items: [], nextCursor: null });
 }
 
 export function failScript(moduleName: string): Step {
@@ -91,6 +109,11 @@ export function chooseQuestionFile(...lines: string[]): Step {
 }
 
 export const chooseOversizedFile = chooseQuestionFile('A'.repeat(6_000_000));
+
+export const chooseTwoSheetFile: Step = ({ page }) =>
+  page
+    .getByLabel('Question file')
+    .setInputFiles(path.join(import.meta.dirname, '../admin/twoSheets.xlsx'));
 
 /** Sets `:draftId`. The first question has an image without a description, which prevents publishing. */
 export const createLongDraft: Step = async context => {
@@ -126,6 +149,15 @@ export const editDraftAsOtherAuthor: Step = async context => {
       ...question,
       text: 'What is half of the largest number?',
     })
+    .expect(200);
+};
+
+export const deleteQuestionAsOtherAuthor: Step = async context => {
+  const author = await context.server.signInStaff('author');
+  const paperPath = `/admin/papers/${getPathParam(context, 'draftId')}`;
+  const [question] = (await author.get(paperPath)).body.questions;
+  await author
+    .delete(`${paperPath}/questions/${question.id}?version=${question.version}`)
     .expect(200);
 };
 
@@ -191,6 +223,32 @@ export const overrideReviewWithVerdict = overrideResponse(ATTEMPT_REVIEW_PATH, {
     reviewedAt: PAST_INSTANT,
   },
 });
+
+/** The verdict predates a flag, and the late upload changes no answer. */
+export const overrideReviewWithOutdatedVerdict = overrideResponse(
+  ATTEMPT_REVIEW_PATH,
+  {
+    reviewStatus: 'pending',
+    verdict: {
+      verdict: 'cleared',
+      reason: 'Reviewed, and no malpractice was found.',
+      reviewerName: 'Deepa Nair',
+      reviewedAt: PAST_INSTANT,
+    },
+    lateUpload: {
+      receivedAt: PAST_INSTANT,
+      changedAnswerCount: 0,
+      earlierScore: 23,
+    },
+  },
+);
+
+export const overrideResultsWithLateUpload: Step = ({ page }) =>
+  page.route('**/api/v1/admin/sessions/*/results', async route => {
+    const results = await (await route.fetch()).json();
+    results.versions[0].underReviewCount = 1;
+    await route.fulfill({ json: results });
+  });
 
 export const overrideClosedDeletionRequests = overrideResponse(
   'admin/deletion-requests*',

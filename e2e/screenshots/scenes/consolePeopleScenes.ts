@@ -26,6 +26,9 @@ export const consolePeopleScenes: Scenes = {
   'console-notices': [
     openConsole('notices'),
     captureState('list'),
+    pressControl('link', 'Five days to'),
+    waitForText('Audience and time'),
+    captureFullPage('edit-scheduled'),
     openPath('/admin/notices?source=automatic'),
     captureState('automatic'),
     openPath('/admin/notices/:noticeId'),

@@ -13,6 +13,7 @@ import {
 import {
   openConsole,
   openDroppedQuestion,
+  overrideResultsWithLateUpload,
   removeOverrides,
   runJobs,
 } from '../consoleSteps.ts';
@@ -87,5 +88,13 @@ export const consoleResultScenes: Scenes = {
     openPath('/admin/results/:openSessionId'),
     waitForText('Calculate a preview'),
     captureState('running'),
+    removeOverrides,
+  ],
+  'console-scores': [
+    overrideResultsWithLateUpload,
+    openConsole('results/:publishedSessionId'),
+    waitForText('A late upload raised'),
+    captureFullPage('late-upload'),
+    removeOverrides,
   ],
 };

@@ -12,6 +12,7 @@ import {
   openConsole,
   overrideDisconnectedCandidate,
   overrideReviewWithLateUpload,
+  overrideReviewWithOutdatedVerdict,
   overrideReviewWithVerdict,
   removeOverrides,
 } from '../consoleSteps.ts';
@@ -84,6 +85,9 @@ export const consoleSessionScenes: Scenes = {
     captureFullPage('verdict'),
     pressButton('Clear and next'),
     captureDialog('reinstate'),
+    overrideReviewWithOutdatedVerdict,
+    openPath('/admin/proctoring/:flaggedSessionId'),
+    captureFullPage('outdated-verdict'),
     openPath('/admin/proctoring/:publishedSessionId'),
     captureFullPage('finished'),
     openPath(

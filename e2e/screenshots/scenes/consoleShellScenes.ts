@@ -21,8 +21,10 @@ import {
   overrideListAsEmpty,
   overrideOverviewWithoutExams,
   overrideReadiness,
+  refetchQueries,
   reopenAccountMenuOnResize,
   waitForAlert,
+  waitForPageWarning,
 } from '../consoleSteps.ts';
 import { signInStaff } from '../dataSteps.ts';
 import type { Scenes } from '../scene.ts';
@@ -66,6 +68,16 @@ export const consoleShellScenes: Scenes = {
     captureState('invitation'),
     openPath('/admin/accept-invitation'),
     captureState('invitation-incomplete'),
+    stallRequests('admin/auth/(?!me)'),
+    openPath('/admin/sign-in'),
+    fillField('Email address', 'nobody@padak.test'),
+    fillField('Password', 'incorrect-password'),
+    pressButton('Continue'),
+    captureState('sign-in-busy'),
+    failScript('SignInPage'),
+    openPath('/admin/sign-in'),
+    waitForText('This page couldn’t be shown'),
+    captureState('startup-error'),
   ],
   'console-shell': [
     openConsole('exams'),
@@ -135,6 +147,10 @@ export const consoleShellScenes: Scenes = {
     failRequests('admin/sessions/.+/(monitor|candidates)'),
     waitForText('Not updated since'),
     captureFullPage('monitor'),
+    failRequests('admin/sessions/'),
+    refetchQueries,
+    waitForPageWarning,
+    captureState('page'),
   ],
   'console-empty': [
     signInStaff(),
