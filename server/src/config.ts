@@ -49,12 +49,12 @@ export const configSchema = z.object({
 /** Adds the variables from which the production entry builds its gateways. */
 export const productionConfigSchema = configSchema.extend({
   PUBLIC_URL: httpsUrlSchema,
-  SUPPORT_EMAIL: z.email('expected an e-mail address'),
+  SUPPORT_EMAIL: z.email('expected an email address'),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: 'expected an smtp:// or smtps:// address',
   }),
-  MAIL_FROM: z.email('expected an e-mail address'),
+  MAIL_FROM: z.email('expected an email address'),
   SMS_GATEWAY_URL: httpsUrlSchema.optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   ...pushConfigShape,

@@ -18,7 +18,7 @@ export interface Dependencies {
   fileStorage: FileStorage;
   passwordHasher: PasswordHasher;
   mailGateway: MailGateway;
-  /** Null when no SMS gateway is configured: the app then offers e-mail only. */
+  /** Null when no SMS gateway is configured: the app then offers email only. */
   smsGateway: SmsGateway | null;
   /** Null without a VAPID key: browsers and Android phones then get no push. */
   webPushGateway: WebPushGateway | null;

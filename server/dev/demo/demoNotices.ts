@@ -9,7 +9,7 @@ const DEMO_NOTICES = [
     ageHours: 2,
     examCode: 'SCI',
     title: 'Check your phone before the Science Olympiad',
-    body: 'The Science Olympiad uses your camera and microphone.\n\nOpen "Check my phone" on Home and try both. On the day, charge the phone, sit in a quiet, well-lit room and keep rough paper and a pencil beside you.',
+    body: 'The Science Olympiad uses your camera and microphone.\n\nOpen the device check on Home and try both. On the day, charge the battery, sit in a quiet, well-lit room and keep rough paper and a pencil beside you.',
     hindi: {
       title: 'विज्ञान ओलंपियाड से पहले अपना फ़ोन जाँच लें',
       body: 'विज्ञान ओलंपियाड में आपका कैमरा और माइक्रोफ़ोन चालू रहेंगे।\n\nहोम पर जाकर दोनों को एक बार जाँच लें। परीक्षा के दिन फ़ोन चार्ज रखें, शांत और रोशनी वाले कमरे में बैठें, और रफ़ कागज़ व पेंसिल पास रखें।',

@@ -18,7 +18,7 @@ it.each(['6000000001', '6543210987', '7012345678', '8012345678', '9123456789'])(
   },
 );
 
-it('ignores the case and outer spaces of an e-mail address', () => {
+it('ignores the case and outer spaces of an email address', () => {
   expect(normalizeIdentifier('  Lakshmi.Rao@Example.COM ')).toBe(
     'lakshmi.rao@example.com',
   );

@@ -56,7 +56,7 @@ describe('console', () => {
     });
   });
 
-  it('accepts an e-mailed invitation once', async () => {
+  it('accepts an emailed invitation once', async () => {
     await inviteMember();
 
     expect((await acceptInvitation(sentMessages[0].text)).body).toMatchObject({

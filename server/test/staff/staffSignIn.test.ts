@@ -56,7 +56,7 @@ beforeEach(async () => {
   member = await fixtures.createStaff({ email, role: 'reviewer' });
 });
 
-it('answers the password with an e-mailed code and no session', async () => {
+it('answers the password with an emailed code and no session', async () => {
   const response = await sendPassword();
 
   expect(getSetCookieHeader(response)).toBe('');

@@ -59,7 +59,7 @@ export const accountRoutes = [
     operationId: 'requestIdentifierChange',
     method: 'post',
     path: '/account/identifier',
-    summary: 'Send a one-time code to a new mobile number or e-mail address',
+    summary: 'Send a one-time code to a new mobile number or email address',
     access: 'account',
     body: credentialsSchema,
     response: codeChallengeSchema,

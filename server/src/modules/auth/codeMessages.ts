@@ -78,7 +78,7 @@ export async function sendCodeMessage(
         {
           field: 'identifier',
           message:
-            'expected an e-mail address, because no SMS gateway is configured',
+            'expected an email address, because no SMS gateway is configured',
         },
       ],
       'sms_unavailable',

@@ -10,13 +10,13 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_IDENTIFIER_LENGTH)
-  .regex(z.regexes.email, 'expected an e-mail address');
+  .regex(z.regexes.email, 'expected an email address');
 
 export function isEmailAddress(identifier: string): boolean {
   return identifier.includes('@');
 }
 
-/** Returns a lower-case e-mail address or an E.164 Indian mobile number; undefined when `text` is neither. */
+/** Returns a lower-case email address or an E.164 Indian mobile number; undefined when `text` is neither. */
 export function normalizeIdentifier(text: string): string | undefined {
   if (isEmailAddress(text)) {
     return emailSchema.safeParse(text).data;
@@ -36,7 +36,7 @@ export const identifierSchema = z
   .transform((text, context) => {
     const identifier = normalizeIdentifier(text);
     if (identifier === undefined) {
-      context.addIssue('expected an Indian mobile number or an e-mail address');
+      context.addIssue('expected an Indian mobile number or an email address');
       return z.NEVER;
     }
     return identifier;

@@ -54,9 +54,7 @@ export const candidateFilterSchema = pageQuerySchema.extend({
     .trim()
     .max(100)
     .optional()
-    .describe(
-      'Part of a name, a school, a mobile number or an e-mail address.',
-    ),
+    .describe('Part of a name, a school, a mobile number or an email address.'),
 });
 
 export type MonitorCounts = z.infer<typeof monitorCountsSchema>;

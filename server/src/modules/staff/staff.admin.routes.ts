@@ -24,7 +24,7 @@ export const staffAdminRoutes = [
     operationId: 'inviteStaffMember',
     method: 'post',
     path: '/admin/staff',
-    summary: 'E-mail an invitation; a repeat replaces an unaccepted one',
+    summary: 'Email an invitation; a repeat replaces an unaccepted one',
     access: ['administrator'],
     body: invitationSchema,
     status: 201,

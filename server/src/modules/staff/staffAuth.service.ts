@@ -79,7 +79,7 @@ export async function verifyStaffCode(
   if (!member) {
     throw new ForbiddenError(
       'staff_not_active',
-      'the verified e-mail address belongs to no active staff member',
+      'the verified email address belongs to no active staff member',
     );
   }
   return member;

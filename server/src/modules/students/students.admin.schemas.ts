@@ -15,7 +15,7 @@ export const studentSearchSchema = pageQuerySchema.extend({
     .max(254)
     .optional()
     .describe(
-      'Part of a name, school, mobile number or e-mail address, or a student id.',
+      'Part of a name, school, mobile number or email address, or a student id.',
     ),
   classLevel: classLevelParameterSchema.optional(),
   state: indianStateSchema.optional(),
