@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './player/playerTest.ts';
 import { listAxeViolations } from './support/axe.ts';
-import { clickButton } from './support/pageSteps.ts';
+import { clickButton, getButton } from './support/pageSteps.ts';
 
 test('the browsing screens pass axe', async ({
   page,
@@ -57,5 +57,25 @@ test.describe('in a 1280 by 720 window at 200% zoom', () => {
     await expect(
       page.getByRole('button', { name: 'Question 10, Not answered' }),
     ).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the palette returns to the current question after it was scrolled', async ({
+    page,
+    exam: _exam,
+  }) => {
+    const currentCell = getButton(page, 'Question 10, Not answered');
+    await clickButton(page, 'All questions');
+    await clickButton(page, 'Question 10, Not visited');
+    await clickButton(page, 'All questions');
+    await page
+      .getByRole('dialog')
+      .getByText('Not visited')
+      .scrollIntoViewIfNeeded();
+    await expect(currentCell).not.toBeInViewport({ ratio: 1 });
+
+    await page.keyboard.press('Escape');
+    await clickButton(page, 'All questions');
+
+    await expect(currentCell).toBeInViewport({ ratio: 1 });
   });
 });

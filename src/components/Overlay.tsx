@@ -1,15 +1,10 @@
-import {
-  useDeferredValue,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../theme';
 import { AnimatedView, useReducedMotion } from './animation';
 import { Backdrop } from './Backdrop';
-import { TapGuard } from './TapGuard';
+import { useIsPresented } from './useIsPresented';
 import { useOverlayFocus } from './useOverlayFocus';
 
 const TRANSITION_DURATION_MS = 200;
@@ -37,8 +32,7 @@ export function Overlay({
   const paddingTop = useSafeAreaInsets().top;
   const durationMs = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   const transitionDuration = `${durationMs}ms` as const;
-  // `inert` restyles every descendant, so closing paints first.
-  const wasVisible = useDeferredValue(isVisible);
+  const isPresented = useIsPresented(isVisible);
   useOverlayFocus(overlayRef, isVisible, onClose);
 
   const fadeStyle = {
@@ -60,9 +54,9 @@ export function Overlay({
         aria-label={label}
         aria-modal={isVisible}
         aria-hidden={!isVisible}
-        inert={!isVisible && !wasVisible}
+        inert={!isPresented}
         tabIndex={-1}
-        style={[styles.overlay, !isVisible && styles.hidden]}
+        style={[styles.overlay, !isPresented && styles.hidden]}
       >
         <AnimatedView style={[StyleSheet.absoluteFill, fadeStyle]}>
           <Backdrop onPress={onClose} />
@@ -78,7 +72,10 @@ export function Overlay({
           {children}
         </AnimatedView>
       </View>
-      <TapGuard isOverlayVisible={isVisible} />
+      {/* Absorbs the second tap of a double tap that closed the overlay. */}
+      {isPresented && !isVisible && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useRef,
   type ReactElement,
   type RefCallback,
@@ -24,12 +25,13 @@ export function useSelectionRef(
   return isSelected ? setSelectedView : undefined;
 }
 
-/** Scrolls its selected item into view when the selection or the layout changes. */
+/** Scrolls its selected item into view when the selection, the layout or `revealKey` changes. */
 export function SelectionScrollView({
   children,
   contentContainerStyle,
+  revealKey,
   ...scrollViewProps
-}: ScrollViewProps): ReactElement {
+}: ScrollViewProps & { revealKey?: unknown }): ReactElement {
   const { horizontal } = scrollViewProps;
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -57,6 +59,7 @@ export function SelectionScrollView({
       },
     );
   }, [horizontal]);
+  useEffect(revealSelection, [revealKey, revealSelection]);
 
   const setSelectedView = useCallback(
     (view: View | null) => {

@@ -21,6 +21,8 @@ export interface SheetPanelProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls itself. */
   isScrollable?: boolean;
+  /** A change scrolls the selected item back into view. */
+  revealKey?: unknown;
 }
 
 /** The surface of a sheet: its title, close button, content and footer. */
@@ -30,6 +32,7 @@ export function SheetPanel({
   children,
   footer,
   isScrollable = true,
+  revealKey,
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -51,6 +54,7 @@ export function SheetPanel({
       </View>
       {isScrollable ? (
         <SelectionScrollView
+          revealKey={revealKey}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >

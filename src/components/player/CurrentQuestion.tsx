@@ -88,7 +88,7 @@ interface CurrentQuestionProps {
   contentStyle: StyleProp<ViewStyle>;
 }
 
-/** Questions mount in background renders. Both adjacent ones are ready, so that Next and Previous only reveal one. */
+/** A background render prepares both adjacent questions, so that Next and Previous only reveal one. */
 export function CurrentQuestion({
   paper,
   contentStyle,
@@ -116,7 +116,8 @@ export function CurrentQuestion({
     question: Schemas['Question'],
     index: number,
   ): ReactElement | null {
-    if (Math.abs(index - deferredIndex) > 1) {
+    const isCurrent = index === currentIndex;
+    if (!isCurrent && Math.abs(index - deferredIndex) > 1) {
       return null;
     }
     return (
@@ -124,7 +125,7 @@ export function CurrentQuestion({
         key={question.id}
         // Fabric would flatten the visible view, and reparent its children on every move.
         collapsable={false}
-        style={index !== currentIndex && styles.hidden}
+        style={!isCurrent && styles.hidden}
       >
         <MemoizedAnswerableQuestion paper={paper} question={question} />
       </View>

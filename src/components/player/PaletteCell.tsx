@@ -16,7 +16,6 @@ interface PaletteCellProps {
   index: number;
   left: number;
   top: number;
-  isScrollTarget: boolean;
   onSelect: (index: number) => void;
   /** A prop, because mounting `useTranslation` in each of 200 cells is slow. */
   t: TFunction;
@@ -28,13 +27,12 @@ function PaletteCell({
   index,
   left,
   top,
-  isScrollTarget,
   onSelect,
   t,
 }: PaletteCellProps): ReactElement {
   const status = useAttempt(state => selectQuestionStatus(state, questionId));
   const isCurrent = useAttempt(state => state.currentIndex === index);
-  const selectionRef = useSelectionRef(isScrollTarget);
+  const selectionRef = useSelectionRef(isCurrent);
   return (
     <Touchable
       ref={selectionRef}

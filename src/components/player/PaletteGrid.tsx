@@ -12,14 +12,14 @@ import { useDeferredAttempt } from './useDeferredAttempt';
 
 const MIN_COLUMN_WIDTH = CELL_SIZE + 10;
 const ROW_HEIGHT = CELL_SIZE + spacing.md;
-/** Cells this near the current question are always mounted. A visible grid adds the others in a background render. */
+/** Cells this near the current question are always mounted. A presented grid adds the others in a background render. */
 const MOUNTED_RADIUS = 12;
 
 interface PaletteGridProps {
   onSelect: (index: number) => void;
   /** Sets short sections side by side. */
   isHorizontal?: boolean;
-  isVisible?: boolean;
+  isPresented?: boolean;
 }
 
 interface PaletteEntry {
@@ -47,12 +47,12 @@ function selectCurrentIndex(state: AttemptState): number {
 export function PaletteGrid({
   onSelect,
   isHorizontal = false,
-  isVisible = true,
+  isPresented = true,
 }: PaletteGridProps): ReactElement {
   const { t } = useTranslation();
   const questions = useAttempt(state => state.questions);
   const currentIndex = useDeferredAttempt(selectCurrentIndex);
-  const hasAllCells = useDeferredValue(isVisible, false);
+  const hasAllCells = useDeferredValue(isPresented, false);
   const sheetContentWidth = useWindowDimensions().width - 2 * spacing.lg;
   const [width, setWidth] = useState(sheetContentWidth);
   // A full row spans the width.
@@ -76,7 +76,6 @@ export function PaletteGrid({
         {...entry}
         left={(indexInSection % columnCount) * columnWidth}
         top={Math.floor(indexInSection / columnCount) * ROW_HEIGHT}
-        isScrollTarget={isVisible && entry.index === currentIndex}
         onSelect={onSelect}
         t={t}
       />

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { LocalAttempt } from '../../services/attempts/types';
@@ -6,8 +6,13 @@ import { Button } from '../Button';
 import { Divider } from '../Divider';
 import { Overlay } from '../Overlay';
 import { SheetPanel } from '../SheetPanel';
+import { useIsPresented } from '../useIsPresented';
 import { PaletteGrid } from './PaletteGrid';
 import { PaletteLegend } from './PaletteLegend';
+
+// Opening and closing must not wait for these.
+const MemoizedPaletteLegend = memo(PaletteLegend);
+const MemoizedPaletteGrid = memo(PaletteGrid);
 
 interface PaletteSheetProps {
   kind: LocalAttempt['kind'];
@@ -25,6 +30,7 @@ export function PaletteSheet({
 }: PaletteSheetProps): ReactElement {
   const { t } = useTranslation();
   const title = t('attempt.palette.title');
+  const isPresented = useDeferredValue(useIsPresented(isVisible));
   const goToQuestion = useAttempt(state => state.goToQuestion);
   const selectQuestion = useCallback(
     (index: number) => {
@@ -37,6 +43,7 @@ export function PaletteSheet({
     <Overlay label={title} isVisible={isVisible} onClose={onClose}>
       <SheetPanel
         title={title}
+        revealKey={isVisible}
         onClose={onClose}
         footer={
           <Button
@@ -46,9 +53,12 @@ export function PaletteSheet({
           />
         }
       >
-        <PaletteLegend />
+        <MemoizedPaletteLegend />
         <Divider />
-        <PaletteGrid isVisible={isVisible} onSelect={selectQuestion} />
+        <MemoizedPaletteGrid
+          isPresented={isPresented}
+          onSelect={selectQuestion}
+        />
       </SheetPanel>
     </Overlay>
   );
