@@ -54,7 +54,7 @@ test.describe('an open palette', () => {
   });
 
   test('closes on a click above it', async ({ page }) => {
-    await page.mouse.click(20, 20);
+    await page.getByRole('dialog').click({ position: { x: 20, y: 20 } });
 
     await expect(page.getByRole('dialog')).toBeHidden();
   });
@@ -75,4 +75,15 @@ test('a double click on a cell does not choose the option under it', async ({
 
   await expect(page.getByText('Question 2 of 10')).toBeVisible();
   await expect(page.getByRole('radio', { checked: false })).toHaveCount(4);
+});
+
+test('a double click on its button leaves the palette open', async ({
+  exam: _exam,
+  page,
+}) => {
+  await getButton(page, 'All questions').dblclick({ delay: 50 });
+
+  await clickButton(page, 'Question 2, Not visited');
+
+  await expect(page.getByText('Question 2 of 10')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../theme';
 import { AnimatedView, useReducedMotion } from './animation';
 import { Backdrop } from './Backdrop';
-import { useIsPresented } from './useIsPresented';
+import { useIsTransitioning } from './useIsTransitioning';
 import { useOverlayFocus } from './useOverlayFocus';
 
 const TRANSITION_DURATION_MS = 200;
@@ -32,7 +32,8 @@ export function Overlay({
   const paddingTop = useSafeAreaInsets().top;
   const durationMs = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   const transitionDuration = `${durationMs}ms` as const;
-  const isPresented = useIsPresented(isVisible);
+  const isTransitioning = useIsTransitioning(isVisible);
+  const isPresented = isVisible || isTransitioning;
   useOverlayFocus(overlayRef, isVisible, onClose);
 
   const fadeStyle = {
@@ -72,8 +73,8 @@ export function Overlay({
           {children}
         </AnimatedView>
       </View>
-      {/* Absorbs the second tap of a double tap that closed the overlay. */}
-      {isPresented && !isVisible && (
+      {/* Absorbs the second tap of a double tap that opened or closed the overlay. */}
+      {isTransitioning && (
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       )}
     </>

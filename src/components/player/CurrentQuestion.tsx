@@ -88,7 +88,7 @@ interface CurrentQuestionProps {
   contentStyle: StyleProp<ViewStyle>;
 }
 
-/** A background render prepares both adjacent questions, so that Next and Previous only reveal one. */
+/** A background render prepares both adjacent questions, so that Next and Previous only reveal a mounted question. */
 export function CurrentQuestion({
   paper,
   contentStyle,

@@ -6,7 +6,7 @@ import { Button } from '../Button';
 import { Divider } from '../Divider';
 import { Overlay } from '../Overlay';
 import { SheetPanel } from '../SheetPanel';
-import { useIsPresented } from '../useIsPresented';
+import { useIsTransitioning } from '../useIsTransitioning';
 import { PaletteGrid } from './PaletteGrid';
 import { PaletteLegend } from './PaletteLegend';
 
@@ -30,7 +30,8 @@ export function PaletteSheet({
 }: PaletteSheetProps): ReactElement {
   const { t } = useTranslation();
   const title = t('attempt.palette.title');
-  const isPresented = useDeferredValue(useIsPresented(isVisible));
+  const isTransitioning = useIsTransitioning(isVisible);
+  const isPresented = useDeferredValue(isVisible || isTransitioning);
   const goToQuestion = useAttempt(state => state.goToQuestion);
   const selectQuestion = useCallback(
     (index: number) => {
