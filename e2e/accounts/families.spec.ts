@@ -1,4 +1,8 @@
-import { clickButton, getButton } from '../support/pageSteps.ts';
+import {
+  clickButton,
+  getButton,
+  waitForServiceWorker,
+} from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
 import { signIn, signOut } from './accountSteps.ts';
 
@@ -38,6 +42,7 @@ test("shows a sibling none of the other's cache offline", async ({
   page,
   context,
 }) => {
+  await waitForServiceWorker(page);
   await context.setOffline(true);
 
   await switchToSibling(page);

@@ -1,4 +1,4 @@
-import { getButton } from '../support/pageSteps.ts';
+import { getButton, waitForServiceWorker } from '../support/pageSteps.ts';
 import { expect, test } from '../support/test.ts';
 import { signIn, signOut } from './accountSteps.ts';
 
@@ -11,6 +11,7 @@ test('leaves no usable cookie after an offline sign-out', async ({
   await signInStudent(await server.fixtures.createStudent());
   await page.goto('/');
   await expect(getButton(page, 'Browse exams')).toBeVisible();
+  await waitForServiceWorker(page);
   await context.setOffline(true);
 
   await signOut(page);

@@ -1,5 +1,5 @@
 import { listAxeViolations } from '../support/axe.ts';
-import { clickButton } from '../support/pageSteps.ts';
+import { clickButton, waitForServiceWorker } from '../support/pageSteps.ts';
 import { answerQuestions } from './playerSteps.ts';
 import { expect, test } from './playerTest.ts';
 
@@ -49,6 +49,7 @@ test('acceptance 8: uploads 2 offline answers on reconnect and clears the banner
   exam,
   page,
 }) => {
+  await waitForServiceWorker(page);
   await context.setOffline(true);
   await answerQuestions(page, ['B', 'D']);
   await expect(page.getByText('Saving offline')).toBeVisible();
