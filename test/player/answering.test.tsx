@@ -163,6 +163,18 @@ it('keeps an answer when the app is killed at once', async () => {
   expect(await screen.findByRole('radio', { name: 'D. 14' })).toBeChecked();
 });
 
+it('does not say that all answers are saved above a failed local write', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const app = await startMock();
+  app.device.isStorageFull = true;
+
+  await chooseOption('A');
+  await runTimers(SYNC_INTERVAL_MS);
+
+  expect(screen.getByText(/could not save your answers/)).toBeOnTheScreen();
+  expect(screen.queryByText('All answers saved')).toBeNull();
+});
+
 it('shows a failed local write in place of the promise that answers are safe', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const app = await startMock();

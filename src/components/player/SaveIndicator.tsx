@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSaveStatus } from '../../hooks/useAttempt';
+import { useHasStorageFailure, useSaveStatus } from '../../hooks/useAttempt';
 import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -17,9 +17,10 @@ export function SaveIndicator({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const status = useSaveStatus();
+  const hasStorageFailure = useHasStorageFailure();
   // Mounting the other icon would delay the paint of the tapped option.
   const isSaved = useDeferredValue(status === 'saved');
-  if (status !== 'saved' && status !== 'saving') {
+  if (hasStorageFailure || (status !== 'saved' && status !== 'saving')) {
     return <>{fallback}</>;
   }
   return (
