@@ -36,11 +36,11 @@ export function JointFirstCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: 0, overflow: 'hidden' },
+  card: { gap: spacing.xs },
   medals: {
     flexDirection: 'row',
     justifyContent: 'center',
-    marginTop: -3,
+    alignItems: 'flex-end',
     marginBottom: spacing.sm,
   },
 });

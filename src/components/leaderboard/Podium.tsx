@@ -50,7 +50,7 @@ function PodiumStep({ entry, maxScore }: EntryProps): ReactElement {
           variant="caption"
           color="secondaryText"
           align="center"
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {state}
         </AppText>

@@ -70,7 +70,7 @@ export function EditProfileScreen({
   }
 
   return (
-    <Screen title={t('navigation.titles.EditProfile')} width="reading">
+    <Screen title={t('navigation.titles.EditProfile')}>
       <ProfileFields form={form} isClassLocked={classLocked} />
       <SubmitButton label={t('profile.save')} submission={submission} />
       <DiscardChangesGuard

@@ -45,7 +45,7 @@ export function DeletionRequestListPage(): ReactElement {
   return (
     <Page
       title="Deletion requests"
-      subtitle="Each request must be completed within 30 days. The most urgent come first."
+      subtitle="Each request must be completed within 30 days. Of the open ones, the most urgent come first."
     >
       <PagedTable
         label="Deletion requests"

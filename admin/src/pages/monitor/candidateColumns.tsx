@@ -15,7 +15,7 @@ type CandidateColumn = Column<Schemas['Candidate']>;
 
 const endColumn: CandidateColumn = {
   header: 'End (IST)',
-  width: 112,
+  width: 88,
   render: ({ status, deadline, submittedAt, submitReason, extraMinutes }) => {
     const endsAt = submittedAt ?? deadline;
     return (

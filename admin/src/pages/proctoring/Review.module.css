@@ -125,9 +125,15 @@
 }
 
 .verdictActions {
-  position: sticky;
-  bottom: 0;
   margin: calc(-1 * var(--mantine-spacing-sm));
   padding: var(--mantine-spacing-sm);
   background-color: var(--mantine-color-body);
+}
+
+/* On a phone, sticky buttons would cover the evidence. */
+@media (min-width: 48em) {
+  .verdictActions {
+    position: sticky;
+    bottom: 0;
+  }
 }
