@@ -87,12 +87,10 @@ const lateUploadSchema = z.object({
   changedAnswerCount: z
     .int()
     .meta({ description: '0 once the earlier answers have been restored.' }),
-  earlierScore: z
-    .number()
-    .meta({
-      description:
-        'The score without the late changes, by the same key as `score`.',
-    }),
+  earlierScore: z.number().meta({
+    description:
+      'The score without the late changes, by the same key as `score`.',
+  }),
 });
 
 export const attemptReviewSchema = z
