@@ -164,6 +164,7 @@ it('keeps an answer when the app is killed at once', async () => {
 });
 
 it('does not say that all answers are saved above a failed local write', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const app = await startMock();
   app.device.isStorageFull = true;
