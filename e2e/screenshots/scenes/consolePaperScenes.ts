@@ -8,6 +8,7 @@ import {
   pressControl,
   waitForText,
 } from '../browserSteps.ts';
+import { overrideSyllabiWithoutFirstClass } from '../consoleOverrides.ts';
 import {
   captureMenu,
   chooseMenuItem,
@@ -19,7 +20,6 @@ import {
   editDraftAsOtherAuthor,
   openConsole,
   openTooltip,
-  overrideSyllabiWithoutFirstClass,
   selectOption,
   waitForAlert,
 } from '../consoleSteps.ts';

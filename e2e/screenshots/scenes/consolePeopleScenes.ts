@@ -10,13 +10,15 @@ import {
   waitForText,
 } from '../browserSteps.ts';
 import {
+  overrideClosedDeletionRequests,
+  overrideStaffStatuses,
+  overrideUrgentDeletionRequests,
+} from '../consoleOverrides.ts';
+import {
   captureMenu,
   chooseMenuItem,
   holdNotification,
   openConsole,
-  overrideClosedDeletionRequests,
-  overrideStaffStatuses,
-  overrideUrgentDeletionRequests,
   selectOption,
 } from '../consoleSteps.ts';
 import { createStudent, enrolStudent, requestDeletion } from '../dataSteps.ts';

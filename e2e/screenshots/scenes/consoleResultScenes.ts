@@ -11,12 +11,10 @@ import {
   waitForText,
 } from '../browserSteps.ts';
 import {
-  openConsole,
-  openDroppedQuestion,
   overrideResultsWithLateUpload,
   removeOverrides,
-  runJobs,
-} from '../consoleSteps.ts';
+} from '../consoleOverrides.ts';
+import { openConsole, openDroppedQuestion, runJobs } from '../consoleSteps.ts';
 import type { Scenes } from '../scene.ts';
 
 export const consoleResultScenes: Scenes = {

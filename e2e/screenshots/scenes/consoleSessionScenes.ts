@@ -9,13 +9,13 @@ import {
   pressControl,
 } from '../browserSteps.ts';
 import {
-  openConsole,
   overrideDisconnectedCandidate,
   overrideReviewWithLateUpload,
   overrideReviewWithOutdatedVerdict,
   overrideReviewWithVerdict,
   removeOverrides,
-} from '../consoleSteps.ts';
+} from '../consoleOverrides.ts';
+import { openConsole } from '../consoleSteps.ts';
 import {
   createStudent,
   enrolStudent,

@@ -13,14 +13,16 @@ import {
   waitForText,
 } from '../browserSteps.ts';
 import {
+  overrideListAsEmpty,
+  overrideOverviewWithoutExams,
+  overrideReadiness,
+} from '../consoleOverrides.ts';
+import {
   captureMenu,
   expireSession,
   failScript,
   openConsole,
   openDrawer,
-  overrideListAsEmpty,
-  overrideOverviewWithoutExams,
-  overrideReadiness,
   refetchQueries,
   reopenAccountMenuOnResize,
   waitForAlert,
